@@ -1,0 +1,7 @@
+export const LANGUAGES = ['hi', 'en', 'mr', 'gu', 'pa', 'bn', 'ta', 'te', 'kn', 'es'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export function isLanguage(value: unknown): value is Language {
+  return LANGUAGES.some((language) => language === value);
+}
