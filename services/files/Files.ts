@@ -1,0 +1,22 @@
+export interface LocalFile {
+  uri: string;
+  /** The file name with its extension. */
+  name: string;
+  mimeType: string;
+}
+
+export interface PickedFile extends LocalFile {
+  sizeBytes: number;
+}
+
+export interface Files {
+  /** Opens the system picker. Resolves with `null` when the user cancels. */
+  pickDocument: (mimeTypes: string[]) => Promise<PickedFile | null>;
+  /** Reads the file at `uri` as UTF-8. */
+  readText: (uri: string) => Promise<string>;
+  readBytes: (uri: string) => Promise<Uint8Array>;
+  /** Writes `text` as UTF-8 to the cache directory, replacing any file called `name`. */
+  writeCacheFile: (file: { name: string; mimeType: string; text: string }) => Promise<LocalFile>;
+  /** Appends `file` to a multipart request body as the part `fieldName`. */
+  appendToFormData: (formData: FormData, fieldName: string, file: LocalFile) => Promise<void>;
+}
