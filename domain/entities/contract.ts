@@ -2,7 +2,17 @@ import { z } from 'zod';
 
 import { MAX_LINE_COUNT } from '../limits';
 import { UNITS } from './farmerAccount';
-import { dateSchema, decimalSchema, idSchema, makeNullable, nameSchema, noteSchema, paiseSchema, positivePaiseSchema, quantitySchema } from './fields';
+import {
+  dateSchema,
+  decimalSchema,
+  idSchema,
+  makeNullable,
+  nameSchema,
+  noteSchema,
+  paiseSchema,
+  positivePaiseSchema,
+  quantitySchema,
+} from './fields';
 
 /** `active` and `completed` are derived from a `locked` contract's payments, so they are never stored. */
 export const STORED_CONTRACT_STATUSES = ['draft', 'locked', 'closed', 'defaulted', 'cancelled'] as const;

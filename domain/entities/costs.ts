@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
 import { MAX_LINE_COUNT } from '../limits';
-import { dateSchema, idSchema, makeNullable, nameSchema, noteSchema, paiseSchema, phoneSchema, positivePaiseSchema } from './fields';
+import {
+  dateSchema,
+  idSchema,
+  makeNullable,
+  nameSchema,
+  noteSchema,
+  paiseSchema,
+  phoneSchema,
+  positivePaiseSchema,
+} from './fields';
 
 export const EXPENSE_CATEGORIES = ['diesel', 'spares', 'service', 'wages', 'other'] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];

@@ -1,9 +1,31 @@
 import { z } from 'zod';
 
 import { MAX_DURATION_MINUTES } from '../limits';
-import { dateSchema, idSchema, makeNullable, nameSchema, noteSchema, paiseSchema, phoneSchema, positivePaiseSchema, quantitySchema, timestampSchema } from './fields';
+import {
+  dateSchema,
+  idSchema,
+  makeNullable,
+  nameSchema,
+  noteSchema,
+  paiseSchema,
+  phoneSchema,
+  positivePaiseSchema,
+  quantitySchema,
+  timestampSchema,
+} from './fields';
 
-export const UNITS = ['acre', 'hour', 'bigha', 'guntha', 'hectare', 'trip', 'kanal', 'quintal', 'bale', 'fixed'] as const;
+export const UNITS = [
+  'acre',
+  'hour',
+  'bigha',
+  'guntha',
+  'hectare',
+  'trip',
+  'kanal',
+  'quintal',
+  'bale',
+  'fixed',
+] as const;
 export type Unit = (typeof UNITS)[number];
 
 export const SESSION_SOURCES = ['manual', 'voice', 'scan'] as const;

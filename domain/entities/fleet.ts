@@ -2,9 +2,26 @@ import { z } from 'zod';
 
 import { MAX_HORSEPOWER, MAX_MAINTENANCE_INTERVAL } from '../limits';
 import { UNITS } from './farmerAccount';
-import { dateSchema, decimalSchema, idSchema, makeNullable, nameSchema, paiseSchema, quantitySchema } from './fields';
+import {
+  dateSchema,
+  decimalSchema,
+  idSchema,
+  makeNullable,
+  nameSchema,
+  paiseSchema,
+  quantitySchema,
+} from './fields';
 
-export const BUILT_IN_IMPLEMENT_KINDS = ['rotavator', 'cultivator', 'trolley', 'thresher', 'plough', 'laser_leveler', 'harvester', 'baler'] as const;
+export const BUILT_IN_IMPLEMENT_KINDS = [
+  'rotavator',
+  'cultivator',
+  'trolley',
+  'thresher',
+  'plough',
+  'laser_leveler',
+  'harvester',
+  'baler',
+] as const;
 export const IMPLEMENT_KINDS = [...BUILT_IN_IMPLEMENT_KINDS, 'custom'] as const;
 export type ImplementKind = (typeof IMPLEMENT_KINDS)[number];
 

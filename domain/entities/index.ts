@@ -4,7 +4,14 @@ import { contractSchema } from './contract';
 import { driverEntrySchema, driverSchema, expenseSchema, shiftSettlementSchema } from './costs';
 import { creditSnapshotSchema, loanSchema } from './credit';
 import { farmerAdjustmentSchema, farmerSchema, paymentSchema, workSessionSchema } from './farmerAccount';
-import { fuelAlertDismissalSchema, fuelFillSchema, implementSchema, maintenanceTaskSchema, serviceRecordSchema, tractorSchema } from './fleet';
+import {
+  fuelAlertDismissalSchema,
+  fuelFillSchema,
+  implementSchema,
+  maintenanceTaskSchema,
+  serviceRecordSchema,
+  tractorSchema,
+} from './fleet';
 import { profileSchema } from './profile';
 
 export * from './contract';
