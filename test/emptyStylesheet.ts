@@ -1,0 +1,2 @@
+// NativeWind compiles global.css in Metro. Jest maps the import to this empty module.
+export {};
