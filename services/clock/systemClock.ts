@@ -1,0 +1,3 @@
+import type { Clock } from '@/services/clock/Clock';
+
+export const systemClock: Clock = { getNow: () => new Date() };

@@ -1,0 +1,34 @@
+import { File, Paths } from 'expo-file-system';
+
+import { sanitizeFileName } from '@/services/files/fileName';
+import type { Files } from '@/services/files/Files';
+
+export const expoFiles: Files = {
+  pickDocument: async (mimeTypes) => {
+    const { getDocumentAsync } = await import('expo-document-picker');
+    const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+    const asset = result.assets?.[0];
+    if (!asset) {
+      return null;
+    }
+    return {
+      uri: asset.uri,
+      name: asset.name,
+      mimeType: asset.mimeType ?? 'application/octet-stream',
+      sizeBytes: asset.size ?? new File(asset.uri).size,
+    };
+  },
+  readText: (uri) => new File(uri).text(),
+  readBytes: (uri) => new File(uri).bytes(),
+  writeCacheFile: async ({ name, mimeType, text }) => {
+    const fileName = sanitizeFileName(name);
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    return { uri: file.uri, name: fileName, mimeType };
+  },
+  appendToFormData: async (formData, fieldName, { uri, name, mimeType }) => {
+    // React Native's FormData streams a file from this descriptor; the DOM typings know only Blob.
+    formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
+  },
+};

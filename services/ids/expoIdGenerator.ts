@@ -1,0 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { IdGenerator } from '@/services/ids/IdGenerator';
+
+export const expoIdGenerator: IdGenerator = { createId: () => randomUUID() };
