@@ -1,0 +1,7 @@
+export * from './contract';
+export * from './costs';
+export * from './credit';
+export * from './farmerAccount';
+export * from './fleet';
+export * from './local';
+export * from './profile';

@@ -1,0 +1,18 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { VersionedSyncRecord } from '@/db/syncRecords';
+import type { EntityType } from '@/domain/entities';
+
+/** JSON values that belong to this file and never sync. See `db/localValues.ts`. */
+export const localValues = sqliteTable('local_values', {
+  key: text('key').primaryKey(),
+  json: text('json').notNull(),
+});
+
+/** One row per record in state `conflict` (with `serverRecord`) or `rejected` (with `error`). */
+export const syncIssues = sqliteTable('sync_issues', {
+  recordId: text('record_id').primaryKey(),
+  entityType: text('entity_type').$type<EntityType>().notNull(),
+  serverRecord: text('server_record', { mode: 'json' }).$type<VersionedSyncRecord>(),
+  error: text('error'),
+});

@@ -1,0 +1,13 @@
+import { integer, text } from 'drizzle-orm/sqlite-core';
+
+import { SYNC_STATES } from '@/domain/entities';
+
+/** The `RecordMetadata` columns of every synced table. No table has foreign keys: sync can deliver a child first. */
+export const metadataColumns = {
+  id: text('id').primaryKey(),
+  createdAt: text('created_at').notNull(),
+  updatedAt: text('updated_at').notNull(),
+  deleted: integer('deleted', { mode: 'boolean' }).notNull(),
+  syncState: text('sync_state', { enum: SYNC_STATES }).notNull(),
+  version: integer('version').notNull(),
+};

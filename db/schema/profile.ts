@@ -1,0 +1,18 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { metadataColumns } from './metadata';
+
+export const profiles = sqliteTable(
+  'profiles',
+  {
+    ...metadataColumns,
+    businessName: text('business_name'),
+    ownerName: text('owner_name'),
+    phone: text('phone'),
+    address: text('address'),
+    upiId: text('upi_id'),
+    bighaSquareFeet: integer('bigha_square_feet'),
+    currency: text('currency', { enum: ['INR'] }).notNull(),
+  },
+  (table) => [index('profiles_sync_state').on(table.syncState)],
+);

@@ -1,0 +1,43 @@
+import { parsePayload } from '@/db/payloads';
+import type { EntityType, LedgerRecord, SyncState } from '@/domain/entities';
+
+/** A record as the sync protocol and a backup file carry it. */
+export interface SyncRecord<Type extends EntityType = EntityType> {
+  id: string;
+  entityType: Type;
+  createdAt: string;
+  updatedAt: string;
+  deleted: boolean;
+  payload: Record<string, unknown>;
+}
+
+export interface VersionedSyncRecord<Type extends EntityType = EntityType> extends SyncRecord<Type> {
+  version: number;
+}
+
+export function convertToSyncRecord<Type extends EntityType>(
+  entityType: Type,
+  record: LedgerRecord<Type>,
+): SyncRecord<Type> {
+  const { id, createdAt, updatedAt, deleted, syncState, version, ...payload } = record;
+  return { id, entityType, createdAt, updatedAt, deleted, payload };
+}
+
+/**
+ * Validates the payload (`InvalidRecordError`) and normalises both timestamps to UTC with milliseconds,
+ * because SQLite orders them as text.
+ */
+export function convertToLedgerRecord<Type extends EntityType>(
+  record: VersionedSyncRecord<Type>,
+  syncState: SyncState,
+): LedgerRecord<Type> {
+  return {
+    id: record.id,
+    createdAt: new Date(record.createdAt).toISOString(),
+    updatedAt: new Date(record.updatedAt).toISOString(),
+    deleted: record.deleted,
+    syncState,
+    version: record.version,
+    ...parsePayload(record.entityType, record.payload),
+  };
+}
