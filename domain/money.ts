@@ -11,11 +11,11 @@ const MINUS_SIGN = '−';
 const INDIAN_SCALES = [
   { rupees: 10_000_000, suffix: 'Cr' },
   { rupees: 100_000, suffix: 'L' },
-  { rupees: 1_000, suffix: 'k' },
+  { rupees: 1_000, suffix: 'K' },
 ];
 const SPANISH_SCALES = [
   { rupees: 1_000_000, suffix: 'M' },
-  { rupees: 1_000, suffix: 'k' },
+  { rupees: 1_000, suffix: 'K' },
 ];
 
 function roundToInteger(value: Big): number {
@@ -75,7 +75,7 @@ export function formatRupees(paise: number, language: Language): string {
   return getCurrencyPrefix(paise) + formatDecimal(convertPaiseToRupees(Math.abs(paise)), language);
 }
 
-/** Formats a rounded amount for chart axes: `₹950`, `₹12.5k`, `₹1.8L`, `₹2Cr`. */
+/** Formats a rounded amount for chart axes: `₹950`, `₹12.5K`, `₹1.8L`, `₹2Cr`. */
 export function formatCompactRupees(paise: number, language: Language): string {
   const rupees = new Big(Math.abs(paise)).div(PAISE_PER_RUPEE).round().prec(3);
   const scales = language === 'es' ? SPANISH_SCALES : INDIAN_SCALES;

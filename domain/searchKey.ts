@@ -28,6 +28,11 @@ function normalizeText(text: string): string {
     .trim();
 }
 
+/** Adds the phonetic form of anglicised names: Choudhary, Gowda and Balwinder. */
+function listAlternativeSpellings(latin: string): string[] {
+  return [latin, latin.replace(/o[uw]/g, 'au').replace(/nder\b/g, 'ndar')];
+}
+
 function foldSpelling(latin: string): string {
   return latin
     .replace(/([bcdgjkpstz])h+/g, '$1')
@@ -36,14 +41,16 @@ function foldSpelling(latin: string): string {
 }
 
 /**
- * Builds the distinct keys of `text`, the usual pronunciation first. Latin text has one key; Indic
- * text has one per spelling (कमला is "kamla" and "kamala"). A query matches a text when any of its
+ * Builds the distinct keys of `text`, the usual pronunciation first. There is one key per
+ * spelling (कमला is "kamla" and "kamala"). A query matches a text when any of its
  * keys is a substring of any of the text's keys. No key contains a line break.
  */
 export function buildSearchKeys(text: string): string[] {
   const segments = normalizeText(text)
     .split(INDIC_WORD)
-    .map((segment) => (INDIC_WORD.test(segment) ? listLatinSpellings(segment) : [segment]));
+    .map((segment) =>
+      INDIC_WORD.test(segment) ? listLatinSpellings(segment) : listAlternativeSpellings(segment),
+    );
   const keyCount = segments.reduce((count, spellings) => Math.max(count, spellings.length), 1);
   const keys = Array.from({ length: keyCount }, (_, index) =>
     foldSpelling(segments.map((spellings) => spellings[index] ?? spellings.at(-1)).join('')),

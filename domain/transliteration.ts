@@ -41,17 +41,22 @@ const IRREGULAR_SEQUENCES: [RegExp, string][] = [
 const REVERSED_SILENT_SCHWA = /([aeiouə][ry]?[^aeiouə])ə(?=[^aeiouə]n?[aeiouə])/g;
 
 function toDevanagari(word: string): string {
-  const codePoints = [...word].map((character) => DEVANAGARI_START + (character.charCodeAt(0) % BLOCK_SIZE));
-  return IRREGULAR_SEQUENCES.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    codePoints.map((codePoint) => String.fromCharCode(codePoint)).join(''),
+  return word.replace(/./g, (character) =>
+    String.fromCharCode(DEVANAGARI_START + (character.charCodeAt(0) % BLOCK_SIZE)),
   );
 }
 
-function romaniseLetters(word: string): string {
+function replaceIrregularSequences(devanagari: string): string {
+  return IRREGULAR_SEQUENCES.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    devanagari,
+  );
+}
+
+function romaniseLetters(devanagari: string): string {
   let latin = '';
   let inherentVowel = '';
-  for (const character of toDevanagari(word)) {
+  for (const character of devanagari) {
     const consonant = CONSONANTS.get(character);
     const letter = consonant ?? VOWELS.get(character) ?? NASAL_SIGNS.get(character) ?? '';
     latin += VOWEL_SIGNS.get(character) ?? inherentVowel + letter;
@@ -91,7 +96,10 @@ function listSpokenSpellings(latin: string, firstCodePoint: number): string[] {
  * letter, so a partly typed word is always a prefix of the whole word's last spelling.
  */
 export function listLatinSpellings(word: string): string[] {
-  const latin = romaniseLetters(word);
-  const spellings = [...listSpokenSpellings(latin, word.charCodeAt(0)), latin.replace(/ə$/, '')];
+  const devanagari = toDevanagari(word);
+  const spellings = [
+    ...listSpokenSpellings(romaniseLetters(replaceIrregularSequences(devanagari)), word.charCodeAt(0)),
+    romaniseLetters(devanagari).replace(/ə$/, ''),
+  ];
   return spellings.map((spelling) => spelling.replace(/ə/g, 'a'));
 }
