@@ -1,0 +1,59 @@
+// Package api holds the parsed OpenAPI document and the types generated from it.
+package api
+
+//go:generate go tool oapi-codegen -config oapi-codegen.yaml ../../openapi.yaml
+
+import (
+	"errors"
+	"fmt"
+	"strings"
+	"sync"
+	"time"
+
+	"github.com/getkin/kin-openapi/openapi3"
+
+	"halbahi/server"
+)
+
+// GetSpec returns the parsed openapi.yaml. It panics if the embedded document is invalid, which is a build defect.
+var GetSpec = sync.OnceValue(func() *openapi3.T {
+	// The library's own format checks are regular expressions that accept 30 February.
+	defineTimeFormat("date", time.DateOnly)
+	defineTimeFormat("date-time", time.RFC3339)
+
+	loader := openapi3.NewLoader()
+	spec, err := loader.LoadFromData(server.OpenAPIDocument)
+	if err == nil {
+		err = spec.Validate(loader.Context)
+	}
+	if err != nil {
+		panic(fmt.Errorf("load openapi.yaml: %w", err))
+	}
+	return spec
+})
+
+func defineTimeFormat(name, layout string) {
+	openapi3.DefineStringFormatValidator(name, openapi3.NewCallbackValidator(func(value string) error {
+		if _, err := time.Parse(layout, value); err != nil {
+			return errors.New("expected RFC 3339")
+		}
+		return nil
+	}))
+}
+
+// DescribeSchemaError returns the dotted path of the invalid value in err and the reason, without the value itself.
+// Both are empty if err is not a schema error.
+func DescribeSchemaError(err error) (field, reason string) {
+	var path []string
+	// An allOf failure wraps the failure of its member, whose path is relative.
+	for schemaError := (*openapi3.SchemaError)(nil); errors.As(err, &schemaError); err = schemaError.Origin {
+		path = append(path, schemaError.JSONPointer()...)
+		reason = schemaError.Reason
+	}
+	return strings.Join(path, "."), reason
+}
+
+// FormatTimestamp formats instant like JavaScript's Date.toISOString, so that the app can compare timestamps as text.
+func FormatTimestamp(instant time.Time) Timestamp {
+	return instant.UTC().Format("2006-01-02T15:04:05.000Z")
+}
