@@ -1,3 +1,4 @@
+import { refreshFuelIntervals } from '@/db/derived/fuelIntervals';
 import type { Ledger, LedgerChange, LedgerListener } from '@/db/ledger';
 import { memoizePerDatabase } from '@/db/statements';
 import { runTransaction } from '@/db/transaction';
@@ -48,6 +49,7 @@ export function runWrite<Result>(
     state.writtenIds = writtenIds;
     try {
       const callbackResult = callback();
+      refreshFuelIntervals(ledger.database, [...(writtenIds.get('fuelFill') ?? [])]);
       return callbackResult;
     } finally {
       state.writtenIds = null;

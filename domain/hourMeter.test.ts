@@ -1,7 +1,7 @@
 import { calculateEngineHours, findReadingViolation } from './hourMeter';
 
 function buildReading(hourMeter, overrides = {}) {
-  return { id: hourMeter, hourMeter, isNewMeter: false, ...overrides };
+  return { hourMeter, isNewMeter: false, ...overrides };
 }
 
 const NEW_METER = { isNewMeter: true };
@@ -32,11 +32,19 @@ describe('calculateEngineHours', () => {
   it('converts each reading with the meter that was installed at the time', () => {
     const readings = [buildReading('2340'), buildReading('12', NEW_METER), buildReading('30')];
 
-    expect([...calculateEngineHours('0', readings).hoursByReadingId.values()]).toEqual([
-      '2340',
-      '2352',
-      '2370',
+    const { events } = calculateEngineHours('0', readings);
+
+    expect(events.map((event) => event.engineHours)).toEqual(['2340', '2352', '2370']);
+  });
+
+  it('gives an event without a reading the hours reached before it', () => {
+    const { events } = calculateEngineHours('0', [
+      buildReading('120'),
+      buildReading(null),
+      buildReading('150'),
     ]);
+
+    expect(events[1].engineHours).toBe('120');
   });
 });
 

@@ -1,18 +1,21 @@
 import Big from 'big.js';
 
-/** The hour meter as read at a fill or a service. */
-export interface MeterReading {
-  id: string;
-  hourMeter: string;
+/** A fill or a service. `hourMeter` is `null` when the meter was not read. */
+export interface MeterEvent {
+  hourMeter: string | null;
   isNewMeter: boolean;
 }
 
+export interface MeterReading extends MeterEvent {
+  hourMeter: string;
+}
+
 /** Engine hours continue across meter replacements, whereas readings restart from zero. */
-export interface EngineHours {
+export interface EngineHours<Event> {
   currentHours: string;
   /** The highest reading of the meter that is installed now. */
   currentReading: string;
-  hoursByReadingId: Map<string, string>;
+  events: (Event & { engineHours: string })[];
 }
 
 export interface ReadingViolation {
@@ -21,28 +24,31 @@ export interface ReadingViolation {
   limit: string;
 }
 
-/** `readings` belong to one tractor and are in entry order. */
-export function calculateEngineHours(initialHourMeter: string, readings: MeterReading[]): EngineHours {
-  const hoursByReadingId = new Map<string, string>();
+/** `events` belong to one tractor and are in entry order. An event without a reading takes the hours so far. */
+export function calculateEngineHours<Event extends MeterEvent>(
+  initialHourMeter: string,
+  events: Event[],
+): EngineHours<Event> {
+  const eventsWithHours: EngineHours<Event>['events'] = [];
   let highestHours = new Big(initialHourMeter);
   let meterOffset = new Big(0);
-  for (const reading of readings) {
-    if (reading.isNewMeter) meterOffset = highestHours;
-    const hours = meterOffset.plus(reading.hourMeter);
+  for (const event of events) {
+    if (event.isNewMeter) meterOffset = highestHours;
+    const hours = event.hourMeter === null ? highestHours : meterOffset.plus(event.hourMeter);
     if (hours.gt(highestHours)) highestHours = hours;
-    hoursByReadingId.set(reading.id, hours.toFixed());
+    eventsWithHours.push({ ...event, engineHours: hours.toFixed() });
   }
   return {
     currentHours: highestHours.toFixed(),
     currentReading: highestHours.minus(meterOffset).toFixed(),
-    hoursByReadingId,
+    events: eventsWithHours,
   };
 }
 
 /** A fill's reading must lie strictly between those of the adjacent fills on the same meter. */
 export function findReadingViolation(
-  reading: Omit<MeterReading, 'id'>,
-  { previous, next }: { previous?: Omit<MeterReading, 'id'>; next?: Omit<MeterReading, 'id'> },
+  reading: MeterReading,
+  { previous, next }: { previous?: MeterReading; next?: MeterReading },
 ): ReadingViolation | null {
   const value = new Big(reading.hourMeter);
   if (previous && !reading.isNewMeter && value.lte(previous.hourMeter)) {

@@ -62,4 +62,14 @@ export const MIGRATIONS: string[][] = [
     'CREATE TABLE `profiles` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`created_at` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\t`deleted` integer NOT NULL,\n\t`sync_state` text NOT NULL,\n\t`version` integer NOT NULL,\n\t`business_name` text,\n\t`owner_name` text,\n\t`phone` text,\n\t`address` text,\n\t`upi_id` text,\n\t`bigha_square_feet` integer,\n\t`currency` text NOT NULL\n);',
     'CREATE INDEX `profiles_sync_state` ON `profiles` (`sync_state`);',
   ],
+  [
+    'CREATE TABLE `fuel_fill_positions` (\n\t`fill_id` text PRIMARY KEY NOT NULL,\n\t`tractor_id` text NOT NULL,\n\t`date` text NOT NULL\n);',
+    'CREATE TABLE `fuel_intervals` (\n\t`to_fill_id` text PRIMARY KEY NOT NULL,\n\t`tractor_id` text NOT NULL,\n\t`from_fill_id` text NOT NULL,\n\t`from_date` text NOT NULL,\n\t`to_date` text NOT NULL,\n\t`to_created_at` text NOT NULL,\n\t`status` text NOT NULL,\n\t`litres` real NOT NULL,\n\t`cost_paise` integer NOT NULL,\n\t`litres_per_hour` real,\n\t`baseline_litres_per_hour` real,\n\t`baseline_from_date` text,\n\t`is_alert` integer NOT NULL\n);',
+    'CREATE INDEX `fuel_intervals_tractor` ON `fuel_intervals` (`tractor_id`,`to_date`,`to_created_at`,`to_fill_id`);',
+    'CREATE INDEX `fuel_intervals_alert` ON `fuel_intervals` (`is_alert`,`to_date`,`to_created_at`,`to_fill_id`);',
+    'CREATE INDEX `fuel_intervals_status` ON `fuel_intervals` (`status`,`to_date`,`is_alert`);',
+    'DROP INDEX `fuel_alert_dismissals_tractor`;',
+    'CREATE INDEX `fuel_alert_dismissals_fill` ON `fuel_alert_dismissals` (`to_fill_id`);',
+    'CREATE INDEX `fuel_fills_new_meter` ON `fuel_fills` (`is_new_meter`);',
+  ],
 ];

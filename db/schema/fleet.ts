@@ -53,6 +53,7 @@ export const fuelFills = sqliteTable(
     index('fuel_fills_order').on(table.date, table.createdAt, table.id),
     index('fuel_fills_tractor').on(table.tractorId, table.date, table.createdAt, table.id),
     index('fuel_fills_payment').on(table.paymentId),
+    index('fuel_fills_new_meter').on(table.isNewMeter),
   ],
 );
 
@@ -66,7 +67,7 @@ export const fuelAlertDismissals = sqliteTable(
   },
   (table) => [
     index('fuel_alert_dismissals_sync_state').on(table.syncState),
-    index('fuel_alert_dismissals_tractor').on(table.tractorId),
+    index('fuel_alert_dismissals_fill').on(table.toFillId),
   ],
 );
 

@@ -3,5 +3,6 @@ export * from './costs';
 export * from './credit';
 export * from './farmerAccount';
 export * from './fleet';
+export * from './fuelIntervals';
 export * from './local';
 export * from './profile';

@@ -1,0 +1,106 @@
+import { and, count, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { NEWEST_INTERVAL_FIRST } from '@/db/derived/fuelIntervals';
+import type { Ledger } from '@/db/ledger';
+import { deleteRecord, findStoredRecords, saveRecord } from '@/db/records';
+import { fuelIntervals, tractors } from '@/db/schema';
+import type { Implement, Payload } from '@/domain/entities';
+import { calculateExcessConsumption, type ExcessConsumption } from '@/domain/fuelAlerts';
+import { deriveFuelAlertDismissalId } from '@/domain/ids';
+
+type FuelAlertKey = Payload<'fuelAlertDismissal'>;
+
+export interface FuelAlert extends FuelAlertKey, ExcessConsumption {
+  tractorName: string;
+  fromDate: string;
+  toDate: string;
+  litresPerHour: number;
+  baselineLitresPerHour: number;
+  /** Set when the interval's main implement differs from the baseline's. */
+  implementChange: { current: Implement; usual: Implement } | null;
+}
+
+const IS_OPEN_ALERT = and(
+  eq(fuelIntervals.isAlert, true),
+  eq(tractors.archived, false),
+  eq(tractors.deleted, false),
+  sql`not exists (
+    select 1 from fuel_alert_dismissals dismissal
+    where dismissal.to_fill_id = ${fuelIntervals.toFillId}
+      and dismissal.from_fill_id = ${fuelIntervals.fromFillId} and dismissal.deleted = 0
+  )`,
+);
+
+/** The main implement is the one with the highest value of work, the only measure common to all units. */
+function selectMainImplementId(fromDate: SQLWrapper, toDate: SQLWrapper): SQL<string | null> {
+  return sql`(
+    select implement_id from work_sessions session
+    where session.tractor_id = ${fuelIntervals.tractorId} and session.date between ${fromDate} and ${toDate}
+      and session.deleted = 0
+    group by implement_id having implement_id is not null
+    order by sum(amount_paise) desc, count(*) desc limit 1
+  )`;
+}
+
+/** Lists the newest `limit` undismissed alerts of active tractors. */
+export function listOpenFuelAlerts(
+  ledger: Ledger,
+  { tractorId, limit }: { tractorId?: string; limit: number },
+): FuelAlert[] {
+  const rows = ledger.database
+    .select({
+      tractorId: fuelIntervals.tractorId,
+      tractorName: tractors.name,
+      fromFillId: fuelIntervals.fromFillId,
+      toFillId: fuelIntervals.toFillId,
+      fromDate: fuelIntervals.fromDate,
+      toDate: fuelIntervals.toDate,
+      litres: fuelIntervals.litres,
+      costPaise: fuelIntervals.costPaise,
+      // An alert always has a figure and a baseline.
+      litresPerHour: sql<number>`${fuelIntervals.litresPerHour}`,
+      baselineLitresPerHour: sql<number>`${fuelIntervals.baselineLitresPerHour}`,
+      currentImplementId: selectMainImplementId(fuelIntervals.fromDate, fuelIntervals.toDate),
+      usualImplementId: selectMainImplementId(fuelIntervals.baselineFromDate, fuelIntervals.fromDate),
+    })
+    .from(fuelIntervals)
+    .innerJoin(tractors, eq(tractors.id, fuelIntervals.tractorId))
+    .where(and(IS_OPEN_ALERT, tractorId === undefined ? undefined : eq(fuelIntervals.tractorId, tractorId)))
+    .orderBy(...NEWEST_INTERVAL_FIRST)
+    .limit(limit)
+    .all();
+
+  const implementIds = rows
+    .flatMap((row) => [row.currentImplementId, row.usualImplementId])
+    .filter((id) => id !== null);
+  const mainImplements = findStoredRecords(ledger, 'implement', implementIds);
+  return rows.map(({ currentImplementId, usualImplementId, ...interval }) => {
+    const current = mainImplements.find(({ id }) => id === currentImplementId);
+    const usual = mainImplements.find(({ id }) => id === usualImplementId);
+    const implementChange = current && usual && current !== usual ? { current, usual } : null;
+    return { ...interval, ...calculateExcessConsumption(interval), implementChange };
+  });
+}
+
+export function countOpenFuelAlerts(ledger: Ledger): number {
+  const row = ledger.database
+    .select({ alertCount: count() })
+    .from(fuelIntervals)
+    .innerJoin(tractors, eq(tractors.id, fuelIntervals.tractorId))
+    .where(IS_OPEN_ALERT)
+    .get();
+  return row?.alertCount ?? 0;
+}
+
+export function dismissFuelAlert(ledger: Ledger, { tractorId, fromFillId, toFillId }: FuelAlertKey): void {
+  saveRecord(
+    ledger,
+    'fuelAlertDismissal',
+    { tractorId, fromFillId, toFillId },
+    deriveFuelAlertDismissalId(fromFillId, toFillId),
+  );
+}
+
+export function reopenFuelAlert(ledger: Ledger, { fromFillId, toFillId }: FuelAlertKey): void {
+  deleteRecord(ledger, 'fuelAlertDismissal', deriveFuelAlertDismissalId(fromFillId, toFillId));
+}
