@@ -22,7 +22,7 @@ export interface Photos {
   /** Returns the URI of a saved photo, or `null` when it is not on this phone. */
   findPhotoUri: (photoId: string) => Promise<string | null>;
   deletePhoto: (photoId: string) => Promise<void>;
-  /** Sends a saved photo as the `image/jpeg` body of a PUT. Resolves with the HTTP status code. */
+  /** Sends a saved photo as the part `image` of a multipart PUT. Resolves with the HTTP status code. */
   uploadPhoto: (transfer: PhotoTransfer) => Promise<number>;
   /** Saves the response body under `photoId`. Rejects, and saves nothing, unless the status is 2xx. */
   downloadPhoto: (transfer: PhotoTransfer) => Promise<void>;

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import type { ImagePickerResult } from 'expo-image-picker';
 
 import type { CapturedImage, Photos } from '@/services/photos/Photos';
@@ -62,7 +62,10 @@ export const expoPhotos: Photos = {
   uploadPhoto: async ({ photoId, url, headers }) => {
     const { status } = await getPhotoFile(photoId).upload(url, {
       httpMethod: 'PUT',
-      headers: { ...headers, 'Content-Type': 'image/jpeg' },
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'image',
+      mimeType: 'image/jpeg',
+      headers,
     });
     return status;
   },
