@@ -25,7 +25,7 @@ import { nativeSharing } from '@/services/sharing/nativeSharing';
 import { expoSpeech } from '@/services/speech/expoSpeech';
 import { asyncSettingsStorage } from '@/services/storage/asyncSettingsStorage';
 import { expoSecureStorage } from '@/services/storage/expoSecureStorage';
-import { nativeWebSockets } from '@/services/webSockets/nativeWebSockets';
+import { standardWebSockets } from '@/services/webSockets/standardWebSockets';
 
 interface DeviceServicesOptions {
   apiBaseUrl: string;
@@ -59,6 +59,6 @@ export function createDeviceServices({ apiBaseUrl, hasFirebaseConfig }: DeviceSe
     settingsStorage: asyncSettingsStorage,
     sharing: nativeSharing,
     speech: expoSpeech,
-    webSockets: nativeWebSockets,
+    webSockets: standardWebSockets,
   };
 }
