@@ -45,7 +45,7 @@ export function upsertRecords<Type extends EntityType>(
 }
 
 /** Returns max(now, `previousTime` + 1 ms), so that timestamps increase even if the clock was set back. */
-function getTimestampAfter(ledger: Ledger, previousTime: number): string {
+export function getTimestampAfter(ledger: Ledger, previousTime: number): string {
   return new Date(Math.max(ledger.getNow().getTime(), previousTime + 1)).toISOString();
 }
 

@@ -1,0 +1,81 @@
+import { and, count, eq, gt, ne, or, type SQL, sql } from 'drizzle-orm';
+
+import { ENTITY_TABLES } from '@/db/entityTables';
+import type { Ledger } from '@/db/ledger';
+import { syncIssues } from '@/db/schema';
+import { memoizePerDatabase } from '@/db/statements';
+import { ENTITY_TYPES, type EntityType, type LedgerRecord, type RecordMetadata } from '@/domain/entities';
+
+/** The server's acceptance of the edit that was sent with `updatedAt`. */
+export interface Acknowledgement {
+  id: string;
+  updatedAt: string;
+  version: number;
+}
+
+/** The state is a literal, because SQLite does not match a bound parameter to a partial index. */
+function isPending(entityType: EntityType): SQL {
+  return sql`${ENTITY_TABLES[entityType].syncState} = 'pending'`;
+}
+
+/** Returns up to `limit` pending records whose id is greater than `afterId`, ordered by id. */
+export function listPendingRecords<Type extends EntityType>(
+  ledger: Ledger,
+  entityType: Type,
+  { afterId, limit }: { afterId: string; limit: number },
+): LedgerRecord<Type>[] {
+  const table = ENTITY_TABLES[entityType as EntityType];
+  const rows: RecordMetadata[] = ledger.database
+    .select()
+    .from(table)
+    .where(and(isPending(entityType), gt(table.id, afterId)))
+    .orderBy(table.id)
+    .limit(limit)
+    .all();
+  return rows as LedgerRecord<Type>[];
+}
+
+const getCountStatement = memoizePerDatabase((database, entityType: EntityType) =>
+  database
+    .select({ rowCount: count() })
+    .from(ENTITY_TABLES[entityType])
+    .where(isPending(entityType))
+    .prepare(),
+);
+
+export function countPendingRecords(ledger: Ledger): number {
+  return ENTITY_TYPES.reduce(
+    (total, entityType) => total + (getCountStatement(ledger.database, entityType).get()?.rowCount ?? 0),
+    0,
+  );
+}
+
+/** Stores each new version. A record that was edited again since it was sent remains pending. */
+export function storeAcknowledgements(
+  ledger: Ledger,
+  entityType: EntityType,
+  acknowledgements: readonly Acknowledgement[],
+): void {
+  const table = ENTITY_TABLES[entityType];
+  ledger.database
+    .update(table)
+    .set({
+      version: sql`acknowledgement.value ->> '$.version'`,
+      syncState: sql`iif(${table.updatedAt} = acknowledgement.value ->> '$.updatedAt', 'synced', ${table.syncState})`,
+    })
+    .from(sql`json_each(${JSON.stringify(acknowledgements)}) as acknowledgement`)
+    .where(eq(table.id, sql`acknowledgement.value ->> '$.id'`))
+    .run();
+}
+
+/** Makes every record new to any server: pending at version 0. Untouched defaults remain as they are. */
+export function resetRecordVersions(ledger: Ledger): void {
+  for (const table of Object.values(ENTITY_TABLES)) {
+    ledger.database
+      .update(table)
+      .set({ version: 0, syncState: 'pending' })
+      .where(or(gt(table.version, 0), ne(table.syncState, 'synced')))
+      .run();
+  }
+  ledger.database.delete(syncIssues).run();
+}

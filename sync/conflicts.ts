@@ -1,0 +1,83 @@
+import type { Ledger } from '@/db/ledger';
+import { parsePayload } from '@/db/payloads';
+import { findStoredRecord, getTimestampAfter, runWrite, upsertRecords } from '@/db/records';
+import { deleteSyncIssue, findSyncIssue, saveSyncIssue } from '@/db/repositories/syncIssues';
+import {
+  convertToLedgerRecord,
+  convertToSyncRecord,
+  type SyncRecord,
+  type VersionedSyncRecord,
+} from '@/db/syncRecords';
+
+/** Two versions of one record, edited without knowledge of each other. */
+export interface Conflict {
+  local: VersionedSyncRecord;
+  server: VersionedSyncRecord;
+}
+
+export type ConflictSide = keyof Conflict;
+
+function findLocalRecord(ledger: Ledger, { entityType, id }: SyncRecord): VersionedSyncRecord | null {
+  const record = findStoredRecord(ledger, entityType, id);
+  return record && { ...convertToSyncRecord(entityType, record), version: record.version };
+}
+
+export function findConflict(ledger: Ledger, recordId: string): Conflict | null {
+  const server = findSyncIssue(ledger, recordId)?.serverRecord;
+  const local = server && findLocalRecord(ledger, server);
+  return local ? { local, server } : null;
+}
+
+export function getNewerSide({ local, server }: Conflict): ConflictSide {
+  return Date.parse(local.updatedAt) >= Date.parse(server.updatedAt) ? 'local' : 'server';
+}
+
+/**
+ * Stores the chosen side as a new edit of the server version in `conflict`, which is the one that the user saw.
+ * If the server has changed since, the next push conflicts again instead of overwriting that change.
+ */
+export function resolveConflict(ledger: Ledger, conflict: Conflict, chosenSide: ConflictSide): void {
+  const { local, server } = conflict;
+  const { payload, deleted } = conflict[chosenSide];
+  const latestEditTime = Math.max(Date.parse(local.updatedAt), Date.parse(server.updatedAt));
+  const edit = { ...server, payload, deleted, updatedAt: getTimestampAfter(ledger, latestEditTime) };
+  runWrite(ledger, () => {
+    upsertRecords(ledger, edit.entityType, [convertToLedgerRecord(edit, 'pending')]);
+    deleteSyncIssue(ledger, edit.id);
+  });
+}
+
+/** Parsing gives both payloads the same key order. */
+function serializeContent({ entityType, payload, deleted }: SyncRecord): string {
+  return JSON.stringify([deleted, parsePayload(entityType, payload)]);
+}
+
+function fillBlankFields(record: VersionedSyncRecord, source: SyncRecord): VersionedSyncRecord {
+  const filledFields = Object.entries(record.payload).filter(([, value]) => value !== null);
+  return { ...record, payload: { ...source.payload, ...Object.fromEntries(filledFields) } };
+}
+
+/** A profile from onboarding never saw the account's, so a field that is blank on one side was not erased. */
+function mergeFirstProfile(conflict: Conflict): Conflict {
+  const { local, server } = conflict;
+  if (local.entityType !== 'profile' || local.version > 0) {
+    return conflict;
+  }
+  return { local: fillBlankFields(local, server), server: fillBlankFields(server, local) };
+}
+
+/** Keeps `serverRecord` beside the local edit until the user picks one. Equal versions need no choice. */
+export function storeConflict(ledger: Ledger, serverRecord: VersionedSyncRecord): void {
+  const localRecord = findLocalRecord(ledger, serverRecord);
+  if (!localRecord) {
+    return;
+  }
+  const conflict = mergeFirstProfile({ local: localRecord, server: serverRecord });
+  if (serializeContent(conflict.local) === serializeContent(conflict.server)) {
+    resolveConflict(ledger, conflict, 'local');
+    return;
+  }
+  const { id, entityType } = serverRecord;
+  upsertRecords(ledger, entityType, [convertToLedgerRecord(conflict.local, 'conflict')]);
+  saveSyncIssue(ledger, { recordId: id, entityType, serverRecord: conflict.server, error: null });
+}
