@@ -5,3 +5,8 @@ export type Language = (typeof LANGUAGES)[number];
 export function isLanguage(value: unknown): value is Language {
   return LANGUAGES.some((language) => language === value);
 }
+
+/** Returns the first of `languageCodes` that the app speaks, and English if there is none. */
+export function chooseLanguage(languageCodes: readonly (string | null)[]): Language {
+  return languageCodes.find(isLanguage) ?? 'en';
+}

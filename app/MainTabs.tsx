@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
+
+import { AppErrorBoundary } from './AppErrorBoundary';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <AppErrorBoundary>{children}</AppErrorBoundary>}
+    >
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+declare module '*.webp' {
+  const source: import('react-native').ImageSourcePropType;
+  export default source;
+}
+
+declare module '*.css';

@@ -1,0 +1,72 @@
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+
+/** The narrowest column, in dp at 100% font scale, that holds a value and a label. */
+const MIN_COLUMN_WIDTH = 42;
+
+export interface ChartPoint {
+  key: string;
+  label: string;
+  value: number;
+  /** The short value drawn on the chart. */
+  valueText: string;
+  /** The exact value for screen readers. Defaults to `valueText`. */
+  spokenText?: string;
+}
+
+interface ChartFrameProps {
+  points: readonly ChartPoint[];
+  renderPlot: (columnWidth: number) => ReactNode;
+}
+
+/** One labelled column per point. Columns that do not fit scroll sideways, starting at the latest. */
+export function ChartFrame({ points, renderPlot }: ChartFrameProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [frameWidth, setFrameWidth] = useState(0);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const columnWidth = Math.floor(
+    Math.max(frameWidth / Math.max(points.length, 1), MIN_COLUMN_WIDTH * fontScale),
+  );
+  const description = points
+    .map(({ label, valueText, spokenText }) => `${label}: ${spokenText ?? valueText}`)
+    .join(', ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      onLayout={(event) => setFrameWidth(event.nativeEvent.layout.width)}
+    >
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      >
+        <View className="overflow-hidden" style={{ width: columnWidth * points.length }}>
+          {frameWidth > 0 && renderPlot(columnWidth)}
+          <View className="flex-row">
+            {points.map(({ key, label }) => (
+              <AppText key={key} variant="caption" className="text-center" style={{ width: columnWidth }}>
+                {label}
+              </AppText>
+            ))}
+          </View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+/** gifted-charts draws the plot alone: the frame supplies the labels and the scrolling. */
+export const BARE_PLOT_PROPS = {
+  disableScroll: true,
+  hideRules: true,
+  hideYAxisText: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisLabelsHeight: 0,
+  endSpacing: 0,
+};

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SyncState } from '@/domain/entities';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { SyncMark } from './SyncMark';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  /** A string, or nested `AppText` spans. */
+  subtitle?: ReactNode;
+  /** An `Avatar`, `DateBlock` or `IconDisc`. */
+  leading?: ReactNode;
+  /** A `RowValue` or `Badge`. It is part of the row's press target. */
+  trailing?: ReactNode;
+  /** `IconButton`s beside the row's press target, so that screen readers reach each one. */
+  actions?: ReactNode;
+  syncState?: SyncState;
+  hasChevron?: boolean;
+  hasDivider?: boolean;
+  onPress?: () => void;
+}
+
+const CONTENT_CLASS_NAME = 'flex-1 flex-row items-center gap-3 py-2.5';
+
+/** A list row without side gutters; `PagedList` and `ScrollBody` supply them. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  actions,
+  syncState,
+  hasChevron = false,
+  hasDivider = true,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          <AppText variant="strong" numberOfLines={3} className="shrink">
+            {title}
+          </AppText>
+          {syncState && <SyncMark syncState={syncState} />}
+        </View>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+      </View>
+      {trailing ? <View className="max-w-[48%] items-end">{trailing}</View> : null}
+      {hasChevron && <Icon name="chevron-right" tone="secondary" />}
+    </>
+  );
+  return (
+    <View className={`min-h-16 flex-row items-center gap-2 ${hasDivider ? 'border-b border-border' : ''}`}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} className={CONTENT_CLASS_NAME}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={CONTENT_CLASS_NAME}>{content}</View>
+      )}
+      {actions}
+    </View>
+  );
+}

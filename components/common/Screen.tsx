@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Action } from './action';
+import { Fab } from './Fab';
+import { Footer } from './Footer';
+import { Header, type HeaderProps } from './Header';
+import { useServices } from './hooks/useServices';
+import { SafeScreen } from './SafeScreen';
+
+interface ScreenProps extends HeaderProps {
+  children: ReactNode;
+  footer?: ReactNode;
+  fab?: Action;
+  /** True on list screens only. */
+  hasAdBanner?: boolean;
+}
+
+/** A header above a body that does not scroll by itself: put a `ScrollBody` or a `PagedList` in it. */
+export function Screen({
+  children,
+  footer,
+  fab,
+  hasAdBanner = false,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const { AdBanner } = useServices();
+  return (
+    <SafeScreen>
+      <Header {...headerProps} />
+      <View className="flex-1">
+        {children}
+        {fab && <Fab {...fab} />}
+      </View>
+      {hasAdBanner && <AdBanner />}
+      {footer ? <Footer>{footer}</Footer> : null}
+    </SafeScreen>
+  );
+}

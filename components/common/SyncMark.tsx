@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { SyncState } from '@/domain/entities';
+
+import { useLocalizer } from './hooks/useLocalizer';
+import { Icon } from './Icon';
+
+/** Marks a row that the server does not hold yet. */
+export function SyncMark({ syncState }: { syncState: SyncState }): ReactElement | null {
+  const { t } = useLocalizer();
+  if (syncState === 'synced') return null;
+  const isPending = syncState === 'pending';
+  return (
+    <View accessible role="img" aria-label={t('common.notBackedUp')}>
+      <Icon
+        name={isPending ? 'cloud-upload-outline' : 'cloud-alert'}
+        size={16}
+        tone={isPending ? 'secondary' : 'danger'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { useLocalizer } from '../hooks/useLocalizer';
+import type { FieldLabelProps } from './fieldProps';
+
+interface FieldFrameProps extends FieldLabelProps {
+  errorMessage?: string;
+  children: ReactNode;
+}
+
+/** The label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  isOptional,
+  errorMessage,
+  children,
+}: FieldFrameProps): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <View className="gap-1">
+      <AppText variant="label">
+        {label}
+        {isOptional && (
+          <AppText variant="caption" className="font-normal">{` (${t('common.optional')})`}</AppText>
+        )}
+      </AppText>
+      {children}
+      {errorMessage ? (
+        <AppText role="alert" variant="label" tone="danger" className="px-1">
+          {errorMessage}
+        </AppText>
+      ) : null}
+      {hint && !errorMessage ? (
+        <AppText variant="caption" className="px-1">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+/** The classes of the grey pill. A thicker border takes its width from the padding, so that the text stays put. */
+export function getPillClassName({ isFocused = false, hasError = false }): string {
+  const baseClassName = 'min-h-[52px] flex-row items-center gap-1 rounded-[26px]';
+  if (hasError) return `${baseClassName} border-2 border-danger bg-background px-[15px]`;
+  if (isFocused) return `${baseClassName} border-2 border-primary bg-background px-[15px]`;
+  return `${baseClassName} border border-border-strong bg-surface px-4`;
+}

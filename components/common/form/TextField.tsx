@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import type { FieldBinding } from './fieldProps';
+import { TextBox, type TextBoxProps } from './TextBox';
+
+export type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
+  Omit<TextBoxProps, 'value' | 'errorMessage' | 'onBlur' | 'ref'>;
+
+/** `onChangeText` is called for the user's typing only, after the form holds the new text. */
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChangeText,
+  ...textBoxProps
+}: TextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextBox
+      ref={ref}
+      value={value}
+      errorMessage={fieldState.error?.message}
+      onBlur={onBlur}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
+      {...textBoxProps}
+    />
+  );
+}
+
+/** Opens the number pad. The form holds the text as typed; the schema parses it. */
+export function NumberField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  return <TextField inputMode="decimal" isEmphasized selectTextOnFocus {...props} />;
+}
+
+export function AmountField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  return <NumberField prefix="₹" {...props} />;
+}

@@ -1,0 +1,16 @@
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+
+/** Binds a field component to one value of a form. */
+export interface FieldBinding<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+export interface FieldLabelProps {
+  label: string;
+  /** Shown below the field while it has no error. */
+  hint?: string | null;
+  isOptional?: boolean;
+}
+
+export type FieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> & FieldLabelProps;

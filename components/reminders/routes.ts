@@ -1,0 +1,7 @@
+import type { ScreenMap } from '@/components/common/navigation';
+
+export type ReminderRoutes = {
+  CollectionList: undefined;
+};
+
+export const REMINDER_SCREENS: Partial<ScreenMap<ReminderRoutes>> = {};
