@@ -1,5 +1,5 @@
 import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
 
@@ -23,9 +23,10 @@ export function isInJsonArray(column: SQLWrapper, jsonArray: Placeholder | strin
   return sql`${column} in (select value from json_each(${jsonArray}))`;
 }
 
-/** `sum(expression)`, which is 0 instead of NULL over no rows. */
-export function sumIntegers(expression: SQLWrapper): SQL<number> {
-  return sql<number>`coalesce(sum(${expression}), 0)`;
+/** Sums `expression` over the rows that satisfy `condition`. The result is 0, not NULL, over no rows. */
+export function sumIntegers(expression: SQLWrapper, condition?: SQL): SQL<number> {
+  const filter = condition && sql` filter (where ${condition})`;
+  return sql<number>`coalesce(sum(${expression})${filter}, 0)`;
 }
 
 const getUpsertStatement = memoizePerDatabase((database, table: SQLiteTable) => {
@@ -53,4 +54,25 @@ export function upsertRows<Table extends SQLiteTable>(
   rows: readonly Table['$inferInsert'][],
 ): void {
   if (rows.length > 0) getUpsertStatement(database, table).run({ rows: JSON.stringify(rows) });
+}
+
+const getUpdateStatement = memoizePerDatabase((database, column: SQLiteColumn) => {
+  const assignments = Object.entries(getTableColumns(column.table))
+    .filter(([, candidate]) => candidate === column)
+    .map(([key]) => [key, sql`pair.value ->> 1`] as const);
+  return database
+    .update(column.table)
+    .set(Object.fromEntries(assignments))
+    .from(sql`json_each(${sql.placeholder('pairs')}) as pair`)
+    .where(sql`${column.table}.id = pair.value ->> 0`)
+    .prepare();
+});
+
+/** Sets `column` to a different value in each of many rows, in one statement. The table's key must be `id`. */
+export function updateColumnValues(
+  database: Database,
+  column: SQLiteColumn,
+  pairs: readonly [id: string, value: number][],
+): void {
+  if (pairs.length > 0) getUpdateStatement(database, column).run({ pairs: JSON.stringify(pairs) });
 }

@@ -1,16 +1,14 @@
-import { refreshFuelIntervals } from '@/db/derived/fuelIntervals';
+import { refreshCaches } from '@/db/caches/refreshCaches';
 import type { Ledger, LedgerChange, LedgerListener } from '@/db/ledger';
+import { addRecordId, type RecordIds } from '@/db/recordIds';
 import { memoizePerDatabase } from '@/db/statements';
 import { runTransaction } from '@/db/transaction';
 import type { EntityType } from '@/domain/entities';
 
-/** The ids of the records that one transaction wrote, by entity type. */
-export type WrittenIds = Map<EntityType, Set<string>>;
-
 interface WriteState {
   listeners: Set<LedgerListener>;
   /** `null` outside a transaction. */
-  writtenIds: WrittenIds | null;
+  writtenIds: RecordIds | null;
 }
 
 type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
@@ -28,7 +26,7 @@ export function addWriteListener(ledger: Ledger, listener: LedgerListener): () =
 export function trackWrittenId(ledger: Ledger, entityType: EntityType, id: string): void {
   const { writtenIds } = getWriteState(ledger.database);
   if (!writtenIds) throw new Error(`${entityType} ${id} was written outside runWrite`);
-  writtenIds.set(entityType, (writtenIds.get(entityType) ?? new Set<string>()).add(id));
+  addRecordId(writtenIds, entityType, id);
 }
 
 /**
@@ -45,11 +43,11 @@ export function runWrite<Result>(
   if (state.writtenIds) return runTransaction(ledger.database, callback);
 
   const result = runTransaction(ledger.database, () => {
-    const writtenIds: WrittenIds = new Map();
+    const writtenIds: RecordIds = new Map();
     state.writtenIds = writtenIds;
     try {
       const callbackResult = callback();
-      refreshFuelIntervals(ledger.database, [...(writtenIds.get('fuelFill') ?? [])]);
+      refreshCaches(ledger, writtenIds);
       return callbackResult;
     } finally {
       state.writtenIds = null;

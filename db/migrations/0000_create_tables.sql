@@ -1,3 +1,107 @@
+CREATE TABLE `account_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source_type` text NOT NULL,
+	`source_id` text NOT NULL,
+	`date` text NOT NULL,
+	`created_at` text NOT NULL,
+	`amount_paise` integer NOT NULL,
+	`farmer_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`unpaid_paise` integer NOT NULL,
+	`mode` text,
+	`session_id` text,
+	`milestone_id` text,
+	`contract_id` text,
+	`tractor_id` text,
+	`implement_id` text,
+	`driver_id` text,
+	`note` text
+);
+--> statement-breakpoint
+CREATE INDEX `account_entries_farmer` ON `account_entries` (`farmer_id`,`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `account_entries_order` ON `account_entries` (`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `account_entries_unpaid` ON `account_entries` (`date`,`farmer_id`,`unpaid_paise`) WHERE unpaid_paise > 0;--> statement-breakpoint
+CREATE INDEX `account_entries_contract` ON `account_entries` (`contract_id`) WHERE contract_id is not null;--> statement-breakpoint
+CREATE TABLE `cost_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source_type` text NOT NULL,
+	`source_id` text NOT NULL,
+	`date` text NOT NULL,
+	`created_at` text NOT NULL,
+	`amount_paise` integer NOT NULL,
+	`category` text NOT NULL,
+	`cost_paise` integer NOT NULL,
+	`tractor_id` text,
+	`driver_id` text,
+	`note` text
+);
+--> statement-breakpoint
+CREATE INDEX `cost_entries_order` ON `cost_entries` (`date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `cost_entries_tractor` ON `cost_entries` (`tractor_id`,`date`,`created_at`);--> statement-breakpoint
+CREATE TABLE `daily_totals` (
+	`date` text PRIMARY KEY NOT NULL,
+	`session_count` integer NOT NULL,
+	`billed_paise` integer NOT NULL,
+	`discounts_paise` integer NOT NULL,
+	`write_offs_paise` integer NOT NULL,
+	`opening_dues_paise` integer NOT NULL,
+	`refunds_paise` integer NOT NULL,
+	`unpaid_paise` integer NOT NULL,
+	`cash_paise` integer NOT NULL,
+	`upi_paise` integer NOT NULL,
+	`bank_paise` integer NOT NULL,
+	`in_kind_paise` integer NOT NULL,
+	`diesel_paise` integer NOT NULL,
+	`spares_paise` integer NOT NULL,
+	`service_paise` integer NOT NULL,
+	`wages_paise` integer NOT NULL,
+	`other_paise` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `driver_account_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source_type` text NOT NULL,
+	`source_id` text NOT NULL,
+	`date` text NOT NULL,
+	`created_at` text NOT NULL,
+	`amount_paise` integer NOT NULL,
+	`driver_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`change_paise` integer NOT NULL,
+	`note` text
+);
+--> statement-breakpoint
+CREATE INDEX `driver_account_entries_driver` ON `driver_account_entries` (`driver_id`,`date`,`created_at`,`change_paise`);--> statement-breakpoint
+CREATE TABLE `driver_balances` (
+	`driver_id` text PRIMARY KEY NOT NULL,
+	`balance_paise` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `entry_links` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source_type` text NOT NULL,
+	`source_id` text NOT NULL,
+	`target_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `entry_links_source` ON `entry_links` (`source_id`);--> statement-breakpoint
+CREATE INDEX `entry_links_target` ON `entry_links` (`target_id`,`id`);--> statement-breakpoint
+CREATE TABLE `farmer_balances` (
+	`farmer_id` text PRIMARY KEY NOT NULL,
+	`sort_name` text NOT NULL,
+	`balance_paise` integer NOT NULL,
+	`charged_paise` integer NOT NULL,
+	`received_paise` integer NOT NULL,
+	`oldest_unpaid_date` text,
+	`entry_count` integer NOT NULL,
+	`last_entry_date` text,
+	`last_activity_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `farmer_balances_name` ON `farmer_balances` (`sort_name`,`farmer_id`);--> statement-breakpoint
+CREATE INDEX `farmer_balances_balance` ON `farmer_balances` (`balance_paise`,`last_activity_at`,`farmer_id`);--> statement-breakpoint
+CREATE INDEX `farmer_balances_activity` ON `farmer_balances` (`last_activity_at`,`farmer_id`);--> statement-breakpoint
+CREATE INDEX `farmer_balances_oldest_unpaid` ON `farmer_balances` (`oldest_unpaid_date`);--> statement-breakpoint
 CREATE TABLE `contracts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -21,7 +125,7 @@ CREATE TABLE `contracts` (
 	`closing_charge_paise` integer
 );
 --> statement-breakpoint
-CREATE INDEX `contracts_sync_state` ON `contracts` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `contracts_pending` ON `contracts` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `contracts_order` ON `contracts` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `contracts_farmer` ON `contracts` (`farmer_id`);--> statement-breakpoint
 CREATE TABLE `driver_entries` (
@@ -38,7 +142,7 @@ CREATE TABLE `driver_entries` (
 	`note` text
 );
 --> statement-breakpoint
-CREATE INDEX `driver_entries_sync_state` ON `driver_entries` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `driver_entries_pending` ON `driver_entries` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `driver_entries_driver` ON `driver_entries` (`driver_id`,`date`);--> statement-breakpoint
 CREATE TABLE `drivers` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -53,7 +157,7 @@ CREATE TABLE `drivers` (
 	`archived` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `drivers_sync_state` ON `drivers` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `drivers_pending` ON `drivers` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `expenses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -70,7 +174,7 @@ CREATE TABLE `expenses` (
 	`note` text
 );
 --> statement-breakpoint
-CREATE INDEX `expenses_sync_state` ON `expenses` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `expenses_pending` ON `expenses` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `expenses_date` ON `expenses` (`date`);--> statement-breakpoint
 CREATE TABLE `shift_settlements` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -88,7 +192,7 @@ CREATE TABLE `shift_settlements` (
 	`collections` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `shift_settlements_sync_state` ON `shift_settlements` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `shift_settlements_pending` ON `shift_settlements` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `shift_settlements_driver` ON `shift_settlements` (`driver_id`,`date`);--> statement-breakpoint
 CREATE TABLE `credit_snapshots` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -105,7 +209,7 @@ CREATE TABLE `credit_snapshots` (
 	`borrowing_power_paise` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `credit_snapshots_sync_state` ON `credit_snapshots` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `credit_snapshots_pending` ON `credit_snapshots` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `loans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -120,7 +224,7 @@ CREATE TABLE `loans` (
 	`is_closed` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `loans_sync_state` ON `loans` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `loans_pending` ON `loans` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `farmer_adjustments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -135,7 +239,7 @@ CREATE TABLE `farmer_adjustments` (
 	`note` text
 );
 --> statement-breakpoint
-CREATE INDEX `farmer_adjustments_sync_state` ON `farmer_adjustments` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `farmer_adjustments_pending` ON `farmer_adjustments` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `farmer_adjustments_farmer` ON `farmer_adjustments` (`farmer_id`,`date`);--> statement-breakpoint
 CREATE TABLE `farmers` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -152,7 +256,7 @@ CREATE TABLE `farmers` (
 	`reminder_at` text
 );
 --> statement-breakpoint
-CREATE INDEX `farmers_sync_state` ON `farmers` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `farmers_pending` ON `farmers` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `farmers_village` ON `farmers` (`village`);--> statement-breakpoint
 CREATE INDEX `farmers_phone` ON `farmers` (`phone`);--> statement-breakpoint
 CREATE TABLE `payments` (
@@ -172,7 +276,7 @@ CREATE TABLE `payments` (
 	`milestone_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `payments_sync_state` ON `payments` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `payments_pending` ON `payments` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `payments_farmer` ON `payments` (`farmer_id`,`date`);--> statement-breakpoint
 CREATE INDEX `payments_date` ON `payments` (`date`);--> statement-breakpoint
 CREATE INDEX `payments_contract` ON `payments` (`contract_id`);--> statement-breakpoint
@@ -198,7 +302,7 @@ CREATE TABLE `work_sessions` (
 	`note` text
 );
 --> statement-breakpoint
-CREATE INDEX `work_sessions_sync_state` ON `work_sessions` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `work_sessions_pending` ON `work_sessions` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `work_sessions_order` ON `work_sessions` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `work_sessions_farmer` ON `work_sessions` (`farmer_id`,`date`);--> statement-breakpoint
 CREATE INDEX `work_sessions_tractor` ON `work_sessions` (`tractor_id`,`date`);--> statement-breakpoint
@@ -219,7 +323,7 @@ CREATE TABLE `farm_implements` (
 	`archived` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `farm_implements_sync_state` ON `farm_implements` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `farm_implements_pending` ON `farm_implements` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `fuel_alert_dismissals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -232,8 +336,8 @@ CREATE TABLE `fuel_alert_dismissals` (
 	`to_fill_id` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `fuel_alert_dismissals_sync_state` ON `fuel_alert_dismissals` (`sync_state`);--> statement-breakpoint
-CREATE INDEX `fuel_alert_dismissals_tractor` ON `fuel_alert_dismissals` (`tractor_id`);--> statement-breakpoint
+CREATE INDEX `fuel_alert_dismissals_pending` ON `fuel_alert_dismissals` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `fuel_alert_dismissals_fill` ON `fuel_alert_dismissals` (`to_fill_id`);--> statement-breakpoint
 CREATE TABLE `fuel_fills` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -254,10 +358,11 @@ CREATE TABLE `fuel_fills` (
 	`payment_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `fuel_fills_sync_state` ON `fuel_fills` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `fuel_fills_pending` ON `fuel_fills` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `fuel_fills_order` ON `fuel_fills` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `fuel_fills_tractor` ON `fuel_fills` (`tractor_id`,`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `fuel_fills_payment` ON `fuel_fills` (`payment_id`);--> statement-breakpoint
+CREATE INDEX `fuel_fills_new_meter` ON `fuel_fills` (`is_new_meter`);--> statement-breakpoint
 CREATE TABLE `maintenance_tasks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -274,7 +379,7 @@ CREATE TABLE `maintenance_tasks` (
 	`last_done_hours` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `maintenance_tasks_sync_state` ON `maintenance_tasks` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `maintenance_tasks_pending` ON `maintenance_tasks` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `maintenance_tasks_tractor` ON `maintenance_tasks` (`tractor_id`);--> statement-breakpoint
 CREATE TABLE `service_records` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -289,7 +394,7 @@ CREATE TABLE `service_records` (
 	`expense_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `service_records_sync_state` ON `service_records` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `service_records_pending` ON `service_records` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `service_records_task` ON `service_records` (`task_id`,`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `tractors` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -305,7 +410,32 @@ CREATE TABLE `tractors` (
 	`archived` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `tractors_sync_state` ON `tractors` (`sync_state`);--> statement-breakpoint
+CREATE INDEX `tractors_pending` ON `tractors` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE TABLE `fuel_fill_positions` (
+	`fill_id` text PRIMARY KEY NOT NULL,
+	`tractor_id` text NOT NULL,
+	`date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `fuel_intervals` (
+	`to_fill_id` text PRIMARY KEY NOT NULL,
+	`tractor_id` text NOT NULL,
+	`from_fill_id` text NOT NULL,
+	`from_date` text NOT NULL,
+	`to_date` text NOT NULL,
+	`to_created_at` text NOT NULL,
+	`status` text NOT NULL,
+	`litres` real NOT NULL,
+	`cost_paise` integer NOT NULL,
+	`litres_per_hour` real,
+	`baseline_litres_per_hour` real,
+	`baseline_from_date` text,
+	`is_alert` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `fuel_intervals_tractor` ON `fuel_intervals` (`tractor_id`,`to_date`,`to_created_at`,`to_fill_id`);--> statement-breakpoint
+CREATE INDEX `fuel_intervals_alert` ON `fuel_intervals` (`is_alert`,`to_date`,`to_created_at`,`to_fill_id`);--> statement-breakpoint
+CREATE INDEX `fuel_intervals_status` ON `fuel_intervals` (`status`,`to_date`,`is_alert`);--> statement-breakpoint
 CREATE TABLE `local_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
@@ -334,4 +464,26 @@ CREATE TABLE `profiles` (
 	`currency` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `profiles_sync_state` ON `profiles` (`sync_state`);
+CREATE INDEX `profiles_pending` ON `profiles` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE TABLE `farmer_name_keys` (
+	`row_id` integer PRIMARY KEY NOT NULL,
+	`record_id` text NOT NULL,
+	`key` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `farmer_name_keys_record` ON `farmer_name_keys` (`record_id`);--> statement-breakpoint
+CREATE INDEX `farmer_name_keys_key` ON `farmer_name_keys` (`key`,`record_id`);--> statement-breakpoint
+CREATE TABLE `farmer_search_keys` (
+	`row_id` integer PRIMARY KEY NOT NULL,
+	`record_id` text NOT NULL,
+	`keys` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `farmer_search_keys_record` ON `farmer_search_keys` (`record_id`);--> statement-breakpoint
+CREATE TABLE `session_search_keys` (
+	`row_id` integer PRIMARY KEY NOT NULL,
+	`record_id` text NOT NULL,
+	`keys` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `session_search_keys_record` ON `session_search_keys` (`record_id`);

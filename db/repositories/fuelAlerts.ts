@@ -1,6 +1,6 @@
 import { and, count, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { NEWEST_INTERVAL_FIRST } from '@/db/derived/fuelIntervals';
+import { NEWEST_INTERVAL_FIRST } from '@/db/caches/fuelIntervals';
 import type { Ledger } from '@/db/ledger';
 import { deleteRecord, findStoredRecords, saveRecord } from '@/db/records';
 import { fuelIntervals, tractors } from '@/db/schema';

@@ -1,6 +1,6 @@
 import { and, count, eq, gte, isNotNull } from 'drizzle-orm';
 
-import { NEWEST_INTERVAL_FIRST } from '@/db/derived/fuelIntervals';
+import { NEWEST_INTERVAL_FIRST } from '@/db/caches/fuelIntervals';
 import type { Ledger } from '@/db/ledger';
 import { fuelIntervals } from '@/db/schema';
 import { sumIntegers } from '@/db/statements';

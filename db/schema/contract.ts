@@ -2,7 +2,7 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { DIESEL_SUPPLIERS, STORED_CONTRACT_STATUSES, UNITS, type Milestone } from '@/domain/entities';
 
-import { metadataColumns } from './metadata';
+import { IS_PENDING, metadataColumns } from './metadata';
 
 export const contracts = sqliteTable(
   'contracts',
@@ -24,7 +24,7 @@ export const contracts = sqliteTable(
     closingChargePaise: integer('closing_charge_paise'),
   },
   (table) => [
-    index('contracts_sync_state').on(table.syncState),
+    index('contracts_pending').on(table.id).where(IS_PENDING),
     index('contracts_order').on(table.date, table.createdAt, table.id),
     index('contracts_farmer').on(table.farmerId),
   ],

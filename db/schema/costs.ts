@@ -7,7 +7,7 @@ import {
   type ExpenseLine,
 } from '@/domain/entities';
 
-import { metadataColumns } from './metadata';
+import { IS_PENDING, metadataColumns } from './metadata';
 
 export const drivers = sqliteTable(
   'drivers',
@@ -18,7 +18,7 @@ export const drivers = sqliteTable(
     dailyWagePaise: integer('daily_wage_paise'),
     archived: integer('archived', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('drivers_sync_state').on(table.syncState)],
+  (table) => [index('drivers_pending').on(table.id).where(IS_PENDING)],
 );
 
 export const expenses = sqliteTable(
@@ -33,7 +33,10 @@ export const expenses = sqliteTable(
     fuelFillId: text('fuel_fill_id'),
     note: text('note'),
   },
-  (table) => [index('expenses_sync_state').on(table.syncState), index('expenses_date').on(table.date)],
+  (table) => [
+    index('expenses_pending').on(table.id).where(IS_PENDING),
+    index('expenses_date').on(table.date),
+  ],
 );
 
 export const shiftSettlements = sqliteTable(
@@ -49,7 +52,7 @@ export const shiftSettlements = sqliteTable(
     collections: text('collections', { mode: 'json' }).$type<CollectionLine[]>().notNull(),
   },
   (table) => [
-    index('shift_settlements_sync_state').on(table.syncState),
+    index('shift_settlements_pending').on(table.id).where(IS_PENDING),
     index('shift_settlements_driver').on(table.driverId, table.date),
   ],
 );
@@ -65,7 +68,7 @@ export const driverEntries = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    index('driver_entries_sync_state').on(table.syncState),
+    index('driver_entries_pending').on(table.id).where(IS_PENDING),
     index('driver_entries_driver').on(table.driverId, table.date),
   ],
 );

@@ -2,7 +2,7 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 
 import { INSTALMENT_FREQUENCIES } from '@/domain/entities';
 
-import { metadataColumns } from './metadata';
+import { IS_PENDING, metadataColumns } from './metadata';
 
 export const loans = sqliteTable(
   'loans',
@@ -14,7 +14,7 @@ export const loans = sqliteTable(
     outstandingPaise: integer('outstanding_paise').notNull(),
     isClosed: integer('is_closed', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('loans_sync_state').on(table.syncState)],
+  (table) => [index('loans_pending').on(table.id).where(IS_PENDING)],
 );
 
 export const creditSnapshots = sqliteTable(
@@ -28,5 +28,5 @@ export const creditSnapshots = sqliteTable(
     dscr: real('dscr'),
     borrowingPowerPaise: integer('borrowing_power_paise').notNull(),
   },
-  (table) => [index('credit_snapshots_sync_state').on(table.syncState)],
+  (table) => [index('credit_snapshots_pending').on(table.id).where(IS_PENDING)],
 );

@@ -2,7 +2,7 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { ADJUSTMENT_KINDS, PAYMENT_MODES, SESSION_SOURCES, UNITS } from '@/domain/entities';
 
-import { metadataColumns } from './metadata';
+import { IS_PENDING, metadataColumns } from './metadata';
 
 export const farmers = sqliteTable(
   'farmers',
@@ -16,7 +16,7 @@ export const farmers = sqliteTable(
     reminderAt: text('reminder_at'),
   },
   (table) => [
-    index('farmers_sync_state').on(table.syncState),
+    index('farmers_pending').on(table.id).where(IS_PENDING),
     index('farmers_village').on(table.village),
     index('farmers_phone').on(table.phone),
   ],
@@ -41,7 +41,7 @@ export const workSessions = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    index('work_sessions_sync_state').on(table.syncState),
+    index('work_sessions_pending').on(table.id).where(IS_PENDING),
     index('work_sessions_order').on(table.date, table.createdAt, table.id),
     index('work_sessions_farmer').on(table.farmerId, table.date),
     index('work_sessions_tractor').on(table.tractorId, table.date),
@@ -64,7 +64,7 @@ export const payments = sqliteTable(
     milestoneId: text('milestone_id'),
   },
   (table) => [
-    index('payments_sync_state').on(table.syncState),
+    index('payments_pending').on(table.id).where(IS_PENDING),
     index('payments_farmer').on(table.farmerId, table.date),
     index('payments_date').on(table.date),
     index('payments_contract').on(table.contractId),
@@ -82,7 +82,7 @@ export const farmerAdjustments = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    index('farmer_adjustments_sync_state').on(table.syncState),
+    index('farmer_adjustments_pending').on(table.id).where(IS_PENDING),
     index('farmer_adjustments_farmer').on(table.farmerId, table.date),
   ],
 );

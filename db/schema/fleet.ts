@@ -2,7 +2,7 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { IMPLEMENT_KINDS, MAINTENANCE_TYPES, UNITS } from '@/domain/entities';
 
-import { metadataColumns } from './metadata';
+import { IS_PENDING, metadataColumns } from './metadata';
 
 export const tractors = sqliteTable(
   'tractors',
@@ -14,7 +14,7 @@ export const tractors = sqliteTable(
     initialHourMeter: text('initial_hour_meter').notNull(),
     archived: integer('archived', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('tractors_sync_state').on(table.syncState)],
+  (table) => [index('tractors_pending').on(table.id).where(IS_PENDING)],
 );
 
 /** `implements` is a reserved word. */
@@ -29,7 +29,7 @@ export const farmImplements = sqliteTable(
     defaultRatePaise: integer('default_rate_paise'),
     archived: integer('archived', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('farm_implements_sync_state').on(table.syncState)],
+  (table) => [index('farm_implements_pending').on(table.id).where(IS_PENDING)],
 );
 
 export const fuelFills = sqliteTable(
@@ -49,7 +49,7 @@ export const fuelFills = sqliteTable(
     paymentId: text('payment_id'),
   },
   (table) => [
-    index('fuel_fills_sync_state').on(table.syncState),
+    index('fuel_fills_pending').on(table.id).where(IS_PENDING),
     index('fuel_fills_order').on(table.date, table.createdAt, table.id),
     index('fuel_fills_tractor').on(table.tractorId, table.date, table.createdAt, table.id),
     index('fuel_fills_payment').on(table.paymentId),
@@ -66,7 +66,7 @@ export const fuelAlertDismissals = sqliteTable(
     toFillId: text('to_fill_id').notNull(),
   },
   (table) => [
-    index('fuel_alert_dismissals_sync_state').on(table.syncState),
+    index('fuel_alert_dismissals_pending').on(table.id).where(IS_PENDING),
     index('fuel_alert_dismissals_fill').on(table.toFillId),
   ],
 );
@@ -84,7 +84,7 @@ export const maintenanceTasks = sqliteTable(
     lastDoneHours: text('last_done_hours').notNull(),
   },
   (table) => [
-    index('maintenance_tasks_sync_state').on(table.syncState),
+    index('maintenance_tasks_pending').on(table.id).where(IS_PENDING),
     index('maintenance_tasks_tractor').on(table.tractorId),
   ],
 );
@@ -99,7 +99,7 @@ export const serviceRecords = sqliteTable(
     expenseId: text('expense_id'),
   },
   (table) => [
-    index('service_records_sync_state').on(table.syncState),
+    index('service_records_pending').on(table.id).where(IS_PENDING),
     index('service_records_task').on(table.taskId, table.date, table.createdAt, table.id),
   ],
 );

@@ -2,7 +2,7 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 
 import type { FuelIntervalStatus } from '@/domain/fuelIntervals';
 
-/** A local cache with one `AssessedFuelInterval` per row. See `db/derived/fuelIntervals.ts`. */
+/** A local cache with one `AssessedFuelInterval` per row. See `db/caches/fuelIntervals.ts`. */
 export const fuelIntervals = sqliteTable(
   'fuel_intervals',
   {

@@ -1,3 +1,4 @@
+export * from './caches';
 export * from './contract';
 export * from './costs';
 export * from './credit';
@@ -6,3 +7,4 @@ export * from './fleet';
 export * from './fuelIntervals';
 export * from './local';
 export * from './profile';
+export * from './search';

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { integer, text } from 'drizzle-orm/sqlite-core';
 
 import { SYNC_STATES } from '@/domain/entities';
@@ -11,3 +12,6 @@ export const metadataColumns = {
   syncState: text('sync_state', { enum: SYNC_STATES }).notNull(),
   version: integer('version').notNull(),
 };
+
+/** The condition of each table's partial index, which is its push queue. */
+export const IS_PENDING = sql`sync_state = 'pending'`;

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { metadataColumns } from './metadata';
+import { IS_PENDING, metadataColumns } from './metadata';
 
 export const profiles = sqliteTable(
   'profiles',
@@ -14,5 +14,5 @@ export const profiles = sqliteTable(
     bighaSquareFeet: integer('bigha_square_feet'),
     currency: text('currency', { enum: ['INR'] }).notNull(),
   },
-  (table) => [index('profiles_sync_state').on(table.syncState)],
+  (table) => [index('profiles_pending').on(table.id).where(IS_PENDING)],
 );

@@ -1,0 +1,92 @@
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+
+import type { Ledger } from '@/db/ledger';
+import { filterByRange, filterByValue } from '@/db/page';
+import { accountEntries, costEntries, farmImplements, tractors } from '@/db/schema';
+import { sumIntegers } from '@/db/statements';
+import { BILLED_KINDS } from '@/domain/allocation';
+import { removeDuplicates } from '@/domain/collections';
+import type { DateRange } from '@/domain/dates';
+import type { Implement } from '@/domain/entities';
+
+export interface TractorProfit {
+  /** `null` for entries without a tractor: milestones, discounts, write-offs, wages and the like. */
+  tractorId: string | null;
+  tractorName: string | null;
+  revenuePaise: number;
+  costsPaise: number;
+  netProfitPaise: number;
+}
+
+export interface ImplementRevenue {
+  /** `null` for entries without an implement: milestones, discounts and some sessions. */
+  implement: Pick<Implement, 'id' | 'kind' | 'name'> | null;
+  revenuePaise: number;
+  sessionCount: number;
+}
+
+const { kind, amountPaise } = accountEntries;
+const REVENUE_PAISE = sql<number>`${sumIntegers(amountPaise, inArray(kind, BILLED_KINDS))}
+  - ${sumIntegers(amountPaise, eq(kind, 'discount'))}`;
+
+/** Lists the most profitable tractor first. Without `tractorId`, the rows sum to `loadTotals` for `range`. */
+export function loadProfitByTractor(
+  { database }: Ledger,
+  range: DateRange,
+  tractorId?: string,
+): TractorProfit[] {
+  const earnings = database
+    .select({
+      tractorId: accountEntries.tractorId,
+      revenuePaise: REVENUE_PAISE,
+      writeOffsPaise: sumIntegers(amountPaise, eq(kind, 'write_off')),
+    })
+    .from(accountEntries)
+    .where(
+      and(
+        inArray(kind, [...BILLED_KINDS, 'discount', 'write_off']),
+        filterByRange(accountEntries.date, range),
+        filterByValue(accountEntries.tractorId, tractorId),
+      ),
+    )
+    .groupBy(accountEntries.tractorId)
+    .all();
+  const costs = database
+    .select({ tractorId: costEntries.tractorId, costsPaise: sumIntegers(costEntries.costPaise) })
+    .from(costEntries)
+    .where(and(filterByRange(costEntries.date, range), filterByValue(costEntries.tractorId, tractorId)))
+    .groupBy(costEntries.tractorId)
+    .having(({ costsPaise }) => sql`${costsPaise} > 0`)
+    .all();
+  const names = database.select({ id: tractors.id, name: tractors.name }).from(tractors).all();
+
+  return removeDuplicates([...earnings, ...costs].map((row) => row.tractorId))
+    .map((id) => {
+      const { revenuePaise = 0, writeOffsPaise = 0 } = earnings.find((row) => row.tractorId === id) ?? {};
+      const { costsPaise = 0 } = costs.find((row) => row.tractorId === id) ?? {};
+      return {
+        tractorId: id,
+        tractorName: names.find((tractor) => tractor.id === id)?.name ?? null,
+        revenuePaise,
+        costsPaise,
+        netProfitPaise: revenuePaise - writeOffsPaise - costsPaise,
+      };
+    })
+    .sort((first, second) => second.netProfitPaise - first.netProfitPaise);
+}
+
+/** Lists the implement with the most revenue first. The rows sum to the revenue of `range`. */
+export function loadRevenueByImplement({ database }: Ledger, range: DateRange): ImplementRevenue[] {
+  return database
+    .select({
+      implement: { id: farmImplements.id, kind: farmImplements.kind, name: farmImplements.name },
+      revenuePaise: REVENUE_PAISE,
+      sessionCount: sumIntegers(eq(kind, 'session')),
+    })
+    .from(accountEntries)
+    .leftJoin(farmImplements, eq(farmImplements.id, accountEntries.implementId))
+    .where(and(inArray(kind, [...BILLED_KINDS, 'discount']), filterByRange(accountEntries.date, range)))
+    .groupBy(farmImplements.id)
+    .orderBy(desc(REVENUE_PAISE))
+    .all();
+}

@@ -1,0 +1,64 @@
+import { and, between, count, countDistinct, gt, sql } from 'drizzle-orm';
+
+import type { Ledger } from '@/db/ledger';
+import { accountEntries, dailyTotals, farmerBalances } from '@/db/schema';
+import { memoizePerDatabase, sumIntegers } from '@/db/statements';
+import { AGING_BUCKETS, ALL_TIME, getAgingRange, type AgingBucket } from '@/domain/aging';
+import { toBusinessDate, type DateRange } from '@/domain/dates';
+
+export interface Dues {
+  outstandingPaise: number;
+  farmerCount: number;
+}
+
+export interface AgingBucketDues extends Dues {
+  bucket: AgingBucket;
+}
+
+const getStatements = memoizePerDatabase((database) => {
+  const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
+  return {
+    sumUnpaid: database
+      .select({ paise: sumIntegers(dailyTotals.unpaidPaise) })
+      .from(dailyTotals)
+      .where(between(dailyTotals.date, from, to))
+      .prepare(),
+    countOwing: database
+      .select({ count: count() })
+      .from(farmerBalances)
+      .where(gt(farmerBalances.balancePaise, 0))
+      .prepare(),
+    // The literal 0 lets SQLite use the partial index of unpaid charges.
+    countOwingInRange: database
+      .select({ count: countDistinct(accountEntries.farmerId) })
+      .from(accountEntries)
+      .where(and(sql`${accountEntries.unpaidPaise} > 0`, between(accountEntries.date, from, to)))
+      .prepare(),
+  };
+});
+
+/** Sums the unpaid remainders of the charges dated in `range`. */
+export function sumUnpaidPaise(ledger: Ledger, range: DateRange): number {
+  return getStatements(ledger.database).sumUnpaid.get({ ...range })?.paise ?? 0;
+}
+
+/** Equals the sum of positive balances: an advance hides no other farmer's debt. Archived farmers count. */
+export function loadOutstandingDues(ledger: Ledger): Dues {
+  return {
+    outstandingPaise: sumUnpaidPaise(ledger, ALL_TIME),
+    farmerCount: getStatements(ledger.database).countOwing.get()?.count ?? 0,
+  };
+}
+
+/** Splits today's outstanding dues by the age of each charge. A farmer can count in several buckets. */
+export function loadAgingBuckets(ledger: Ledger): AgingBucketDues[] {
+  const today = toBusinessDate(ledger.getNow());
+  return AGING_BUCKETS.map((bucket) => {
+    const range = getAgingRange(bucket, today);
+    return {
+      bucket,
+      outstandingPaise: sumUnpaidPaise(ledger, range),
+      farmerCount: getStatements(ledger.database).countOwingInRange.get({ ...range })?.count ?? 0,
+    };
+  });
+}

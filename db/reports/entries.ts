@@ -1,0 +1,120 @@
+import { and, eq, getTableColumns, gt, inArray, or, type SQL } from 'drizzle-orm';
+
+import type { Ledger } from '@/db/ledger';
+import {
+  buildKeyset,
+  buildPage,
+  filterByRange,
+  filterByValue,
+  getEntryKey,
+  type Page,
+  type PageRequest,
+} from '@/db/page';
+import { loadTotals } from '@/db/reports/totals';
+import { listAccountEntries, type AccountEntryDetails } from '@/db/repositories/accountEntries';
+import { accountEntries, costEntries, drivers, fuelFills, tractors, type CostEntry } from '@/db/schema';
+import { sumIntegers } from '@/db/statements';
+import { BILLED_KINDS, RECEIPT_KINDS } from '@/domain/allocation';
+import type { DateRange } from '@/domain/dates';
+import type { ExpenseCategory, PaymentMode } from '@/domain/entities';
+import { EMPTY_SUMS } from '@/domain/totals';
+
+export interface CostFilters {
+  range?: DateRange | null;
+  category?: ExpenseCategory | null;
+  tractorId?: string | null;
+}
+
+export interface CostEntryDetails extends CostEntry {
+  tractorName: string | null;
+  driverName: string | null;
+  /** `null` unless the source is a fuel fill. */
+  litres: string | null;
+}
+
+/** Lists the charges and discounts that sum to the revenue of `range`, newest first. */
+export function listRevenueEntries(
+  ledger: Ledger,
+  request: PageRequest & { range: DateRange; tractorId?: string | null; implementId?: string | null },
+): Page<AccountEntryDetails> {
+  const condition = and(
+    inArray(accountEntries.kind, [...BILLED_KINDS, 'discount']),
+    gt(accountEntries.amountPaise, 0),
+    filterByRange(accountEntries.date, request.range),
+    filterByValue(accountEntries.tractorId, request.tractorId),
+    filterByValue(accountEntries.implementId, request.implementId),
+  );
+  return listAccountEntries(ledger, condition, request);
+}
+
+/** Lists the payments and driver collections that sum to the amount received in `range`, newest first. */
+export function listReceiptEntries(
+  ledger: Ledger,
+  request: PageRequest & { range: DateRange; mode?: PaymentMode | null },
+): Page<AccountEntryDetails> {
+  const condition = and(
+    inArray(accountEntries.kind, RECEIPT_KINDS),
+    filterByRange(accountEntries.date, request.range),
+    filterByValue(accountEntries.mode, request.mode),
+  );
+  return listAccountEntries(ledger, condition, request);
+}
+
+function buildCostCondition({ range, category, tractorId }: CostFilters): SQL | undefined {
+  return and(
+    filterByRange(costEntries.date, range),
+    filterByValue(costEntries.category, category),
+    filterByValue(costEntries.tractorId, tractorId),
+  );
+}
+
+/**
+ * Lists the entries whose `costPaise` sums to the costs, newest first. `includeAllExpenses` adds the expenses
+ * that another record counts in full, so that they can still be opened.
+ */
+export function listCostEntries(
+  ledger: Ledger,
+  request: PageRequest & CostFilters & { includeAllExpenses?: boolean } = {},
+): Page<CostEntryDetails> {
+  const keyset = buildKeyset(getEntryKey(costEntries), 'desc', request);
+  const isListed = or(
+    gt(costEntries.costPaise, 0),
+    request.includeAllExpenses ? eq(costEntries.sourceType, 'expense') : undefined,
+  );
+  const rows = ledger.database
+    .select({
+      ...getTableColumns(costEntries),
+      tractorName: tractors.name,
+      driverName: drivers.name,
+      litres: fuelFills.litres,
+    })
+    .from(costEntries)
+    .leftJoin(tractors, eq(tractors.id, costEntries.tractorId))
+    .leftJoin(drivers, eq(drivers.id, costEntries.driverId))
+    .leftJoin(fuelFills, eq(fuelFills.id, costEntries.sourceId))
+    .where(and(buildCostCondition(request), isListed, keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.rowLimit)
+    .all();
+  return buildPage(rows, keyset, getEntryKey);
+}
+
+/** Sums the costs of `range` by category, for one tractor if `tractorId` is given. */
+export function loadCostsByCategory(
+  ledger: Ledger,
+  range: DateRange,
+  tractorId?: string | null,
+): Record<ExpenseCategory, number> {
+  if (!tractorId) return loadTotals(ledger, range).costsByCategory;
+
+  const rows = ledger.database
+    .select({ category: costEntries.category, costPaise: sumIntegers(costEntries.costPaise) })
+    .from(costEntries)
+    .where(buildCostCondition({ range, tractorId }))
+    .groupBy(costEntries.category)
+    .all();
+  return {
+    ...EMPTY_SUMS.costsByCategory,
+    ...Object.fromEntries(rows.map((row) => [row.category, row.costPaise])),
+  };
+}

@@ -1,0 +1,87 @@
+import { and, count, desc, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+
+import type { Ledger } from '@/db/ledger';
+import { filterByValue } from '@/db/page';
+import { deleteRecord, saveRecord, type PayloadInput } from '@/db/records';
+import { findFarmerBalance, findFarmerBalances, type FarmerBalance } from '@/db/repositories/farmerBalances';
+import { contracts, farmerBalances, farmerNameKeys, farmers } from '@/db/schema';
+import type { Farmer } from '@/domain/entities';
+import { buildSearchKeys } from '@/domain/searchKey';
+
+export interface Village {
+  name: string;
+  farmerCount: number;
+}
+
+type FarmerIdentity = Pick<PayloadInput<'farmer'>, 'name' | 'fatherName' | 'village' | 'phone'>;
+
+export class FarmerHasEntriesError extends Error {
+  override name = 'FarmerHasEntriesError';
+
+  constructor(farmerId: string) {
+    super(`Farmer ${farmerId} has account entries or contracts and cannot be deleted`);
+  }
+}
+
+export function saveFarmer(ledger: Ledger, input: PayloadInput<'farmer'>, id?: string): Farmer {
+  return saveRecord(ledger, 'farmer', input, id);
+}
+
+export function canDeleteFarmer(ledger: Ledger, farmerId: string): boolean {
+  const contract = ledger.database
+    .select({ id: contracts.id })
+    .from(contracts)
+    .where(and(eq(contracts.farmerId, farmerId), eq(contracts.deleted, false)))
+    .get();
+  return !contract && !findFarmerBalance(ledger, farmerId)?.entryCount;
+}
+
+export function deleteFarmer(ledger: Ledger, farmerId: string): void {
+  if (!canDeleteFarmer(ledger, farmerId)) throw new FarmerHasEntriesError(farmerId);
+  deleteRecord(ledger, 'farmer', farmerId);
+}
+
+/** Lists villages, the one with the most farmers first. */
+export function listVillages(ledger: Ledger): Village[] {
+  return ledger.database
+    .select({ name: sql<string>`${farmers.village}`, farmerCount: count() })
+    .from(farmers)
+    .innerJoin(farmerBalances, eq(farmerBalances.farmerId, farmers.id))
+    .where(isNotNull(farmers.village))
+    .groupBy(farmers.village)
+    .orderBy(desc(count()), farmers.village)
+    .all();
+}
+
+/** A blank value cannot tell two farmers apart. */
+function isBlankOrEquivalent(first: string | null | undefined, second: string | null): boolean {
+  if (!first || !second) return true;
+  const secondKeys = buildSearchKeys(second);
+  return buildSearchKeys(first).some((key) => secondKeys.includes(key));
+}
+
+/** Finds farmers with the same phone, or with the same name in any script and no differing village or father. */
+export function findDuplicateFarmers(
+  ledger: Ledger,
+  identity: FarmerIdentity,
+  excludedId?: string,
+): FarmerBalance[] {
+  const { database } = ledger;
+  const namesakeIds = database
+    .select({ id: farmerNameKeys.recordId })
+    .from(farmerNameKeys)
+    .where(inArray(farmerNameKeys.key, buildSearchKeys(identity.name)));
+  const candidates = database
+    .select({ id: farmers.id })
+    .from(farmers)
+    .where(or(inArray(farmers.id, namesakeIds), filterByValue(farmers.phone, identity.phone)))
+    .all();
+  const candidateIds = candidates.map(({ id }) => id).filter((id) => id !== excludedId);
+
+  return findFarmerBalances(ledger, candidateIds).filter(
+    ({ phone, village, fatherName }) =>
+      (phone !== null && phone === identity.phone) ||
+      (isBlankOrEquivalent(identity.village, village) &&
+        isBlankOrEquivalent(identity.fatherName, fatherName)),
+  );
+}

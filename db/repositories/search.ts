@@ -1,0 +1,35 @@
+import type { SQL } from 'drizzle-orm';
+
+import type { Ledger } from '@/db/ledger';
+import { DEFAULT_PAGE_SIZE } from '@/db/page';
+import { findFarmerBalances, type FarmerBalance } from '@/db/repositories/farmerBalances';
+import { findSessions, type SessionDetails } from '@/db/repositories/sessions';
+import { farmerSearchKeys, sessionSearchKeys } from '@/db/schema';
+import { parseSearchQuery, selectMatchingIds, selectNamePrefixIds } from '@/db/searchQuery';
+import { removeDuplicates } from '@/domain/collections';
+
+export interface SearchResults {
+  /** Matched by name, father's name, village or phone; names that start with the query come first. */
+  farmers: FarmerBalance[];
+  /** Matched by note, newest first. */
+  sessions: SessionDetails[];
+}
+
+function listIds(ledger: Ledger, query: SQL): string[] {
+  return ledger.database.values<[string]>(query).map(([id]) => id);
+}
+
+/** Returns up to `limit` farmers, archived ones included, and up to `limit` sessions. */
+export function searchLedger(ledger: Ledger, query: string, limit = DEFAULT_PAGE_SIZE): SearchResults {
+  const queryKeys = parseSearchQuery(query);
+  if (queryKeys.length === 0) return { farmers: [], sessions: [] };
+
+  const farmerIds = removeDuplicates([
+    ...listIds(ledger, selectNamePrefixIds(queryKeys, limit)),
+    ...listIds(ledger, selectMatchingIds(farmerSearchKeys, queryKeys, limit)),
+  ]);
+  return {
+    farmers: findFarmerBalances(ledger, farmerIds.slice(0, limit)),
+    sessions: findSessions(ledger, listIds(ledger, selectMatchingIds(sessionSearchKeys, queryKeys, limit))),
+  };
+}

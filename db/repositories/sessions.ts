@@ -1,0 +1,142 @@
+import { and, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
+
+import { InvalidRecordError } from '@/db/errors';
+import type { Ledger } from '@/db/ledger';
+import {
+  buildKeyset,
+  buildPage,
+  filterByRange,
+  filterByValue,
+  getEntryKey,
+  type Page,
+  type PageRequest,
+} from '@/db/page';
+import { parsePayload } from '@/db/payloads';
+import { saveRecord, type PayloadInput } from '@/db/records';
+import {
+  accountEntries,
+  farmers,
+  farmerSearchKeys,
+  farmImplements,
+  sessionSearchKeys,
+  tractors,
+  workSessions,
+} from '@/db/schema';
+import { parseSearchQuery, selectMatchingIds } from '@/db/searchQuery';
+import { isInJsonArray } from '@/db/statements';
+import { getPaidStatus, type PaidStatus } from '@/domain/allocation';
+import type { DateRange } from '@/domain/dates';
+import type { Implement, WorkSession } from '@/domain/entities';
+import { calculateSessionAmountPaise, type SessionWork } from '@/domain/sessionAmount';
+
+export type SessionInput = Omit<PayloadInput<'workSession'>, 'amountPaise'>;
+
+export interface SessionDetails extends WorkSession {
+  /** `null` until sync delivers the farmer. */
+  farmerName: string | null;
+  village: string | null;
+  tractorName: string | null;
+  implement: Pick<Implement, 'kind' | 'name'> | null;
+  unpaidPaise: number;
+  /** `null` for a contract session, which bills nothing. */
+  paidStatus: PaidStatus | null;
+}
+
+export interface SessionFilters {
+  /** Matches the session's note, and the farmer's name, father's name, village and phone. */
+  search?: string;
+  farmerId?: string | null;
+  tractorId?: string | null;
+  implementId?: string | null;
+  contractId?: string | null;
+  range?: DateRange | null;
+  paidStatus?: PaidStatus | null;
+}
+
+const { amountPaise, unpaidPaise } = accountEntries;
+const PAID_STATUS_CONDITIONS: Record<PaidStatus, SQL | undefined> = {
+  paid: and(eq(unpaidPaise, 0), isNull(accountEntries.contractId)),
+  partial: and(gt(unpaidPaise, 0), lt(unpaidPaise, amountPaise)),
+  unpaid: and(gt(unpaidPaise, 0), eq(unpaidPaise, amountPaise)),
+};
+
+/** Keeps only the measure that `unit` uses, and requires it. */
+function normalizeWork({ unit, quantity, durationMinutes, ratePaise }: SessionWork): SessionWork {
+  if (unit === 'fixed') return { unit, ratePaise, quantity: '1', durationMinutes: null };
+  if (unit === 'hour' && durationMinutes !== null)
+    return { unit, ratePaise, quantity: null, durationMinutes };
+  if (unit !== 'hour' && quantity !== null) return { unit, ratePaise, quantity, durationMinutes: null };
+  throw new InvalidRecordError('workSession', [unit === 'hour' ? 'durationMinutes' : 'quantity']);
+}
+
+/** Creates a session, or replaces the one with this `id`. The amount is calculated from the rate. */
+export function saveSession(ledger: Ledger, input: SessionInput, id?: string): WorkSession {
+  const session = parsePayload('workSession', { ...input, amountPaise: 0 });
+  const work = normalizeWork(session);
+  const amountPaise = calculateSessionAmountPaise(work);
+  return saveRecord(ledger, 'workSession', { ...session, ...work, amountPaise }, id);
+}
+
+function selectSessions(
+  ledger: Ledger,
+  condition: SQL | undefined,
+  request: PageRequest,
+): Page<SessionDetails> {
+  const keyset = buildKeyset(getEntryKey(workSessions), 'desc', request);
+  // CROSS JOIN keeps `workSessions` as the outer table, so that its index supplies the order.
+  // A deleted session has no account entry, so the join also excludes it.
+  const rows = ledger.database
+    .select({
+      ...getTableColumns(workSessions),
+      farmerName: farmers.name,
+      village: farmers.village,
+      tractorName: tractors.name,
+      implement: { kind: farmImplements.kind, name: farmImplements.name },
+      unpaidPaise,
+    })
+    .from(workSessions)
+    .crossJoin(accountEntries)
+    .leftJoin(farmers, eq(farmers.id, workSessions.farmerId))
+    .leftJoin(tractors, eq(tractors.id, workSessions.tractorId))
+    .leftJoin(farmImplements, eq(farmImplements.id, workSessions.implementId))
+    .where(and(eq(accountEntries.id, workSessions.id), condition, keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.rowLimit)
+    .all();
+  const sessions = rows.map((row) => ({
+    ...row,
+    paidStatus: row.contractId === null ? getPaidStatus(row.amountPaise, row.unpaidPaise) : null,
+  }));
+  return buildPage(sessions, keyset, getEntryKey);
+}
+
+function filterBySearch(search: string | undefined): SQL | undefined {
+  const queryKeys = parseSearchQuery(search);
+  if (queryKeys.length === 0) return undefined;
+  return sql`(${workSessions.farmerId} in (${selectMatchingIds(farmerSearchKeys, queryKeys)})
+    or ${workSessions.id} in (${selectMatchingIds(sessionSearchKeys, queryKeys)}))`;
+}
+
+/** Lists sessions, newest first. */
+export function listSessions(
+  ledger: Ledger,
+  request: SessionFilters & PageRequest = {},
+): Page<SessionDetails> {
+  const condition = and(
+    filterByValue(workSessions.farmerId, request.farmerId),
+    filterByValue(workSessions.tractorId, request.tractorId),
+    filterByValue(workSessions.implementId, request.implementId),
+    filterByValue(workSessions.contractId, request.contractId),
+    filterByRange(workSessions.date, request.range),
+    request.paidStatus ? PAID_STATUS_CONDITIONS[request.paidStatus] : undefined,
+    filterBySearch(request.search),
+  );
+  return selectSessions(ledger, condition, request);
+}
+
+/** Returns the sessions with these `ids`, newest first. */
+export function findSessions(ledger: Ledger, ids: readonly string[]): SessionDetails[] {
+  if (ids.length === 0) return [];
+  return selectSessions(ledger, isInJsonArray(workSessions.id, JSON.stringify(ids)), { limit: ids.length })
+    .items;
+}

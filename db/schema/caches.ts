@@ -1,0 +1,147 @@
+// Derived tables. They never sync, and only `db/caches/` writes them.
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { AccountEntryKind } from '@/domain/allocation';
+import type { DriverAccountKind } from '@/domain/driverAccount';
+import { EXPENSE_CATEGORIES, PAYMENT_MODES, type EntityType } from '@/domain/entities';
+
+const entryColumns = {
+  /** `sourceId`, with a suffix if the entry is one line of that record. */
+  id: text('id').primaryKey(),
+  sourceType: text('source_type').$type<EntityType>().notNull(),
+  sourceId: text('source_id').notNull(),
+  date: text('date').notNull(),
+  createdAt: text('created_at').notNull(),
+  amountPaise: integer('amount_paise').notNull(),
+};
+
+/** Every charge and credit of every farmer. A contract session is a charge of 0. */
+export const accountEntries = sqliteTable(
+  'account_entries',
+  {
+    ...entryColumns,
+    farmerId: text('farmer_id').notNull(),
+    kind: text('kind').$type<AccountEntryKind>().notNull(),
+    unpaidPaise: integer('unpaid_paise').notNull(),
+    mode: text('mode', { enum: PAYMENT_MODES }),
+    sessionId: text('session_id'),
+    milestoneId: text('milestone_id'),
+    contractId: text('contract_id'),
+    tractorId: text('tractor_id'),
+    implementId: text('implement_id'),
+    driverId: text('driver_id'),
+    /** A session's or adjustment's note, a payment's reference, or a milestone's title. */
+    note: text('note'),
+  },
+  (table) => [
+    index('account_entries_farmer').on(table.farmerId, table.date, table.createdAt),
+    index('account_entries_order').on(table.date, table.createdAt),
+    index('account_entries_unpaid')
+      .on(table.date, table.farmerId, table.unpaidPaise)
+      .where(sql`unpaid_paise > 0`),
+    index('account_entries_contract')
+      .on(table.contractId)
+      .where(sql`contract_id is not null`),
+  ],
+);
+
+/** Every fill, expense, settlement expense line and posted wage. */
+export const costEntries = sqliteTable(
+  'cost_entries',
+  {
+    ...entryColumns,
+    category: text('category', { enum: EXPENSE_CATEGORIES }).notNull(),
+    /** The part of `amountPaise` that no other entry counts. Totals sum this column. */
+    costPaise: integer('cost_paise').notNull(),
+    tractorId: text('tractor_id'),
+    driverId: text('driver_id'),
+    note: text('note'),
+  },
+  (table) => [
+    index('cost_entries_order').on(table.date, table.createdAt),
+    index('cost_entries_tractor').on(table.tractorId, table.date, table.createdAt),
+  ],
+);
+
+export const driverAccountEntries = sqliteTable(
+  'driver_account_entries',
+  {
+    ...entryColumns,
+    driverId: text('driver_id').notNull(),
+    kind: text('kind').$type<DriverAccountKind>().notNull(),
+    changePaise: integer('change_paise').notNull(),
+    note: text('note'),
+  },
+  (table) => [
+    index('driver_account_entries_driver').on(table.driverId, table.date, table.createdAt, table.changePaise),
+  ],
+);
+
+/** Entries whose money another record counts: a line or an expense, and its fill, expense or payment. */
+export const entryLinks = sqliteTable(
+  'entry_links',
+  {
+    id: text('id').primaryKey(),
+    sourceType: text('source_type').$type<EntityType>().notNull(),
+    sourceId: text('source_id').notNull(),
+    targetId: text('target_id').notNull(),
+  },
+  (table) => [
+    index('entry_links_source').on(table.sourceId),
+    index('entry_links_target').on(table.targetId, table.id),
+  ],
+);
+
+/** One row per listed farmer: one that is not deleted, or is deleted but still has entries. */
+export const farmerBalances = sqliteTable(
+  'farmer_balances',
+  {
+    farmerId: text('farmer_id').primaryKey(),
+    sortName: text('sort_name').notNull(),
+    balancePaise: integer('balance_paise').notNull(),
+    chargedPaise: integer('charged_paise').notNull(),
+    receivedPaise: integer('received_paise').notNull(),
+    oldestUnpaidDate: text('oldest_unpaid_date'),
+    entryCount: integer('entry_count').notNull(),
+    lastEntryDate: text('last_entry_date'),
+    /** The greatest `createdAt` of the farmer and their entries. */
+    lastActivityAt: text('last_activity_at').notNull(),
+  },
+  (table) => [
+    index('farmer_balances_name').on(table.sortName, table.farmerId),
+    index('farmer_balances_balance').on(table.balancePaise, table.lastActivityAt, table.farmerId),
+    index('farmer_balances_activity').on(table.lastActivityAt, table.farmerId),
+    index('farmer_balances_oldest_unpaid').on(table.oldestUnpaidDate),
+  ],
+);
+
+export const driverBalances = sqliteTable('driver_balances', {
+  driverId: text('driver_id').primaryKey(),
+  balancePaise: integer('balance_paise').notNull(),
+});
+
+/** The sums of each date's entries, so that a report reads one row per day however large the ledger is. */
+export const dailyTotals = sqliteTable('daily_totals', {
+  date: text('date').primaryKey(),
+  sessionCount: integer('session_count').notNull(),
+  billedPaise: integer('billed_paise').notNull(),
+  discountsPaise: integer('discounts_paise').notNull(),
+  writeOffsPaise: integer('write_offs_paise').notNull(),
+  openingDuesPaise: integer('opening_dues_paise').notNull(),
+  refundsPaise: integer('refunds_paise').notNull(),
+  unpaidPaise: integer('unpaid_paise').notNull(),
+  cashPaise: integer('cash_paise').notNull(),
+  upiPaise: integer('upi_paise').notNull(),
+  bankPaise: integer('bank_paise').notNull(),
+  inKindPaise: integer('in_kind_paise').notNull(),
+  dieselPaise: integer('diesel_paise').notNull(),
+  sparesPaise: integer('spares_paise').notNull(),
+  servicePaise: integer('service_paise').notNull(),
+  wagesPaise: integer('wages_paise').notNull(),
+  otherPaise: integer('other_paise').notNull(),
+});
+
+export type AccountEntry = typeof accountEntries.$inferSelect;
+export type CostEntry = typeof costEntries.$inferSelect;
+export type DriverAccountEntry = typeof driverAccountEntries.$inferSelect;

@@ -1,0 +1,49 @@
+import { and, getTableName, sql, type SQL } from 'drizzle-orm';
+
+import { farmerNameKeys, type farmerSearchKeys, type sessionSearchKeys } from '@/db/schema';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+import { buildSearchKeys } from '@/domain/searchKey';
+
+type SearchTable = typeof farmerSearchKeys | typeof sessionSearchKeys;
+
+const TRIGRAM_LENGTH = 3;
+const LAST_CODE_POINT = '\u{10FFFF}';
+
+/** Returns one key per spelling of `query`, or none if it is blank. FTS5 would end a string at a NUL. */
+export function parseSearchQuery(query: string | undefined): string[] {
+  const text = (query ?? '').slice(0, MAX_NAME_LENGTH).replaceAll('\0', ' ');
+  return buildSearchKeys(text).filter((key) => key !== '');
+}
+
+/** The trigram index serves words of three or more characters; `instr` tests shorter ones. */
+function selectKeyMatches(table: SearchTable, queryKey: string): SQL {
+  const words = queryKey.split(' ');
+  const indexedWords = words.filter((word) => [...word].length >= TRIGRAM_LENGTH);
+  const conditions = words
+    .filter((word) => !indexedWords.includes(word))
+    .map((word) => sql`instr(${table.keys}, ${word}) > 0`);
+  if (indexedWords.length === 0) {
+    return sql`select record_id, row_id from ${table} where ${and(...conditions)}`;
+  }
+
+  const ftsTable = sql.identifier(`${getTableName(table)}_fts`);
+  const phrases = indexedWords.map((word) => `"${word.replaceAll('"', '""')}"`).join(' ');
+  return sql`select record_id, ${ftsTable}.rowid as row_id
+    from ${ftsTable} cross join ${table} on ${table.rowId} = ${ftsTable}.rowid
+    where ${and(sql`${ftsTable} match ${phrases}`, ...conditions)}`;
+}
+
+/** Selects `record_id` of the rows that contain every word of one of `queryKeys`, most recently indexed first. */
+export function selectMatchingIds(table: SearchTable, queryKeys: readonly string[], limit = -1): SQL {
+  const matches = queryKeys.map((queryKey) => selectKeyMatches(table, queryKey));
+  return sql`select record_id from (${sql.join(matches, sql` union `)} order by row_id desc limit ${limit})`;
+}
+
+/** Selects `record_id` of the farmers whose name starts with one of `queryKeys`, in key order. Ids can repeat. */
+export function selectNamePrefixIds(queryKeys: readonly string[], limit = -1): SQL {
+  const matches = queryKeys.map(
+    (key) =>
+      sql`select record_id, key from ${farmerNameKeys} where key between ${key} and ${key + LAST_CODE_POINT}`,
+  );
+  return sql`select record_id from (${sql.join(matches, sql` union all `)} order by key limit ${limit})`;
+}
