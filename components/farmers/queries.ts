@@ -1,0 +1,59 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { type PagedQuery, useLedgerPages, useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
+import { type Cursor, DEFAULT_PAGE_SIZE } from '@/db/page';
+import {
+  countFarmers,
+  type FarmerBalance,
+  type FarmerCounts,
+  type FarmerFilters,
+  type FarmerSort,
+  findFarmerBalance,
+  listFarmerBalances,
+} from '@/db/repositories/farmerBalances';
+import { type FarmerLedgerEntry, loadFarmerLedger } from '@/db/repositories/farmerLedger';
+import { listVillages, type Village } from '@/db/repositories/farmers';
+
+const PICKER_OPTION_COUNT = 50;
+/** The entries that fit below the balance card, so the latest one is visible without scrolling. */
+const FIRST_LEDGER_PAGE_SIZE = 5;
+
+export function useFarmerList(request: FarmerFilters & { sort: FarmerSort }): PagedQuery<FarmerBalance> {
+  return useLedgerPages<FarmerBalance, Cursor>(['farmers', request], (ledger, cursor) =>
+    listFarmerBalances(ledger, { ...request, cursor }),
+  );
+}
+
+export function useFarmerCounts(filters: FarmerFilters): UseQueryResult<FarmerCounts> {
+  return useLedgerQuery(['farmerCounts', filters], (ledger) => countFarmers(ledger, filters));
+}
+
+/** Most recent first. An archived farmer appears only in a search. */
+export function useFarmerOptions(search: string): UseQueryResult<FarmerBalance[]> {
+  const archived = search === '' ? false : null;
+  return useLedgerQuery(
+    ['farmerOptions', search],
+    (ledger) =>
+      listFarmerBalances(ledger, { search, archived, sort: 'recent', limit: PICKER_OPTION_COUNT }).items,
+  );
+}
+
+export function useFarmerBalance(farmerId: string | null): UseQueryResult<FarmerBalance | null> {
+  return useLedgerQuery(['farmerBalance', farmerId], (ledger) =>
+    farmerId ? findFarmerBalance(ledger, farmerId) : null,
+  );
+}
+
+export function useVillages(): UseQueryResult<Village[]> {
+  return useLedgerQuery(['villages'], listVillages);
+}
+
+/** Newest first. */
+export function useFarmerLedger(farmerId: string): PagedQuery<FarmerLedgerEntry> {
+  return useLedgerPages<FarmerLedgerEntry, Cursor>(['farmerLedger', farmerId], (ledger, cursor) =>
+    loadFarmerLedger(ledger, farmerId, {
+      cursor,
+      limit: cursor ? DEFAULT_PAGE_SIZE : FIRST_LEDGER_PAGE_SIZE,
+    }),
+  );
+}
