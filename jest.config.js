@@ -3,11 +3,13 @@ process.env.TZ = 'Asia/Kolkata';
 
 const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
 const UNTRANSPILED_PACKAGES = [
+  '@lobehub/fluent-emoji-3d',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
   'gifted-charts-core',
   'immer',
   'react-redux',
+  'uuid',
 ];
 
 function createProject(name, testMatch) {
