@@ -2,7 +2,7 @@ const colors = require('./components/common/colors.json');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./{app,components,services}/**/*.{ts,tsx}', './dev/**/*.tsx'] },
+  content: { relative: true, files: ['./{app,components,services}/**/*.{ts,tsx}', './dev/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

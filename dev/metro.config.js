@@ -1,0 +1,11 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { createMetroConfig } = require('../createMetroConfig');
+
+// Metro cannot resolve the worker URLs inside sqlite-wasm, so the preview loads it as static files.
+const wasmDirectory = path.dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'));
+for (const fileName of ['sqlite3.js', 'sqlite3.wasm']) {
+  fs.cpSync(path.join(wasmDirectory, fileName), path.join(__dirname, 'public', fileName));
+}
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,72 @@
+import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
+import { sql } from 'drizzle-orm';
+
+import type { RootRoutes } from '@/app/routes';
+import { runWrite, saveRecord } from '@/db/records';
+import { addDemoLedger } from '@/dev/demo';
+import type { LaunchOptions } from '@/dev/preview/bridge';
+import { showControlPanel } from '@/dev/preview/controlPanel';
+import { createPreviewServices } from '@/dev/preview/createPreviewServices';
+import { previewOutputs, showOutput } from '@/dev/preview/outputs';
+import { previewStorage } from '@/dev/preview/phone';
+import { updatePreviewState } from '@/dev/preview/state';
+import { createWasmDatabaseFiles } from '@/dev/preview/wasmDatabaseFiles';
+import { trackOpenLedger } from '@/dev/trackOpenLedger';
+import type { Services } from '@/services/Services';
+import { savePreferences } from '@/store/preferencesStorage';
+
+/** Reads the `launch` query parameter and removes it, so that a reload does not apply it again. */
+function consumeLaunchOptions(): LaunchOptions {
+  const json = new URLSearchParams(location.search).get('launch');
+  history.replaceState(null, '', location.pathname);
+  return JSON.parse(json ?? '{}');
+}
+
+async function applyLaunchOptions({
+  language = 'en',
+  ledger = 'none',
+  phone = {},
+  storage = {},
+}: LaunchOptions): Promise<void> {
+  updatePreviewState(phone);
+  if (ledger !== 'none') await savePreferences(previewStorage, { language, hasFinishedOnboarding: true });
+  for (const [key, value] of Object.entries(storage)) await previewStorage.setItem(key, value);
+}
+
+/** Builds the browser's stand-ins, and connects them to the control panel and to `window.preview`. */
+export async function startPreview(navigation: NavigationContainerRef<RootRoutes>): Promise<Services> {
+  const options = consumeLaunchOptions();
+  await applyLaunchOptions(options);
+
+  const wasmDatabaseFiles = await createWasmDatabaseFiles();
+  const services = createPreviewServices(options, wasmDatabaseFiles);
+  let isDemoPending = options.ledger === 'demo';
+  const { databaseFiles, getOpenLedger } = trackOpenLedger(services, () => {
+    if (isDemoPending) addDemoLedger(getOpenLedger());
+    isDemoPending = false;
+  });
+
+  window.preview = {
+    outputs: [],
+    getRouteName: () => (navigation.isReady() ? navigation.getCurrentRoute()?.name : undefined),
+    navigate: (routeName, params) =>
+      navigation.dispatch(CommonActions.navigate(routeName, params, { pop: true })),
+    updatePhone: updatePreviewState,
+    saveRecords: (records) => {
+      const ledger = getOpenLedger();
+      runWrite(ledger, () =>
+        records.forEach(({ type, payload, id }) => saveRecord(ledger, type, payload, id)),
+      );
+    },
+    executeSql: (statement) => {
+      const ledger = getOpenLedger();
+      runWrite(ledger, () => ledger.database.run(sql.raw(statement)));
+    },
+    waitUntilPersisted: wasmDatabaseFiles.waitUntilPersisted,
+  };
+  previewOutputs.subscribe((output) => window.preview.outputs.push(output));
+  previewOutputs.subscribe(showOutput);
+  showControlPanel(() => addDemoLedger(getOpenLedger()));
+
+  return { ...services, databaseFiles };
+}

@@ -1,0 +1,43 @@
+import type { PickedContact } from '@/services/contacts/Contacts';
+import type { PermissionStatus } from '@/services/permission';
+import type { SpeechErrorCode } from '@/services/speech/Speech';
+import { createEmitter } from '@/services/subscription';
+
+/** The simulated phone. The control panel and the browser tests change it through `updatePreviewState`. */
+export interface PreviewState {
+  /** An ISO timestamp that stops the clock, or `null` for the real time. */
+  now: string | null;
+  isOnline: boolean;
+  /** The status of the camera, microphone, contacts and notification permissions. */
+  permission: PermissionStatus;
+  isSpeechAvailable: boolean;
+  speechTranscript: string;
+  speechError: SpeechErrorCode | null;
+  /** What the contact picker returns; `null` cancels it. */
+  contact: PickedContact | null;
+  isDiskFull: boolean;
+  /** Opening a database fails. */
+  hasOpenFault: boolean;
+  /** Every SELECT fails. */
+  hasReadFault: boolean;
+}
+
+export const previewState: PreviewState = {
+  now: null,
+  isOnline: true,
+  permission: 'granted',
+  isSpeechAvailable: true,
+  speechTranscript: 'Ramesh rotavator 3 acre 1200',
+  speechError: null,
+  contact: { name: 'Dattu Bhujbal', phoneNumbers: ['098220 45678'] },
+  isDiskFull: false,
+  hasOpenFault: false,
+  hasReadFault: false,
+};
+
+export const previewStateChanges = createEmitter<Partial<PreviewState>>();
+
+export function updatePreviewState(changes: Partial<PreviewState>): void {
+  Object.assign(previewState, changes);
+  previewStateChanges.emit(changes);
+}

@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+
+import { findContrastDefects } from '@/e2e/audit/findContrastDefects';
+import { findControlDefects } from '@/e2e/audit/findControlDefects';
+import { findOverflowDefects } from '@/e2e/audit/findOverflowDefects';
+import { CONTROL_SELECTOR } from '@/e2e/driver/AppDriver';
+
+/** Chromium logs every failed request, and the offline and error states fail theirs on purpose. */
+const API_FAILURE_PATTERN = /^(Failed to load resource|WebSocket connection).*\/api\//;
+
+export async function listConsoleErrors(page: Page): Promise<string[]> {
+  const consoleErrors = (await page.consoleMessages())
+    .filter((message) => message.type() === 'error')
+    .map((message) => `${message.text()} ${message.location().url}`)
+    .filter((text) => !API_FAILURE_PATTERN.test(text));
+  const uncaughtErrors = (await page.pageErrors()).map(String);
+  return [...consoleErrors, ...uncaughtErrors].map((text) => `console error: ${text.slice(0, 500)}`);
+}
+
+/** Returns a line for each defect on the current screen. */
+export async function auditScreen(page: Page): Promise<string[]> {
+  const texts = page
+    .getByText(/[\p{L}\p{N}]/u)
+    .or(page.locator('input:not([type=checkbox]), textarea'))
+    .filter({ visible: true });
+  const controls = page.locator(
+    `:is(${CONTROL_SELECTOR}):not([aria-hidden=true], [aria-hidden=true] *):visible`,
+  );
+  const formCount = await page.getByTestId('form-screen').filter({ visible: true }).count();
+  const adCount = await page.getByTestId('ad-banner').filter({ visible: true }).count();
+
+  const defects = [
+    ...(await texts.evaluateAll(findContrastDefects)),
+    ...(await controls.evaluateAll(findControlDefects)),
+    ...(await texts.or(controls).evaluateAll(findOverflowDefects)),
+    ...(await listConsoleErrors(page)),
+  ];
+  if (formCount > 0 && adCount > 0) defects.push('ad banner on a form');
+  return [...new Set(defects)];
+}
