@@ -1,35 +1,46 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 
+import { AccountManagerContext } from '@/components/account/useAccountManager';
 import { useServices } from '@/components/common/hooks/useServices';
-import { type Ledger, openLedger } from '@/db/ledger';
-import type { Services } from '@/services/Services';
+import { useAppDispatch } from '@/store';
+import { setSignInState } from '@/store/signInSlice';
+import { setSyncStatus } from '@/store/syncStatusSlice';
+import { AccountManager } from '@/sync/account/AccountManager';
+import type { LedgerFile } from '@/sync/account/ledgerFiles';
 
 import { LedgerScope } from './LedgerScope';
 import { StartupFailure } from './StartupFailure';
 
-export async function openUnownedLedger({ databaseFiles, clock, ids }: Services): Promise<Ledger> {
-  const { database, close } = await databaseFiles.open('ledger.db');
-  try {
-    return openLedger({ database, getNow: clock.getNow, createId: ids.createId });
-  } catch (error) {
-    close();
-    throw error;
-  }
-}
-
+/** Provides the current owner's ledger. Opening another owner's file remounts every screen. */
 export function LedgerProvider({ children }: PropsWithChildren): ReactElement | null {
   const services = useServices();
-  const [ledger, setLedger] = useState<Ledger | null>(null);
+  const dispatch = useAppDispatch();
+  const [accountManager, setAccountManager] = useState<AccountManager | null>(null);
+  const [file, setFile] = useState<LedgerFile | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
   useEffect(() => {
     if (failure) return;
-    openUnownedLedger(services).then(setLedger, (error: unknown) => {
+    const pendingManager = AccountManager.open(services, {
+      onFileChange: setFile,
+      onSignInChange: (state) => dispatch(setSignInState(state)),
+      onSyncStatusChange: (status) => dispatch(setSyncStatus(status)),
+    }).catch((error: unknown) => {
       services.crashReporter.reportError(error);
       setFailure({ error });
+      return null;
     });
-  }, [failure, services]);
+    void pendingManager.then(setAccountManager);
+    return () => void pendingManager.then((manager) => manager?.close());
+  }, [dispatch, failure, services]);
 
   if (failure) return <StartupFailure error={failure.error} onRetry={() => setFailure(null)} />;
-  return ledger && <LedgerScope ledger={ledger}>{children}</LedgerScope>;
+  if (!accountManager || !file) return null;
+  return (
+    <AccountManagerContext value={accountManager}>
+      <LedgerScope key={file.name} ledger={file.ledger}>
+        {children}
+      </LedgerScope>
+    </AccountManagerContext>
+  );
 }

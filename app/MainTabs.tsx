@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useSignInPrompt } from '@/components/account/signIn/useSignInPrompt';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 
 import { AppErrorBoundary } from './AppErrorBoundary';
@@ -10,6 +11,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactElement {
+  useSignInPrompt();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -9,8 +9,9 @@ import type { ComponentType, ReactElement, Ref } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { COLORS } from '@/components/common/theme';
-import { ONBOARDING_SCREENS } from '@/components/onboarding/routes';
+import { SIGNED_IN_ONBOARDING_SCREENS, SIGNED_OUT_ONBOARDING_SCREENS } from '@/components/onboarding/routes';
 import { useAppSelector } from '@/store';
+import { selectIsSignedIn } from '@/store/signInSlice';
 
 import { AppErrorBoundary } from './AppErrorBoundary';
 import { MainTabs } from './MainTabs';
@@ -36,6 +37,8 @@ interface RootNavigatorProps {
 
 export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactElement {
   const hasFinishedOnboarding = useAppSelector((state) => state.preferences.hasFinishedOnboarding);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const onboardingScreens = isSignedIn ? SIGNED_IN_ONBOARDING_SCREENS : SIGNED_OUT_ONBOARDING_SCREENS;
   const isMotionReduced = useReducedMotion();
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
@@ -50,7 +53,7 @@ export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactEleme
         )}
       >
         {renderScreens(
-          hasFinishedOnboarding ? { Tabs: () => MainTabs, ...STACK_SCREENS } : ONBOARDING_SCREENS,
+          hasFinishedOnboarding ? { Tabs: () => MainTabs, ...STACK_SCREENS } : onboardingScreens,
         )}
       </Stack.Navigator>
     </NavigationContainer>

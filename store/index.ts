@@ -10,8 +10,10 @@ import type { Services } from '@/services/Services';
 
 import { preferencesSlice } from './preferencesSlice';
 import { loadPreferences, savePreferences } from './preferencesStorage';
+import { signInSlice } from './signInSlice';
+import { syncStatusSlice } from './syncStatusSlice';
 
-const rootReducer = combineSlices(preferencesSlice);
+const rootReducer = combineSlices(preferencesSlice, signInSlice, syncStatusSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<RootState>;

@@ -20,7 +20,10 @@ export const preferencesSlice = createSlice({
     finishOnboarding(state) {
       state.hasFinishedOnboarding = true;
     },
+    restartOnboarding(state) {
+      state.hasFinishedOnboarding = false;
+    },
   },
 });
 
-export const { setLanguage, finishOnboarding } = preferencesSlice.actions;
+export const { setLanguage, finishOnboarding, restartOnboarding } = preferencesSlice.actions;

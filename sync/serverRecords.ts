@@ -1,6 +1,7 @@
 import type { ApiSchemas } from '@/api/client';
 import { ApiError } from '@/api/errors';
 import type { VersionedSyncRecord } from '@/db/syncRecords';
+import { groupItems } from '@/domain/collections';
 import { ENTITY_TYPES, type EntityType } from '@/domain/entities';
 
 /** Narrows `entityType`. An unknown type comes from a newer release, and skipping it would lose the record. */
@@ -15,11 +16,5 @@ export function parseServerRecord(record: ApiSchemas['ServerRecord']): Versioned
 export function groupByEntityType<Item extends { entityType: EntityType }>(
   items: readonly Item[],
 ): Map<EntityType, Item[]> {
-  const groups = new Map<EntityType, Item[]>();
-  for (const item of items) {
-    const group = groups.get(item.entityType) ?? [];
-    group.push(item);
-    groups.set(item.entityType, group);
-  }
-  return groups;
+  return groupItems(items, (item) => item.entityType);
 }

@@ -28,8 +28,16 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
 
 export interface UnsyncedCounts extends SyncIssueCounts {
   pendingCount: number;
+  totalCount: number;
 }
 
 export function countUnsyncedRecords(ledger: Ledger): UnsyncedCounts {
-  return { pendingCount: countPendingRecords(ledger), ...countSyncIssues(ledger) };
+  const pendingCount = countPendingRecords(ledger);
+  const { conflictCount, rejectedCount } = countSyncIssues(ledger);
+  return {
+    pendingCount,
+    conflictCount,
+    rejectedCount,
+    totalCount: pendingCount + conflictCount + rejectedCount,
+  };
 }

@@ -2,11 +2,11 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
-import { openUnownedLedger } from '@/app/LedgerProvider';
 import type { RootRoutes } from '@/app/routes';
 import type { Ledger } from '@/db/ledger';
 import type { Language } from '@/domain/language';
 import { savePreferences } from '@/store/preferencesStorage';
+import { openActiveLedgerFile } from '@/sync/account/ledgerFiles';
 import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
 
 interface RenderAppOptions<Seeded> {
@@ -28,7 +28,7 @@ export async function renderApp<Seeded = undefined>({
   if (!keepsPreferences)
     await savePreferences(services.settingsStorage, { language, hasFinishedOnboarding: true });
   // A second handle on the app's database file. The running app is not notified of writes made through it.
-  const ledger = await openUnownedLedger(services);
+  const { ledger } = await openActiveLedgerFile(services);
   const seeded = seedLedger?.(ledger) as Seeded;
 
   const navigationRef = createNavigationContainerRef<RootRoutes>();

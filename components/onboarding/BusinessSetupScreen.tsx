@@ -8,12 +8,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { TextField } from '@/components/common/form/TextField';
 import { Illustration } from '@/components/common/Illustration';
+import type { ScreenProps } from '@/components/common/navigation';
 import { UpiIdField } from '@/components/settings/UpiIdField';
 import { useProfileEditor } from '@/components/settings/useProfileEditor';
 import { useAppDispatch } from '@/store';
 import { finishOnboarding } from '@/store/preferencesSlice';
 
-export function BusinessSetupScreen(): ReactElement {
+export function BusinessSetupScreen({ navigation }: ScreenProps<'BusinessSetup'>): ReactElement {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const { profile, saveProfile } = useProfileEditor();
@@ -30,6 +31,7 @@ export function BusinessSetupScreen(): ReactElement {
   return (
     <FormScreen
       title={t('onboarding.business.title')}
+      hasBackButton={navigation.canGoBack()}
       form={form}
       saveLabel={t('onboarding.business.start')}
       saveVariant="accent"

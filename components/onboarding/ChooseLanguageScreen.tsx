@@ -30,7 +30,7 @@ export function ChooseLanguageScreen({ navigation }: ScreenProps<'ChooseLanguage
         <Button
           variant="accent"
           label={t('common.continue')}
-          onPress={() => navigation.navigate('BusinessSetup')}
+          onPress={() => navigation.navigate('OnboardingSignIn')}
         />
       </View>
     </SafeScreen>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AccountSettingsSection } from '@/components/account/AccountSettingsSection';
 import { AppText } from '@/components/common/AppText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useServices } from '@/components/common/hooks/useServices';
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactElement {
                 onPress={() => navigate('LanguageSettings')}
               />
             </View>
+            <AccountSettingsSection />
             <AppText variant="caption" className="mt-2 text-center">
               {t('settings.version', { version: device.appVersion })}
             </AppText>

@@ -58,7 +58,10 @@ export class AccountManager {
     this.client = createApiClient({
       baseUrl: services.apiBaseUrl,
       getToken: () => this.getToken(),
-      onUnauthorized: () => this.runInBackground(this.discardCredentials()),
+      onUnauthorized: () => {
+        this.runInBackground(this.discardCredentials());
+        this.publishSignInState();
+      },
     });
     this.unsubscribeFromForeground = services.appLifecycle.subscribeToForeground(() =>
       this.runInBackground(this.renewToken()),
@@ -162,7 +165,6 @@ export class AccountManager {
 
   private async discardCredentials(): Promise<void> {
     await this.stopSync();
-    this.publishSignInState();
     this.listeners.onSyncStatusChange(INITIAL_SYNC_STATUS);
     await deleteCredentials(this.services.secureStorage);
   }

@@ -1,0 +1,53 @@
+import { useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import type { IconName } from '@/components/common/Icon';
+import type { StatusTone } from '@/components/common/theme';
+import { useAppSelector } from '@/store';
+import { type BackupState, getBackupState } from '@/sync/backupState';
+import { countUnsyncedRecords, type UnsyncedCounts } from '@/sync/status';
+
+export interface BackupSummary extends UnsyncedCounts {
+  state: BackupState;
+  icon: IconName;
+  tone: StatusTone;
+  title: string;
+  message: string;
+}
+
+const APPEARANCES: Record<BackupState, Pick<BackupSummary, 'icon' | 'tone'>> = {
+  neverBackedUp: { icon: 'cloud-off-outline', tone: 'warning' },
+  signInNeeded: { icon: 'cloud-lock-outline', tone: 'warning' },
+  needsChoice: { icon: 'cloud-question', tone: 'warning' },
+  rejected: { icon: 'cloud-alert', tone: 'danger' },
+  offline: { icon: 'cloud-off-outline', tone: 'neutral' },
+  failed: { icon: 'cloud-alert', tone: 'danger' },
+  diskFull: { icon: 'cloud-alert', tone: 'danger' },
+  updateRequired: { icon: 'cellphone-arrow-down', tone: 'warning' },
+  waiting: { icon: 'cloud-upload-outline', tone: 'neutral' },
+  downloading: { icon: 'cloud-download-outline', tone: 'neutral' },
+  backedUp: { icon: 'cloud-check', tone: 'success' },
+};
+
+/** Describes the backup for Home, Settings and the status screen. It is `null` while the counts load. */
+export function useBackupSummary(): BackupSummary | null {
+  const { t, format } = useLocalizer();
+  const signInStatus = useAppSelector((state) => state.signIn.status);
+  const syncStatus = useAppSelector((state) => state.syncStatus);
+  const { data: counts } = useLedgerQuery(['unsyncedCounts'], countUnsyncedRecords);
+  if (!counts) return null;
+
+  const state = getBackupState(signInStatus, syncStatus, counts);
+  const pendingTotal = format.number(counts.pendingCount);
+  const isWaitingOffline = state === 'offline' && counts.pendingCount > 0;
+  return {
+    ...counts,
+    ...APPEARANCES[state],
+    state,
+    title: t(isWaitingOffline ? 'account.states.offline.waitingTitle' : `account.states.${state}.title`, {
+      pendingTotal,
+    }),
+    message: t(state === 'diskFull' ? 'common.diskFull' : `account.states.${state}.message`, {
+      downloadedTotal: format.number(syncStatus.downloadedCount),
+    }),
+  };
+}
