@@ -1,0 +1,31 @@
+import { html, renderDocument, renderSection, type SafeHtml } from '@/documents/layout';
+import type { Localizer } from '@/i18n/localizer';
+
+import type { AgreementData } from './agreementData';
+import { buildClauses, type Clause } from './clauses';
+import { renderAttestation } from './parties';
+
+const REFERENCE_LENGTH = 8;
+
+function renderClause({ title, paragraphs, attachment }: Clause, index: number): SafeHtml {
+  const content = [paragraphs.map((paragraph) => html`<p class="paragraph">${paragraph}</p>`), attachment];
+  return renderSection(`${index + 1}. ${title}`, content);
+}
+
+/** Renders the HTML of the agreement that both parties sign. */
+export async function renderAgreement(data: AgreementData, localizer: Localizer): Promise<string> {
+  const { t, format, language } = localizer;
+  const { id, date, status } = data.contract;
+  const clauses = await buildClauses(data, localizer);
+  const reference = t('agreement.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase(), date: format.date(date) });
+  const notice = (status === 'draft' || status === 'cancelled') && html`<section class="panel danger"><strong>${t(`agreement.${status}Notice`)}</strong></section>`;
+
+  return renderDocument({
+    language,
+    issuer: data.issuer,
+    title: t('agreement.title'),
+    subtitle: reference,
+    body: [notice, html`<section class="blank-box secondary">${t('agreement.stamp')}</section>`, clauses.map(renderClause), renderAttestation(data, localizer)],
+    footer: `${t('agreement.title')} · ${reference}`,
+  });
+}
