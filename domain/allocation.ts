@@ -40,8 +40,8 @@ export interface AccountSummary {
 export const PAID_STATUSES = ['unpaid', 'partial', 'paid'] as const;
 export type PaidStatus = (typeof PAID_STATUSES)[number];
 
-interface Remainder {
-  entry: AllocatableEntry;
+interface Remainder<Entry = AllocatableEntry> {
+  entry: Entry;
   paise: number;
 }
 
@@ -67,18 +67,14 @@ function offsetRemainders(source: { paise: number }, targets: readonly Remainder
   }
 }
 
-/**
- * Applies one farmer's credits to their charges. `entries` must be oldest first, and the result keeps that order.
- * A refund cancels the latest credits before it, a linked credit covers what it links, and the rest covers the
- * oldest charge first.
- */
-export function allocateCredits<Entry extends AllocatableEntry>(
+/** Returns what remains of each entry after refunds and linked credits are applied. */
+export function applyRefundsAndLinks<Entry extends AllocatableEntry>(
   entries: readonly Entry[],
-): Allocation<Entry>[] {
+): Record<'remainders' | 'charges' | 'credits', Remainder<Entry>[]> {
   const remainders = entries.map((entry) => ({ entry, paise: entry.amountPaise }));
   const charges = remainders.filter(({ entry }) => isCharge(entry.kind));
 
-  const credits: Remainder[] = [];
+  const credits: Remainder<Entry>[] = [];
   for (const remainder of remainders) {
     if (remainder.entry.kind === 'refund') offsetRemainders(remainder, [...credits].reverse());
     else if (!isCharge(remainder.entry.kind)) credits.push(remainder);
@@ -90,7 +86,18 @@ export function allocateCredits<Entry extends AllocatableEntry>(
       offsetRemainders(credit, linkedCharges);
     }
   }
+  return { remainders, charges, credits };
+}
 
+/**
+ * Applies one farmer's credits to their charges. `entries` must be oldest first, and the result keeps that order.
+ * A refund cancels the latest credits before it, a linked credit covers what it links, and the rest covers the
+ * oldest charge first.
+ */
+export function allocateCredits<Entry extends AllocatableEntry>(
+  entries: readonly Entry[],
+): Allocation<Entry>[] {
+  const { remainders, charges, credits } = applyRefundsAndLinks(entries);
   offsetRemainders({ paise: sumPaise(credits.map(({ paise }) => paise)) }, charges);
   return remainders.map(({ entry, paise }) => ({ entry, unpaidPaise: isCharge(entry.kind) ? paise : 0 }));
 }

@@ -5,9 +5,19 @@ import { deriveContractState, listContractActions } from './contractState';
 const [FIRST, SECOND] = buildMilestones(['50', '50']);
 const DONE = { doneDate: '2026-11-08', billedPaise: 5_000_000 };
 
-function deriveState({ tokenPaidPaise = 2_000_000, unpaid = {}, today = '2026-11-09', ...overrides }) {
-  const coverage = { tokenPaidPaise, unpaidPaiseByChargeId: new Map(Object.entries<number>(unpaid)) };
-  return deriveContractState(buildContractPayload({ status: 'locked', ...overrides }), coverage, today);
+function deriveState({
+  sessionCount = 0,
+  tokenPaidPaise = 2_000_000,
+  unpaid = {},
+  today = '2026-11-09',
+  ...overrides
+}) {
+  const activity = {
+    sessionCount,
+    tokenPaidPaise,
+    unpaidPaiseByChargeId: new Map(Object.entries<number>(unpaid)),
+  };
+  return deriveContractState(buildContractPayload({ status: 'locked', ...overrides }), activity, today);
 }
 
 describe('deriveContractState', () => {
@@ -66,6 +76,12 @@ describe('listContractActions', () => {
     const state = deriveState({ tokenPaidPaise: 0, milestones: [{ ...FIRST, ...DONE }, SECOND] });
 
     expect(listContractActions(state)).not.toContain('cancel');
+  });
+
+  it('offers closing instead of cancelling once a session is linked', () => {
+    const state = deriveState({ tokenPaidPaise: 0, sessionCount: 1 });
+
+    expect(listContractActions(state)).toEqual(['recordToken', 'revertMilestone', 'close']);
   });
 
   it('does not allow editing locked terms', () => {

@@ -20,8 +20,9 @@ export type ContractAction =
   | 'markDefaulted'
   | 'reopen';
 
-/** What the farmer's credits have paid of one contract. */
-export interface ContractCoverage {
+/** What the farmer's account holds for one contract. */
+export interface ContractActivity {
+  sessionCount: number;
   /** The sum of the payments that are linked to the contract and to no milestone. */
   tokenPaidPaise: number;
   /** The unpaid remainder by charge id: a milestone id, or the contract id for the closing charge. */
@@ -40,6 +41,7 @@ export interface MilestoneState extends Milestone {
 export interface ContractState {
   status: ContractStatus;
   milestones: MilestoneState[];
+  sessionCount: number;
   tokenPaidPaise: number;
   tokenUnpaidPaise: number;
   billedPaise: number;
@@ -58,11 +60,11 @@ function deriveMilestoneStatus(
 
 function deriveMilestoneStates(
   contract: Payload<'contract'>,
-  coverage: ContractCoverage,
+  activity: ContractActivity,
   today: BusinessDate,
 ): MilestoneState[] {
   return calculateMilestoneShares(contract).map((milestone) => {
-    const unpaidPaise = coverage.unpaidPaiseByChargeId.get(milestone.id) ?? 0;
+    const unpaidPaise = activity.unpaidPaiseByChargeId.get(milestone.id) ?? 0;
     const status = deriveMilestoneStatus(milestone, unpaidPaise, contract.status);
     const isOpen = status === 'done' || (status === 'pending' && contract.status === 'locked');
     const overdueDays = isOpen ? Math.max(0, countDaysBetween(milestone.dueDate, today)) : 0;
@@ -89,15 +91,16 @@ export function calculateBilledPaise(contract: Payload<'contract'>): number {
 
 export function deriveContractState(
   contract: Payload<'contract'>,
-  coverage: ContractCoverage,
+  activity: ContractActivity,
   today: BusinessDate,
 ): ContractState {
-  const { tokenPaidPaise, unpaidPaiseByChargeId } = coverage;
-  const milestones = deriveMilestoneStates(contract, coverage, today);
+  const { sessionCount, tokenPaidPaise, unpaidPaiseByChargeId } = activity;
+  const milestones = deriveMilestoneStates(contract, activity, today);
   const billedPaise = calculateBilledPaise(contract);
   return {
     status: deriveContractStatus(contract.status, milestones, tokenPaidPaise),
     milestones,
+    sessionCount,
     tokenPaidPaise,
     tokenUnpaidPaise: Math.max(0, contract.tokenAdvancePaise - tokenPaidPaise),
     billedPaise,
@@ -116,8 +119,8 @@ export function listContractActions(state: ContractState): ContractAction[] {
     case 'draft':
       return ['lock', 'edit', 'cancel', 'delete'];
     case 'locked':
-      // Deleting the token payment returns a contract to `locked` with its billed milestones intact.
-      return state.billedPaise > 0
+      // Cancelling bills nothing, so a contract with recorded work is closed instead.
+      return state.billedPaise > 0 || state.sessionCount > 0
         ? ['recordToken', 'revertMilestone', 'close', ...defaultActions]
         : ['recordToken', 'cancel', ...defaultActions];
     case 'active':

@@ -47,13 +47,9 @@ export interface CreditScore {
   components: Record<CreditComponentName, CreditComponent>;
 }
 
-function calculateMaxPoints(name: CreditComponentName): number {
-  return (MAX_CREDIT_SCORE - MIN_CREDIT_SCORE) * COMPONENT_WEIGHTS[name];
-}
-
 function buildComponent(name: CreditComponentName, actual: number, target: number): CreditComponent {
   const ratio = target > 0 ? clampRatio(actual / target) : 0;
-  const maxPoints = calculateMaxPoints(name);
+  const maxPoints = (MAX_CREDIT_SCORE - MIN_CREDIT_SCORE) * COMPONENT_WEIGHTS[name];
   return {
     ratio,
     maxPoints,
@@ -62,8 +58,17 @@ function buildComponent(name: CreditComponentName, actual: number, target: numbe
   };
 }
 
-export function calculateRecoverablePaise({ turnoverPaise, openingDuesPaise }: RecoveryInput): number {
+function calculateRecoverablePaise({ turnoverPaise, openingDuesPaise }: RecoveryInput): number {
   return turnoverPaise + openingDuesPaise;
+}
+
+function buildRecoveryComponent(input: RecoveryInput): CreditComponent {
+  return buildComponent('recovery', input.netReceiptsPaise, calculateRecoverablePaise(input));
+}
+
+/** Returns `null` when nothing was recoverable; the credit score counts that case as 0. */
+export function calculateRecoveryRate(input: RecoveryInput): number | null {
+  return calculateRecoverablePaise(input) > 0 ? buildRecoveryComponent(input).ratio : null;
 }
 
 export function getCreditBand(score: number): CreditBand {
@@ -73,7 +78,7 @@ export function getCreditBand(score: number): CreditBand {
 export function calculateCreditScore(input: CreditScoreInput): CreditScore {
   const components = {
     turnover: buildComponent('turnover', input.turnoverPaise, TARGET_TURNOVER_PAISE),
-    recovery: buildComponent('recovery', input.netReceiptsPaise, calculateRecoverablePaise(input)),
+    recovery: buildRecoveryComponent(input),
     consistency: buildComponent('consistency', input.activeMonthCount, input.monthCount),
   };
   const points = Object.values(components).reduce(

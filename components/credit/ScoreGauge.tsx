@@ -1,6 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { Easing, ReduceMotion, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
@@ -19,7 +25,11 @@ const ARC_PROPS = {
   strokeLinecap: 'round',
 } as const;
 
-const ANIMATION_CONFIG = { duration: 900, easing: Easing.out(Easing.cubic), reduceMotion: ReduceMotion.System };
+const ANIMATION_CONFIG = {
+  duration: 900,
+  easing: Easing.out(Easing.cubic),
+  reduceMotion: ReduceMotion.System,
+};
 
 const ARC_COLORS: Record<StatusTone, string> = {
   neutral: COLORS.primary,
@@ -42,7 +52,14 @@ interface ScoreGaugeProps {
 }
 
 /** A half-circle gauge. Its arc grows to `score`, or jumps to it when the system reduces motion. */
-export function ScoreGauge({ score, minScore, maxScore, rating, tone, accessibilityLabel }: ScoreGaugeProps): ReactElement {
+export function ScoreGauge({
+  score,
+  minScore,
+  maxScore,
+  rating,
+  tone,
+  accessibilityLabel,
+}: ScoreGaugeProps): ReactElement {
   const targetRatio = clampRatio((score - minScore) / (maxScore - minScore));
   const ratio = useSharedValue(0);
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: ARC_LENGTH * (1 - ratio.get()) }));
@@ -56,16 +73,32 @@ export function ScoreGauge({ score, minScore, maxScore, rating, tone, accessibil
       <View style={{ width: WIDTH, height: HEIGHT }}>
         <Svg width={WIDTH} height={HEIGHT}>
           <Path {...ARC_PROPS} stroke={COLORS.border} />
-          <AnimatedPath {...ARC_PROPS} stroke={ARC_COLORS[tone]} strokeDasharray={[ARC_LENGTH, 2 * ARC_LENGTH]} animatedProps={animatedProps} />
+          <AnimatedPath
+            {...ARC_PROPS}
+            stroke={ARC_COLORS[tone]}
+            strokeDasharray={[ARC_LENGTH, 2 * ARC_LENGTH]}
+            animatedProps={animatedProps}
+          />
         </Svg>
-        <AppText variant="display" allowFontScaling={false} style={{ fontSize: 48, lineHeight: 56 }} className="absolute inset-x-0 bottom-4 text-center">
+        <AppText
+          variant="display"
+          allowFontScaling={false}
+          style={{ fontSize: 48, lineHeight: 56 }}
+          className="absolute inset-x-0 bottom-4 text-center"
+        >
           {score}
         </AppText>
       </View>
       <View className="-mt-5 w-[248px] flex-row">
-        <AppText variant="caption" className="mt-6 w-12 text-center">{minScore}</AppText>
-        <AppText variant="strong" tone={tone} className="flex-1 text-center">{rating}</AppText>
-        <AppText variant="caption" className="mt-6 w-12 text-center">{maxScore}</AppText>
+        <AppText variant="caption" className="mt-6 w-12 text-center">
+          {minScore}
+        </AppText>
+        <AppText variant="strong" tone={tone} className="flex-1 text-center">
+          {rating}
+        </AppText>
+        <AppText variant="caption" className="mt-6 w-12 text-center">
+          {maxScore}
+        </AppText>
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { refreshOpeningDuePortions } from '@/db/caches/openingDuePortions';
 import type { Database } from '@/db/database';
 import { accountEntries, farmerBalances, farmers } from '@/db/schema';
 import { isInJsonArray, memoizePerDatabase, updateColumnValues, upsertRows } from '@/db/statements';
@@ -79,5 +80,6 @@ export function refreshFarmerAccounts(database: Database, farmerIds: readonly st
     });
   }
   upsertRows(database, farmerBalances, balances);
+  refreshOpeningDuePortions(database, farmerIds, entriesByFarmer);
   return changes.map(({ entry }) => entry.date);
 }

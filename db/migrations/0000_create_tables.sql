@@ -448,6 +448,15 @@ CREATE TABLE `sync_issues` (
 	`error` text
 );
 --> statement-breakpoint
+CREATE TABLE `opening_due_portions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`farmer_id` text NOT NULL,
+	`paid_date` text,
+	`amount_paise` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `opening_due_portions_farmer` ON `opening_due_portions` (`farmer_id`);--> statement-breakpoint
+CREATE INDEX `opening_due_portions_paid_date` ON `opening_due_portions` (`paid_date`,`amount_paise`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,

@@ -6,5 +6,6 @@ export * from './farmerAccount';
 export * from './fleet';
 export * from './fuelIntervals';
 export * from './local';
+export * from './openingDuePortions';
 export * from './profile';
 export * from './search';

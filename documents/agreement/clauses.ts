@@ -23,7 +23,10 @@ function renderScope(contract: Contract, { t, format }: Localizer): SafeHtml {
   return renderDetails([
     { label: t('agreement.scope.work'), value: [contract.title, contract.scope].filter(Boolean).join('\n') },
     { label: t('agreement.scope.land'), value: contract.landDescription ?? '' },
-    { label: t('agreement.scope.quantity'), value: contract.unit === 'fixed' ? null : format.quantity(contract.area, contract.unit) },
+    {
+      label: t('agreement.scope.quantity'),
+      value: contract.unit === 'fixed' ? null : format.quantity(contract.area, contract.unit),
+    },
   ]);
 }
 
@@ -57,19 +60,49 @@ function renderMilestoneTable(contract: Contract, { t, format }: Localizer): Saf
 export async function buildClauses(data: AgreementData, localizer: Localizer): Promise<Clause[]> {
   const { t, format, language } = localizer;
   const { contract } = data;
-  const price = { amount: format.rupees(contract.totalValuePaise), words: await formatAmountInWords(contract.totalValuePaise, language) };
-  const token = { amount: format.rupees(contract.tokenAdvancePaise), words: await formatAmountInWords(contract.tokenAdvancePaise, language) };
+  const price = {
+    amount: format.rupees(contract.totalValuePaise),
+    words: await formatAmountInWords(contract.totalValuePaise, language),
+  };
+  const token = {
+    amount: format.rupees(contract.tokenAdvancePaise),
+    words: await formatAmountInWords(contract.tokenAdvancePaise, language),
+  };
 
   return [
-    { title: t('agreement.parties.title'), paragraphs: [t('agreement.parties.text', { date: format.date(contract.date) })], attachment: renderParties(data, localizer) },
-    { title: t('agreement.scope.title'), paragraphs: [t('agreement.scope.text')], attachment: renderScope(contract, localizer) },
+    {
+      title: t('agreement.parties.title'),
+      paragraphs: [t('agreement.parties.text', { date: format.date(contract.date) })],
+      attachment: renderParties(data, localizer),
+    },
+    {
+      title: t('agreement.scope.title'),
+      paragraphs: [t('agreement.scope.text')],
+      attachment: renderScope(contract, localizer),
+    },
     { title: t('agreement.price.title'), paragraphs: [t('agreement.price.text', price)] },
-    { title: t('agreement.token.title'), paragraphs: [t('agreement.token.text', token), t('agreement.token.withdrawal', { days: SETTLEMENT_DAYS })] },
-    { title: t('agreement.milestones.title'), paragraphs: [t('agreement.milestones.text')], attachment: renderMilestoneTable(contract, localizer) },
+    {
+      title: t('agreement.token.title'),
+      paragraphs: [
+        t('agreement.token.text', token),
+        t('agreement.token.withdrawal', { days: SETTLEMENT_DAYS }),
+      ],
+    },
+    {
+      title: t('agreement.milestones.title'),
+      paragraphs: [t('agreement.milestones.text')],
+      attachment: renderMilestoneTable(contract, localizer),
+    },
     { title: t('agreement.diesel.title'), paragraphs: [t(`agreement.diesel.${contract.dieselSupplier}`)] },
     { title: t('agreement.weather.title'), paragraphs: [t('agreement.weather.text')] },
-    { title: t('agreement.default.title'), paragraphs: [t('agreement.default.text', { days: DEFAULT_THRESHOLD_DAYS })] },
-    { title: t('agreement.termination.title'), paragraphs: [t('agreement.termination.text', { days: SETTLEMENT_DAYS })] },
+    {
+      title: t('agreement.default.title'),
+      paragraphs: [t('agreement.default.text', { days: DEFAULT_THRESHOLD_DAYS })],
+    },
+    {
+      title: t('agreement.termination.title'),
+      paragraphs: [t('agreement.termination.text', { days: SETTLEMENT_DAYS })],
+    },
     { title: t('agreement.disputes.title'), paragraphs: [t('agreement.disputes.text')] },
   ];
 }

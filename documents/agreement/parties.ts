@@ -33,12 +33,20 @@ export function renderAttestation({ issuer, farmer }: AgreementData, { t }: Loca
     return html`<div>
       <strong>${role}</strong>
       <div class="blank-box secondary">${t('agreement.signature')}</div>
-      ${renderDetails([{ label: t('common.name'), value: name ?? '' }, { label: extraLabel, value: '' }])}
+      ${renderDetails([
+        { label: t('common.name'), value: name ?? '' },
+        { label: extraLabel, value: '' },
+      ])}
     </div>`;
   }
 
-  const parties = [renderSignatory(t('agreement.contractor'), issuer.ownerName, t('common.date')), renderSignatory(t('common.farmer'), farmer.name, t('common.date'))];
-  const witnesses = [1, 2].map((number) => renderSignatory(t('agreement.witness', { number }), null, t('agreement.address')));
+  const parties = [
+    renderSignatory(t('agreement.contractor'), issuer.ownerName, t('common.date')),
+    renderSignatory(t('common.farmer'), farmer.name, t('common.date')),
+  ];
+  const witnesses = [1, 2].map((number) =>
+    renderSignatory(t('agreement.witness', { number }), null, t('agreement.address')),
+  );
   return html`<section class="unbroken">
     <p><strong>${t('agreement.attestation')}</strong></p>
     <section class="columns">${parties}</section>

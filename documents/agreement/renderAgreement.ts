@@ -17,15 +17,25 @@ export async function renderAgreement(data: AgreementData, localizer: Localizer)
   const { t, format, language } = localizer;
   const { id, date, status } = data.contract;
   const clauses = await buildClauses(data, localizer);
-  const reference = t('agreement.reference', { reference: id.slice(0, REFERENCE_LENGTH).toUpperCase(), date: format.date(date) });
-  const notice = (status === 'draft' || status === 'cancelled') && html`<section class="panel danger"><strong>${t(`agreement.${status}Notice`)}</strong></section>`;
+  const reference = t('agreement.reference', {
+    reference: id.slice(0, REFERENCE_LENGTH).toUpperCase(),
+    date: format.date(date),
+  });
+  const notice =
+    (status === 'draft' || status === 'cancelled') &&
+    html`<section class="panel danger"><strong>${t(`agreement.${status}Notice`)}</strong></section>`;
 
   return renderDocument({
     language,
     issuer: data.issuer,
     title: t('agreement.title'),
     subtitle: reference,
-    body: [notice, html`<section class="blank-box secondary">${t('agreement.stamp')}</section>`, clauses.map(renderClause), renderAttestation(data, localizer)],
+    body: [
+      notice,
+      html`<section class="blank-box secondary">${t('agreement.stamp')}</section>`,
+      clauses.map(renderClause),
+      renderAttestation(data, localizer),
+    ],
     footer: `${t('agreement.title')} · ${reference}`,
   });
 }

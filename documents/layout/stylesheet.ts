@@ -160,6 +160,18 @@ export const STYLESHEET = html`<style>
     padding-top: 4pt;
     border-top: 0.75pt solid #070707;
   }
+  .blank-box {
+    height: 22mm;
+    padding: 4pt 8pt;
+    border: 0.75pt dashed #8e8e8e;
+    border-radius: 6pt;
+  }
+  .paragraph {
+    margin: 4pt 0;
+  }
+  .unbroken {
+    break-inside: avoid;
+  }
   .qr-code {
     flex: none;
     width: 44mm;
