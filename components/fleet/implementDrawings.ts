@@ -5,7 +5,7 @@ export interface ImplementDrawing {
   /** Closed subpaths, outlined and filled with the accent colour. */
   bodyPath: string;
   /** Open subpaths, outlined only. */
-  linePath: string;
+  linePath?: string;
   wheels: { cx: number; cy: number; r: number }[];
 }
 
@@ -63,7 +63,6 @@ export const IMPLEMENT_DRAWINGS: Record<ImplementKind, ImplementDrawing> = {
   custom: {
     bodyPath:
       'M21 5h6l1 5 3 1.5 4.5-3 4 4-3 4.5 1.5 3 5 1v6l-5 1-1.5 3 3 4.5-4 4-4.5-3-3 1.5-1 5h-6l-1-5-3-1.5-4.5 3-4-4 3-4.5L10 28l-5-1v-6l5-1 1.5-3-3-4.5 4-4 4.5 3L20 10z',
-    linePath: '',
     wheels: [{ cx: 24, cy: 24, r: 6.5 }],
   },
 };

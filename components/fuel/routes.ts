@@ -1,8 +1,29 @@
 import type { ScreenMap } from '@/components/common/navigation';
+import type { CapturedImage } from '@/services/photos/Photos';
+
+/** The values read from a fuel bill. */
+export interface FuelFillPrefill {
+  date?: string | null;
+  litres?: string | null;
+  pricePerLitrePaise?: number | null;
+  totalPaise?: number | null;
+  /** A compressed image, which is attached when the fill is saved. */
+  photo?: CapturedImage;
+  /** The fields that the owner is asked to compare with the bill. */
+  uncertainFields?: ('date' | 'litres' | 'pricePerLitrePaise' | 'totalPaise')[];
+}
+
+export interface FuelFillFormParams {
+  fillId?: string;
+  tractorId?: string;
+  /** The farmer who supplied the diesel. */
+  farmerId?: string;
+  prefill?: FuelFillPrefill;
+}
 
 export type FuelRoutes = {
   Fuel: { tractorId?: string } | undefined;
-  FuelFillForm: { fillId?: string; tractorId?: string } | undefined;
+  FuelFillForm: FuelFillFormParams | undefined;
 };
 
 export const FUEL_SCREENS: Partial<ScreenMap<FuelRoutes>> = {};
