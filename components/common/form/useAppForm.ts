@@ -11,14 +11,21 @@ import { createFieldSchemas, type FieldSchemas } from './fieldSchemas';
 export type AppForm<Values extends FieldValues, Output> = UseFormReturn<Values, unknown, Output>;
 
 export function useAppForm<Values extends FieldValues, Output>(
-  createSchema: (fields: FieldSchemas, localizer: Localizer) => z.ZodType<Output, Values>,
+  createSchema: (
+    fields: FieldSchemas,
+    localizer: Localizer,
+    values: NoInfer<Values>,
+  ) => z.ZodType<Output, Values>,
   defaultValues: NoInfer<Values>,
 ): AppForm<Values, Output> {
   const localizer = useLocalizer();
   return useForm<Values, unknown, Output>({
     defaultValues: defaultValues as DefaultValues<Values>,
     // The schema is built per validation, not per render, and in the current language.
-    resolver: (...resolverArguments) =>
-      zodResolver(createSchema(createFieldSchemas(localizer), localizer))(...resolverArguments),
+    resolver: (values, ...resolverArguments) =>
+      zodResolver(createSchema(createFieldSchemas(localizer), localizer, values))(
+        values,
+        ...resolverArguments,
+      ),
   });
 }
