@@ -136,6 +136,7 @@ CREATE TABLE `driver_entries` (
 	`sync_state` text NOT NULL,
 	`version` integer NOT NULL,
 	`driver_id` text NOT NULL,
+	`settlement_id` text,
 	`kind` text NOT NULL,
 	`amount_paise` integer NOT NULL,
 	`date` text NOT NULL,

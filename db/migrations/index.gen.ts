@@ -25,7 +25,7 @@ export const MIGRATIONS: string[][] = [
     "CREATE INDEX `contracts_pending` ON `contracts` (`id`) WHERE sync_state = 'pending';",
     'CREATE INDEX `contracts_order` ON `contracts` (`date`,`created_at`,`id`);',
     'CREATE INDEX `contracts_farmer` ON `contracts` (`farmer_id`);',
-    'CREATE TABLE `driver_entries` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`created_at` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\t`deleted` integer NOT NULL,\n\t`sync_state` text NOT NULL,\n\t`version` integer NOT NULL,\n\t`driver_id` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`amount_paise` integer NOT NULL,\n\t`date` text NOT NULL,\n\t`note` text\n);',
+    'CREATE TABLE `driver_entries` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`created_at` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\t`deleted` integer NOT NULL,\n\t`sync_state` text NOT NULL,\n\t`version` integer NOT NULL,\n\t`driver_id` text NOT NULL,\n\t`settlement_id` text,\n\t`kind` text NOT NULL,\n\t`amount_paise` integer NOT NULL,\n\t`date` text NOT NULL,\n\t`note` text\n);',
     "CREATE INDEX `driver_entries_pending` ON `driver_entries` (`id`) WHERE sync_state = 'pending';",
     'CREATE INDEX `driver_entries_driver` ON `driver_entries` (`driver_id`,`date`);',
     'CREATE TABLE `drivers` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`created_at` text NOT NULL,\n\t`updated_at` text NOT NULL,\n\t`deleted` integer NOT NULL,\n\t`sync_state` text NOT NULL,\n\t`version` integer NOT NULL,\n\t`name` text NOT NULL,\n\t`phone` text,\n\t`daily_wage_paise` integer,\n\t`archived` integer NOT NULL\n);',

@@ -62,6 +62,7 @@ export const driverEntries = sqliteTable(
   {
     ...metadataColumns,
     driverId: text('driver_id').notNull(),
+    settlementId: text('settlement_id'),
     kind: text('kind', { enum: DRIVER_ENTRY_KINDS }).notNull(),
     amountPaise: integer('amount_paise').notNull(),
     date: text('date').notNull(),

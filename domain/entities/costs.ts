@@ -69,6 +69,8 @@ export const shiftSettlementSchema = z.object({
 /** A `wage` entry covers one day; its id derives from `driverId` and `date`. */
 export const driverEntrySchema = z.object({
   driverId: idSchema,
+  /** The settlement that posted this wage. */
+  settlementId: makeNullable(idSchema),
   kind: z.enum(DRIVER_ENTRY_KINDS),
   amountPaise: positivePaiseSchema,
   date: dateSchema,
