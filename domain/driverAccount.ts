@@ -1,11 +1,14 @@
+import type { BusinessDate } from './dates';
 import type { DriverEntryKind } from './entities';
 import { sumPaise } from './money';
+import type { RunningBalance } from './runningBalance';
 
 /** A `wage_expense` is an expense of category `wages` that names the driver. */
 export type DriverAccountKind = DriverEntryKind | 'settlement' | 'wage_expense';
 
 export interface DriverAccountAmounts {
   kind: DriverAccountKind;
+  date: BusinessDate;
   /** For a settlement, its signed balance change. For every other kind, the positive amount entered. */
   amountPaise: number;
 }
@@ -20,6 +23,22 @@ export interface ShiftAmounts {
   cashCollectedPaise: number;
   cashHandedOverPaise: number;
   expenses: readonly { amountPaise: number }[];
+}
+
+export interface DriverLedgerEntry extends DriverAccountAmounts, RunningBalance {
+  /** The id of the settlement, driver entry or expense. */
+  id: string;
+  changePaise: number;
+  note: string | null;
+  /** `null` unless `kind` is `settlement`. */
+  shift: ShiftAmounts | null;
+}
+
+export type DriverBalanceState = 'ownerOwes' | 'driverOwes' | 'settled';
+
+export function getDriverBalanceState(balancePaise: number): DriverBalanceState {
+  if (balancePaise === 0) return 'settled';
+  return balancePaise > 0 ? 'ownerOwes' : 'driverOwes';
 }
 
 export function sumLinesPaise(lines: readonly { amountPaise: number }[]): number {
@@ -40,7 +59,7 @@ export function calculateShiftChangePaise(shift: ShiftAmounts): number {
  * A wage expense pays the wages posted up to its date that are still unpaid. Any excess is a wage earned and
  * paid at once: a cost that leaves the balance unchanged.
  */
-export function calculateDriverChanges<Entry extends DriverAccountAmounts & { date: string }>(
+export function calculateDriverChanges<Entry extends DriverAccountAmounts>(
   entries: readonly Entry[],
 ): DriverBalanceChange<Entry>[] {
   const wagesByDate = new Map<string, number>();

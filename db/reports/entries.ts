@@ -68,19 +68,13 @@ function buildCostCondition({ range, category, tractorId }: CostFilters): SQL | 
   );
 }
 
-/**
- * Lists the entries whose `costPaise` sums to the costs, newest first. `includeAllExpenses` adds the expenses
- * that another record counts in full, so that they can still be opened.
- */
-export function listCostEntries(
+/** Lists the cost entries that satisfy `condition`, newest first. */
+export function selectCostEntries(
   ledger: Ledger,
-  request: PageRequest & CostFilters & { includeAllExpenses?: boolean } = {},
+  condition: SQL | undefined,
+  request: PageRequest,
 ): Page<CostEntryDetails> {
   const keyset = buildKeyset(getEntryKey(costEntries), 'desc', request);
-  const isListed = or(
-    gt(costEntries.costPaise, 0),
-    request.includeAllExpenses ? eq(costEntries.sourceType, 'expense') : undefined,
-  );
   const rows = ledger.database
     .select({
       ...getTableColumns(costEntries),
@@ -92,11 +86,26 @@ export function listCostEntries(
     .leftJoin(tractors, eq(tractors.id, costEntries.tractorId))
     .leftJoin(drivers, eq(drivers.id, costEntries.driverId))
     .leftJoin(fuelFills, eq(fuelFills.id, costEntries.sourceId))
-    .where(and(buildCostCondition(request), isListed, keyset.condition))
+    .where(and(condition, keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.rowLimit)
     .all();
   return buildPage(rows, keyset, getEntryKey);
+}
+
+/**
+ * Lists the entries whose `costPaise` sums to the costs, newest first. `includeAllExpenses` adds the expenses
+ * that another record counts in full, so that they can still be opened.
+ */
+export function listCostEntries(
+  ledger: Ledger,
+  request: PageRequest & CostFilters & { includeAllExpenses?: boolean } = {},
+): Page<CostEntryDetails> {
+  const isListed = or(
+    gt(costEntries.costPaise, 0),
+    request.includeAllExpenses ? eq(costEntries.sourceType, 'expense') : undefined,
+  );
+  return selectCostEntries(ledger, and(buildCostCondition(request), isListed), request);
 }
 
 /** Sums the costs of `range` by category, for one tractor if `tractorId` is given. */

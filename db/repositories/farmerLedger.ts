@@ -8,18 +8,15 @@ import { sumIntegers } from '@/db/statements';
 import { ALL_TIME } from '@/domain/aging';
 import { CHARGE_KINDS, getBalanceChangePaise } from '@/domain/allocation';
 import type { DateRange } from '@/domain/dates';
+import {
+  addRunningBalances,
+  buildLedgerPeriod,
+  type LedgerPeriod,
+  type RunningBalance,
+} from '@/domain/runningBalance';
 
-export interface FarmerLedgerEntry extends AccountEntryDetails {
-  /** The farmer's balance after this entry. */
-  runningBalancePaise: number;
-}
-
-export interface FarmerLedgerPeriod {
-  broughtForwardPaise: number;
-  /** Oldest first. */
-  entries: FarmerLedgerEntry[];
-  closingBalancePaise: number;
-}
+export type FarmerLedgerEntry = AccountEntryDetails & RunningBalance;
+export type FarmerLedgerPeriod = LedgerPeriod<FarmerLedgerEntry>;
 
 function sumBalancePaise(ledger: Ledger, farmerId: string, condition: SQL): number {
   const sign = sql`iif(${inArray(accountEntries.kind, CHARGE_KINDS)}, 1, -1)`;
@@ -46,13 +43,8 @@ export function loadFarmerLedger(
   if (!newestEntry) return { items: [], nextCursor };
 
   const isUpToNewest = sql`${getEntryKey(accountEntries)} <= ${getEntryKey(newestEntry)}`;
-  let balancePaise = sumBalancePaise(ledger, farmerId, isUpToNewest);
-  const entries = items.map((entry) => {
-    const runningBalancePaise = balancePaise;
-    balancePaise -= getBalanceChangePaise(entry);
-    return { ...entry, runningBalancePaise };
-  });
-  return { items: entries, nextCursor };
+  const balancePaise = sumBalancePaise(ledger, farmerId, isUpToNewest);
+  return { items: addRunningBalances(items, balancePaise, getBalanceChangePaise), nextCursor };
 }
 
 /** Loads every entry in `range` with the balance brought forward, for a statement. */
@@ -61,13 +53,10 @@ export function loadFarmerLedgerPeriod(
   farmerId: string,
   range: DateRange = ALL_TIME,
 ): FarmerLedgerPeriod {
-  const broughtForwardPaise = sumBalancePaise(ledger, farmerId, lt(accountEntries.date, range.from));
-  const entries = loadFarmerLedger(ledger, farmerId, { range, limit: UNLIMITED }).items.reverse();
-  return {
-    broughtForwardPaise,
-    entries,
-    closingBalancePaise: entries.at(-1)?.runningBalancePaise ?? broughtForwardPaise,
-  };
+  return buildLedgerPeriod(
+    sumBalancePaise(ledger, farmerId, lt(accountEntries.date, range.from)),
+    loadFarmerLedger(ledger, farmerId, { range, limit: UNLIMITED }).items,
+  );
 }
 
 /** Lists the charges that a payment can be linked to, oldest first. */

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFeedback } from '@/components/common/hooks/useFeedback';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { useServices } from '@/components/common/hooks/useServices';
+import { IconDisc } from '@/components/common/IconDisc';
+import { QuickAction } from '@/components/common/QuickAction';
+import type { DriverBalance } from '@/db/repositories/drivers';
+
+import { DriverStatementSheet } from './DriverStatementSheet';
+
+export function DriverActions({ driver }: { driver: DriverBalance }): ReactElement {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const { links } = useServices();
+  const { runAction } = useFeedback();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { id: driverId, phone } = driver;
+
+  return (
+    <View className="flex-row gap-1">
+      <QuickAction
+        label={t('drivers.wages.add')}
+        onPress={() => navigation.navigate('WagesForm', { driverId })}
+      >
+        <IconDisc icon="calendar-check-outline" size={52} />
+      </QuickAction>
+      <QuickAction
+        label={t('drivers.takeCash')}
+        onPress={() => navigation.navigate('DriverEntryForm', { driverId, kind: 'handover' })}
+      >
+        <IconDisc icon="hand-coin-outline" size={52} />
+      </QuickAction>
+      {driver.hasEntries && (
+        <QuickAction label={t('common.share')} onPress={() => setIsSheetOpen(true)}>
+          <IconDisc icon="file-document-outline" size={52} />
+        </QuickAction>
+      )}
+      {phone !== null && (
+        <QuickAction label={t('common.call')} onPress={() => runAction(() => links.callPhone(phone))}>
+          <IconDisc icon="phone" size={52} />
+        </QuickAction>
+      )}
+      <DriverStatementSheet driver={driver} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </View>
+  );
+}

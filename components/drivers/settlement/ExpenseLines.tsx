@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+
+import { Columns } from '@/components/common/Columns';
+import { ChipField } from '@/components/common/form/ChipField';
+import { AmountField, TextField } from '@/components/common/form/TextField';
+import { useLedger } from '@/components/common/hooks/useLedger';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { TextButton } from '@/components/common/TextButton';
+import { buildCategoryOptions } from '@/components/expenses/categoryOptions';
+import { CostLinkField } from '@/components/expenses/CostLinkField';
+import { MAX_LINE_COUNT } from '@/domain/limits';
+import { formatRupeeInput } from '@/domain/money';
+
+import { LineCard } from './LineCard';
+import { createBlankExpenseLine } from './settlementDraft';
+import { LINE_LINK_TYPES, type SettlementForm } from './settlementSchema';
+
+function ExpenseLineFields({ form, index }: { form: SettlementForm; index: number }): ReactElement {
+  const { t, language } = useLocalizer();
+  const { control } = form;
+  const line = `expenses.${index}` as const;
+  const [date, category] = useWatch({ control, name: ['date', `${line}.category`] });
+
+  return (
+    <>
+      <ChipField
+        control={control}
+        name={`${line}.category`}
+        label={t('expenses.category')}
+        hint={category === 'wages' ? t('drivers.settlement.wagesLineHint') : null}
+        options={buildCategoryOptions(t)}
+        onChange={() => {
+          form.setValue(`${line}.link`, null);
+          form.clearErrors(`${line}.link`);
+        }}
+      />
+      <Columns minColumnWidth={120}>
+        <AmountField control={control} name={`${line}.amount`} label={t('common.amount')} />
+        <TextField control={control} name={`${line}.label`} label={t('common.note')} />
+      </Columns>
+      <CostLinkField
+        control={control}
+        name={`${line}.link`}
+        request={{ date, category, targetTypes: LINE_LINK_TYPES }}
+        onLink={(cost) =>
+          form.setValue(`${line}.amount`, formatRupeeInput(cost.amountPaise, language), {
+            shouldValidate: true,
+          })
+        }
+      />
+    </>
+  );
+}
+
+/** What the driver paid during the shift, one card per item. */
+export function ExpenseLines({ form }: { form: SettlementForm }): ReactElement {
+  const { t } = useLocalizer();
+  const ledger = useLedger();
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'expenses' });
+
+  return (
+    <>
+      {fields.map((field, index) => (
+        <LineCard
+          key={field.id}
+          title={t('drivers.settlement.expenseLine', { number: index + 1 })}
+          onRemove={() => remove(index)}
+        >
+          <ExpenseLineFields form={form} index={index} />
+        </LineCard>
+      ))}
+      {fields.length < MAX_LINE_COUNT && (
+        <TextButton
+          icon="plus"
+          label={t('expenses.add')}
+          className="-my-2"
+          onPress={() => append(createBlankExpenseLine(ledger))}
+        />
+      )}
+    </>
+  );
+}

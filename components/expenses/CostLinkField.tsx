@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FieldFrame } from '@/components/common/form/FieldFrame';
+import type { FieldBinding } from '@/components/common/form/fieldProps';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { OptionRow } from '@/components/common/OptionRow';
+import type { CostEntryDetails } from '@/db/reports/entries';
+import type { CostLinkRequest } from '@/db/repositories/linkTargets';
+
+import { getLinkedId, SEPARATE_COST } from './costLink';
+import { describeCost } from './describeCost';
+import { useLinkableCosts } from './queries';
+
+interface CostLinkFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
+  request: CostLinkRequest;
+  onLink: (cost: CostEntryDetails) => void;
+}
+
+/** Asks whether a cost is one that is already recorded. Renders nothing when there is no such record. */
+export function CostLinkField<Values extends FieldValues, Output>({
+  control,
+  name,
+  request,
+  onLink,
+}: CostLinkFieldProps<Values, Output>): ReactElement | null {
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
+  const { field, fieldState } = useController({ control, name });
+  const { data: costs = [] } = useLinkableCosts({ ...request, linkedId: getLinkedId(field.value) });
+  if (costs.length === 0) return null;
+
+  return (
+    <FieldFrame
+      label={t('expenses.link.question')}
+      hint={t('expenses.link.hint')}
+      errorMessage={fieldState.error?.message}
+    >
+      <View role="radiogroup" aria-label={t('expenses.link.question')}>
+        {costs.map((cost) => (
+          <OptionRow
+            key={cost.id}
+            label={t('expenses.link.same', { amount: format.rupees(cost.amountPaise) })}
+            description={describeCost(cost, localizer)}
+            isSelected={field.value === cost.id}
+            onPress={() => {
+              field.onChange(cost.id);
+              onLink(cost);
+            }}
+          />
+        ))}
+        <OptionRow
+          label={t('expenses.link.separate')}
+          isSelected={field.value === SEPARATE_COST}
+          onPress={() => field.onChange(SEPARATE_COST)}
+        />
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { ChipField } from '@/components/common/form/ChipField';
+import { DateField } from '@/components/common/form/DateField';
+import { FormLoader } from '@/components/common/form/FormLoader';
+import { FormScreen } from '@/components/common/form/FormScreen';
+import { AmountField, TextField } from '@/components/common/form/TextField';
+import { useAppForm } from '@/components/common/form/useAppForm';
+import { useLedger } from '@/components/common/hooks/useLedger';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { useToday } from '@/components/common/hooks/useToday';
+import type { ScreenProps } from '@/components/common/navigation';
+import { DriverField } from '@/components/drivers/DriverField';
+import { TractorField } from '@/components/fleet/TractorField';
+import { deleteRecord, restoreRecord, saveRecord } from '@/db/records';
+import type { CostEntryDetails } from '@/db/reports/entries';
+import { formatRupeeInput } from '@/domain/money';
+
+import { buildCategoryOptions } from './categoryOptions';
+import { CostLinkField } from './CostLinkField';
+import {
+  createExpenseSchema,
+  EXPENSE_LINK_TYPES,
+  loadExpenseValues,
+  type ExpenseValues,
+} from './expenseForm';
+import { SettledCostsBanner } from './SettledCostsBanner';
+
+interface ExpenseFormProps {
+  initialValues: ExpenseValues;
+  expenseId?: string;
+}
+
+function ExpenseForm({ initialValues, expenseId }: ExpenseFormProps): ReactElement {
+  const { t, language } = useLocalizer();
+  const ledger = useLedger();
+  const today = useToday();
+  const form = useAppForm(
+    (fields, localizer) => createExpenseSchema(ledger, fields, localizer),
+    initialValues,
+  );
+  const { control } = form;
+  const [category, date] = useWatch({ control, name: ['category', 'date'] });
+
+  function copyLinkedCost({ amountPaise, tractorId }: CostEntryDetails): void {
+    form.setValue('amount', formatRupeeInput(amountPaise, language), { shouldValidate: true });
+    form.setValue('tractorId', tractorId);
+  }
+
+  return (
+    <FormScreen
+      title={t(expenseId ? 'expenses.edit' : 'expenses.add')}
+      form={form}
+      onSave={(expense) => {
+        saveRecord(ledger, 'expense', expense, expenseId);
+        return {};
+      }}
+      deletion={
+        expenseId
+          ? {
+              title: t('expenses.deleteTitle'),
+              onDelete: () => deleteRecord(ledger, 'expense', expenseId),
+              onUndo: () => restoreRecord(ledger, 'expense', expenseId),
+            }
+          : undefined
+      }
+    >
+      <ChipField
+        control={control}
+        name="category"
+        label={t('expenses.category')}
+        options={buildCategoryOptions(t)}
+        onChange={() => form.resetField('link', { defaultValue: null })}
+      />
+      <AmountField control={control} name="amount" label={t('common.amount')} />
+      <DateField control={control} name="date" label={t('common.date')} maximumDate={today} />
+      <CostLinkField
+        control={control}
+        name="link"
+        request={{ date, category, targetTypes: EXPENSE_LINK_TYPES }}
+        onLink={copyLinkedCost}
+      />
+      {!expenseId && <SettledCostsBanner date={date} category={category} />}
+      {category === 'wages' && (
+        <DriverField control={control} name="driverId" hint={t('expenses.wagesHint')} />
+      )}
+      <TractorField control={control} name="tractorId" isOptional />
+      <TextField control={control} name="note" label={t('common.note')} isOptional multiline />
+    </FormScreen>
+  );
+}
+
+export function ExpenseFormScreen({ route: { params } }: ScreenProps<'ExpenseForm'>): ReactElement {
+  const { language } = useLocalizer();
+  return (
+    <FormLoader loadData={(ledger) => loadExpenseValues(ledger, params, language)}>
+      {(values) => <ExpenseForm initialValues={values} expenseId={params?.expenseId} />}
+    </FormLoader>
+  );
+}
