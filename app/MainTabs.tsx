@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useSignInPrompt } from '@/components/account/signIn/useSignInPrompt';
+import { SessionsScreen } from '@/components/sessions/SessionsScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 
 import { AppErrorBoundary } from './AppErrorBoundary';
@@ -18,6 +19,7 @@ export function MainTabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <AppErrorBoundary>{children}</AppErrorBoundary>}
     >
+      <Tab.Screen name="Sessions" getComponent={() => SessionsScreen} />
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );

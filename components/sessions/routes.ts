@@ -1,7 +1,36 @@
 import type { ScreenMap } from '@/components/common/navigation';
+import { SessionFormScreen } from '@/components/sessions/SessionFormScreen';
+import type { BusinessDate } from '@/domain/dates';
+import type { SessionSource, Unit } from '@/domain/entities';
+
+/** Values from voice, a scan or the timer, which the owner checks before saving. */
+export interface SessionPrefill {
+  source: Exclude<SessionSource, 'manual'> | 'timer';
+  /** A name that matched no farmer. It is offered as a new farmer. */
+  farmerName?: string | null;
+  implementId?: string | null;
+  tractorId?: string | null;
+  date?: BusinessDate | null;
+  unit?: Unit | null;
+  /** A canonical decimal. Unit `hour` takes `durationMinutes` instead. */
+  quantity?: string | null;
+  durationMinutes?: number | null;
+  ratePaise?: number | null;
+  receivedPaise?: number | null;
+  note?: string | null;
+}
+
+export interface SessionFormParams {
+  sessionId?: string;
+  farmerId?: string;
+  contractId?: string;
+  prefill?: SessionPrefill;
+}
 
 export type SessionRoutes = {
-  SessionForm: { sessionId?: string; farmerId?: string; contractId?: string } | undefined;
+  SessionForm: SessionFormParams | undefined;
 };
 
-export const SESSION_SCREENS: Partial<ScreenMap<SessionRoutes>> = {};
+export const SESSION_SCREENS: ScreenMap<SessionRoutes> = {
+  SessionForm: () => SessionFormScreen,
+};

@@ -1,7 +1,10 @@
 import type { ScreenMap } from '@/components/common/navigation';
+import { WorkTimerScreen } from '@/components/timer/WorkTimerScreen';
 
 export type TimerRoutes = {
   WorkTimer: undefined;
 };
 
-export const TIMER_SCREENS: Partial<ScreenMap<TimerRoutes>> = {};
+export const TIMER_SCREENS: ScreenMap<TimerRoutes> = {
+  WorkTimer: () => WorkTimerScreen,
+};

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Columns } from '@/components/common/Columns';
+import { ChipField } from '@/components/common/form/ChipField';
+import { DateField } from '@/components/common/form/DateField';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { useToday } from '@/components/common/hooks/useToday';
+import { ContractField } from '@/components/contracts/ContractField';
+import { FarmerField } from '@/components/farmers/FarmerField';
+import { TractorField } from '@/components/fleet/TractorField';
+import { ExtraFields } from '@/components/sessions/ExtraFields';
+import { ImplementField } from '@/components/sessions/ImplementField';
+import type { SessionDraft } from '@/components/sessions/sessionDraft';
+import type { SessionAppForm } from '@/components/sessions/sessionSchema';
+import { usePriceSuggestion } from '@/components/sessions/usePriceSuggestion';
+import { WorkFields } from '@/components/sessions/WorkFields';
+import { UNITS } from '@/domain/entities';
+
+interface SessionFieldsProps {
+  form: SessionAppForm;
+  draft: SessionDraft;
+}
+
+export function SessionFields({ form, draft }: SessionFieldsProps): ReactElement {
+  const { t } = useLocalizer();
+  const today = useToday();
+  const { control } = form;
+  const farmerId = useWatch({ control, name: 'farmerId' });
+  const price = usePriceSuggestion(form, draft.suggestion);
+  const unmatchedName = farmerId === null ? draft.prefill?.farmerName : null;
+
+  function handleFarmerChange(nextFarmerId: string): void {
+    if (nextFarmerId !== farmerId) form.setValue('contractId', null);
+    price.refreshRate();
+  }
+
+  return (
+    <>
+      <FarmerField
+        control={control}
+        name="farmerId"
+        suggestedName={unmatchedName}
+        hint={unmatchedName && t('sessions.form.unmatchedFarmer', { name: unmatchedName })}
+        onChange={handleFarmerChange}
+      />
+      <ContractField control={control} name="contractId" farmerId={farmerId} />
+      <ImplementField control={control} name="implementId" onChange={price.refreshUnitAndRate} />
+      <ChipField
+        control={control}
+        name="unit"
+        label={t('sessions.form.unit')}
+        options={UNITS.map((unit) => ({ value: unit, label: t(`terms.units.${unit}`) }))}
+        onChange={price.refreshRate}
+      />
+      <WorkFields form={form} suggestion={price.suggestion} onRateTyped={price.clearSuggestion} />
+      <Columns>
+        <DateField control={control} name="date" label={t('common.date')} maximumDate={today} />
+        <TractorField control={control} name="tractorId" isOptional />
+      </Columns>
+      <ExtraFields form={form} hasPaymentFields={draft.session === null} />
+    </>
+  );
+}

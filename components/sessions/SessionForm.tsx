@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/common/Banner';
+import { FormScreen } from '@/components/common/form/FormScreen';
+import { useAppForm } from '@/components/common/form/useAppForm';
+import type { SaveResult } from '@/components/common/form/useFormSubmission';
+import type { Deletion } from '@/components/common/hooks/useDeletion';
+import { useLedger } from '@/components/common/hooks/useLedger';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import type { SessionDraft } from '@/components/sessions/sessionDraft';
+import { SessionFields } from '@/components/sessions/SessionFields';
+import { createSessionSchema, type SessionOutput } from '@/components/sessions/sessionSchema';
+import { SessionTotal } from '@/components/sessions/SessionTotal';
+import { useSaveSession, type SavedSession } from '@/components/sessions/useSaveSession';
+import { deleteRecord, restoreRecord } from '@/db/records';
+import type { WorkSession } from '@/domain/entities';
+
+interface SessionFormProps {
+  draft: SessionDraft;
+  onSaved: (saved: SavedSession) => void;
+  /** Called after "Save and next". */
+  onNext: (previous: WorkSession) => void;
+}
+
+export function SessionForm({ draft, onSaved, onNext }: SessionFormProps): ReactElement {
+  const { t } = useLocalizer();
+  const ledger = useLedger();
+  const { session, prefill } = draft;
+  const form = useAppForm(createSessionSchema, draft.values);
+  const saveSession = useSaveSession(session, prefill?.source);
+  // The timer stays stored until its session is saved, so leaving loses only a dictated or scanned prefill.
+  const needsReview = prefill !== undefined && prefill.source !== 'timer';
+
+  async function saveAndLeave(output: SessionOutput): Promise<SaveResult | null> {
+    const saved = await saveSession(output);
+    return saved && { leaveScreen: () => onSaved(saved) };
+  }
+
+  async function saveAndStartNext(output: SessionOutput): Promise<SaveResult | null> {
+    const saved = await saveSession(output);
+    return saved && { message: t('sessions.form.savedNext'), leaveScreen: () => onNext(saved.session) };
+  }
+
+  const deletion: Deletion | null = session && {
+    title: t('sessions.delete.title'),
+    message: t('sessions.delete.message'),
+    onDelete: () => deleteRecord(ledger, 'workSession', session.id),
+    onUndo: () => restoreRecord(ledger, 'workSession', session.id),
+  };
+
+  return (
+    <FormScreen
+      title={t(session ? 'sessions.edit' : 'sessions.new')}
+      form={form}
+      onSave={saveAndLeave}
+      secondarySave={
+        session ? undefined : { label: t('sessions.form.saveAndNext'), onSave: saveAndStartNext }
+      }
+      deletion={deletion ?? undefined}
+      summary={<SessionTotal form={form} />}
+      hasUnsavedPrefill={needsReview}
+    >
+      {needsReview && <Banner tone="warning" icon="eye-check-outline" message={t('sessions.form.review')} />}
+      <SessionFields form={form} draft={draft} />
+    </FormScreen>
+  );
+}

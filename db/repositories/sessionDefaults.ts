@@ -1,0 +1,87 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { Ledger } from '@/db/ledger';
+import { filterByValue, getEntryKey } from '@/db/page';
+import { findRecord } from '@/db/records';
+import { listActiveTractors } from '@/db/repositories/tractors';
+import { workSessions } from '@/db/schema';
+import type { Unit, WorkSession } from '@/domain/entities';
+
+type Equipment = Pick<WorkSession, 'tractorId' | 'implementId'>;
+type Price = Pick<WorkSession, 'unit' | 'ratePaise'>;
+
+export interface PriceQuery {
+  farmerId: string | null;
+  implementId: string | null;
+  /** Absent when the suggestion may choose the unit too. */
+  unit?: Unit | null;
+}
+
+export interface PriceSuggestion extends Price {
+  origin: 'farmer' | 'implement';
+}
+
+function findLatestSession(
+  ledger: Ledger,
+  ...conditions: (SQL | undefined)[]
+): (Equipment & Price) | undefined {
+  const { tractorId, implementId, unit, ratePaise } = workSessions;
+  return ledger.database
+    .select({ tractorId, implementId, unit, ratePaise })
+    .from(workSessions)
+    .where(and(eq(workSessions.deleted, false), ...conditions))
+    .orderBy(...getEntryKey(workSessions).map(desc))
+    .limit(1)
+    .get();
+}
+
+/** Returns the latest session's tractor and implement unless they are archived, or else the only tractor. */
+export function suggestEquipment(ledger: Ledger): Equipment {
+  const session = findLatestSession(ledger);
+  const tractors = listActiveTractors(ledger);
+  const tractor = tractors.length === 1 ? tractors[0] : tractors.find(({ id }) => id === session?.tractorId);
+  const implement = session?.implementId ? findRecord(ledger, 'implement', session.implementId) : null;
+  return {
+    tractorId: tractor?.id ?? null,
+    implementId: implement && !implement.archived ? implement.id : null,
+  };
+}
+
+/** Prefers this farmer's last price for the implement, then the implement's default, then anyone's last price. */
+export function suggestPrice(
+  ledger: Ledger,
+  { farmerId, implementId, unit }: PriceQuery,
+): PriceSuggestion | null {
+  // A unary plus excludes a column's index from the query plan; the other condition is the selective one.
+  const isComparable = and(sql`+${workSessions.contractId} is null`, filterByValue(workSessions.unit, unit));
+
+  const farmerPrice =
+    farmerId &&
+    findLatestSession(
+      ledger,
+      isComparable,
+      eq(workSessions.farmerId, farmerId),
+      sql`+${workSessions.implementId} is ${implementId}`,
+    );
+  if (farmerPrice) return { unit: farmerPrice.unit, ratePaise: farmerPrice.ratePaise, origin: 'farmer' };
+
+  const implement = implementId ? findRecord(ledger, 'implement', implementId) : null;
+  if (implement?.defaultRatePaise && (!unit || unit === implement.defaultUnit)) {
+    return { unit: implement.defaultUnit, ratePaise: implement.defaultRatePaise, origin: 'implement' };
+  }
+
+  const latestPrice = findLatestSession(
+    ledger,
+    isComparable,
+    sql`${workSessions.implementId} is ${implementId}`,
+  );
+  return latestPrice
+    ? { unit: latestPrice.unit, ratePaise: latestPrice.ratePaise, origin: 'implement' }
+    : null;
+}
+
+/** Returns the unit of the suggested price, or else the implement's default unit. */
+export function suggestUnit(ledger: Ledger, { farmerId, implementId }: Omit<PriceQuery, 'unit'>): Unit {
+  const implement = implementId ? findRecord(ledger, 'implement', implementId) : null;
+  return suggestPrice(ledger, { farmerId, implementId })?.unit ?? implement?.defaultUnit ?? 'acre';
+}
