@@ -45,10 +45,9 @@ func defineTimeFormat(name, layout string) {
 // Both are empty if err is not a schema error.
 func DescribeSchemaError(err error) (field, reason string) {
 	var path []string
-	// An allOf failure wraps the failure of its member, whose path is relative.
+	// An allOf failure wraps the more specific failure of its member.
 	for schemaError := (*openapi3.SchemaError)(nil); errors.As(err, &schemaError); err = schemaError.Origin {
-		path = append(path, schemaError.JSONPointer()...)
-		reason = schemaError.Reason
+		path, reason = schemaError.JSONPointer(), schemaError.Reason
 	}
 	return strings.Join(path, "."), reason
 }
@@ -56,4 +55,9 @@ func DescribeSchemaError(err error) (field, reason string) {
 // FormatTimestamp formats instant like JavaScript's Date.toISOString, so that the app can compare timestamps as text.
 func FormatTimestamp(instant time.Time) Timestamp {
 	return instant.UTC().Format("2006-01-02T15:04:05.000Z")
+}
+
+// GetPayloadSchema returns the schema of the payload of entityType, which must be a valid EntityType.
+func GetPayloadSchema(entityType string) *openapi3.Schema {
+	return GetSpec().Components.Schemas[strings.ToUpper(entityType[:1])+entityType[1:]+"Payload"].Value
 }

@@ -1,6 +1,8 @@
 package httpapi
 
 import (
+	"net/netip"
+
 	"github.com/gofiber/fiber/v2"
 
 	"halbahi/server/internal/ratelimit"
@@ -15,6 +17,9 @@ type Identity struct {
 // IdentityKey is the Fiber local that holds the Identity. It is a string because a WebSocket inherits only those.
 const IdentityKey = "identity"
 
+// BearerSubprotocol is the WebSocket subprotocol that precedes a token.
+const BearerSubprotocol = "bearer"
+
 // GetIdentity returns the caller of an operation that requires a token.
 func GetIdentity(c *fiber.Ctx) Identity {
 	identity, ok := c.Locals(IdentityKey).(Identity)
@@ -22,6 +27,14 @@ func GetIdentity(c *fiber.Ctx) Identity {
 		panic("httpapi: GetIdentity called in an operation that declares no security")
 	}
 	return identity
+}
+
+// GetClientAddress returns the caller's IPv4 address or IPv6 /64 prefix, since one subscriber holds a whole /64.
+func GetClientAddress(c *fiber.Ctx) string {
+	if address, err := netip.ParseAddr(c.IP()); err == nil && address.Unmap().Is6() {
+		return netip.PrefixFrom(address, 64).Masked().String()
+	}
+	return c.IP()
 }
 
 // LimitPerOwner returns middleware that answers 429 when the caller's account exceeds rule.

@@ -47,3 +47,13 @@ func findRoute(operationID string) *routers.Route {
 	}
 	panic(fmt.Sprintf("httpapi: openapi.yaml has no operationId %q", operationID))
 }
+
+// RequireFeature returns middleware that answers 404 feature_unavailable unless isAvailable.
+func RequireFeature(featureName string, isAvailable bool) fiber.Handler {
+	return func(c *fiber.Ctx) error {
+		if !isAvailable {
+			return NewError(fiber.StatusNotFound, api.ErrorCodeFeatureUnavailable, featureName+" is not configured on this server")
+		}
+		return c.Next()
+	}
+}

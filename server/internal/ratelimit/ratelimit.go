@@ -60,3 +60,8 @@ func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) e
 	}
 	return nil
 }
+
+// DeleteExpiredCounters removes the counters whose window has ended.
+func (l *Limiter) DeleteExpiredCounters(ctx context.Context) error {
+	return l.store.DeleteExpiredCounters(ctx, l.now())
+}
