@@ -1,0 +1,63 @@
+// Package recordsync implements push, pull and change notifications. docs/sync-protocol.md describes the protocol.
+package recordsync
+
+import (
+	"context"
+	"encoding/json"
+	"time"
+
+	"halbahi/server/internal/api"
+	"halbahi/server/internal/httpapi"
+)
+
+// InitialFormatVersion is the format of a new account, and of a request without X-Format-Version.
+const InitialFormatVersion = 1
+
+// ErrOwnerNotFound reports an account that was deleted after its request was authenticated.
+var ErrOwnerNotFound = httpapi.ErrUnauthorized
+
+// Record is the stored version of one ledger entry.
+type Record struct {
+	ID         string
+	EntityType string
+	// CreatedAt and UpdatedAt come from the clock of a phone.
+	CreatedAt      time.Time
+	UpdatedAt      time.Time
+	Deleted        bool
+	Payload        json.RawMessage
+	Version        int
+	WriterDeviceID string
+	// SyncedAt strictly increases per owner in commit order, so it can serve as the pull cursor.
+	SyncedAt time.Time
+}
+
+// OwnerState is the part of an account that a push reads and advances.
+type OwnerState struct {
+	FormatVersion int
+	LastSyncedAt  time.Time
+}
+
+// UpdateFunc receives the owner's state and the requested records by id. It returns the records to write, and changes
+// state to match.
+type UpdateFunc func(state *OwnerState, storedRecords map[string]Record) ([]Record, error)
+
+// Store persists records.
+type Store interface {
+	// UpdateRecords locks the owner, calls update, and saves its records together with the state in one transaction.
+	UpdateRecords(ctx context.Context, ownerID string, recordIDs []string, update UpdateFunc) error
+	// ListRecords returns up to limit records with a SyncedAt after since, in SyncedAt order.
+	ListRecords(ctx context.Context, ownerID string, since time.Time, limit int) ([]Record, error)
+	GetFormatVersion(ctx context.Context, ownerID string) (int, error)
+}
+
+func convertToServerRecord(record Record) api.ServerRecord {
+	return api.ServerRecord{
+		ID:         record.ID,
+		EntityType: record.EntityType,
+		CreatedAt:  api.FormatTimestamp(record.CreatedAt),
+		UpdatedAt:  api.FormatTimestamp(record.UpdatedAt),
+		Deleted:    record.Deleted,
+		Payload:    record.Payload,
+		Version:    record.Version,
+	}
+}
