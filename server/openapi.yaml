@@ -276,6 +276,86 @@ paths:
       responses:
         default: { $ref: '#/components/responses/PageResponse' }
 
+  /ai/voice-parse:
+    post:
+      operationId: parseVoice
+      summary: Extracts the fields of a work session from a transcript.
+      description: 'Errors: 429 `rate_limited`.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VoiceParseRequest' }
+      responses:
+        '200':
+          description: The stated fields. An empty object means that nothing was understood.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ExtractedSession' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /ai/scan:
+    post:
+      operationId: scanDocument
+      summary: Extracts the fields of a fuel bill or a job slip from a JPEG, PNG or WebP image.
+      description: |
+        Errors: 404 `feature_unavailable` (Tesseract is not installed), 413 `payload_too_large` (over 8 MiB or
+        40 megapixels), 415 `unsupported_media_type`, 429 `rate_limited`, 503 `service_unavailable` (busy), 504 `timeout`.
+      x-max-body-bytes: 8404992
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [image, documentType]
+              properties:
+                image: { type: string, format: binary, x-go-type: '[]byte' }
+                documentType: { type: string, enum: [fuel_bill, job_slip] }
+                language: { $ref: '#/components/schemas/Language' }
+      responses:
+        '200':
+          description: The readable fields. An empty `fuelBill` or `session` means that nothing was readable.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ScanResult' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /ai/advisor:
+    post:
+      operationId: askAdvisor
+      summary: Answers a question about the owner's tractors and implements.
+      description: 'Errors: 429 `rate_limited`, 503 `service_unavailable` (the language model failed).'
+      x-max-body-bytes: 262144
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AdvisorRequest' }
+      responses:
+        '200':
+          description: The answer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdvisorAnswer' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /ai/audit:
+    post:
+      operationId: auditBusiness
+      summary: Ranks three to five tips from the owner's own figures.
+      description: 'Errors: 429 `rate_limited`.'
+      x-max-body-bytes: 65536
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AuditRequest' }
+      responses:
+        '200':
+          description: The tips.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuditReport' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -518,6 +598,322 @@ components:
       required: [type]
       properties:
         type: { type: string, enum: [changed] }
+
+    # Assistant.
+    VoiceParseRequest:
+      type: object
+      required: [text, language]
+      properties:
+        text: { type: string, minLength: 1, maxLength: 2000, example: Ramesh rotavator 3 acre 1200 }
+        language: { $ref: '#/components/schemas/Language' }
+    ExtractedSession:
+      type: object
+      description: |
+        Only what was stated; nothing is derived. Unit `hour` has `durationMinutes` in place of `quantity`.
+        A price is `ratePaise` (per unit) or `totalPaise` (the whole job; the usual case with unit `fixed`).
+      properties:
+        farmerName: { $ref: '#/components/schemas/Name' }
+        implementKind: { $ref: '#/components/schemas/ImplementKind' }
+        unit: { $ref: '#/components/schemas/Unit' }
+        quantity: { $ref: '#/components/schemas/Quantity' }
+        durationMinutes: { type: integer, minimum: 1, maximum: 600000 }
+        ratePaise: { $ref: '#/components/schemas/PositivePaise' }
+        totalPaise: { $ref: '#/components/schemas/PositivePaise' }
+        daysAgo: { type: integer, minimum: 0, maximum: 366, description: 0 is today and 1 is yesterday. }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+    ExtractedFuelBill:
+      type: object
+      properties:
+        litres: { $ref: '#/components/schemas/Quantity' }
+        pricePerLitrePaise: { $ref: '#/components/schemas/PositivePaise' }
+        totalPaise: { $ref: '#/components/schemas/PositivePaise' }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+    ScanResult:
+      type: object
+      description: Has `fuelBill` or `session`, according to `documentType`.
+      required: [lowConfidenceFields]
+      properties:
+        fuelBill: { $ref: '#/components/schemas/ExtractedFuelBill' }
+        session: { $ref: '#/components/schemas/ExtractedSession' }
+        lowConfidenceFields:
+          type: array
+          description: The returned fields that the owner must check.
+          items:
+            type: string
+            enum:
+              [
+                litres,
+                pricePerLitrePaise,
+                totalPaise,
+                date,
+                farmerName,
+                implementKind,
+                unit,
+                quantity,
+                durationMinutes,
+                ratePaise,
+                daysAgo,
+              ]
+    AdvisorTopic: { type: string, enum: [implement_fit, diesel_use, break_even, high_diesel_use] }
+    AdvisorRequest:
+      type: object
+      description: |
+        A suggested question sends `topic`; a typed one sends `question`. The answer is about the horsepower or the
+        tractor that the question names, else `tractorId`, else the first tractor. It covers `implementKind` or the
+        implement that the question names, else the first four `implements`, so send the most used first.
+      required: [language, tractors, implements]
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+        question: { type: string, maxLength: 500 }
+        topic: { $ref: '#/components/schemas/AdvisorTopic' }
+        tractorId: { $ref: '#/components/schemas/NullableId' }
+        implementKind: { $ref: '#/components/schemas/ImplementKind' }
+        tractors: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/AdvisorTractor' } }
+        implements: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/AdvisorImplement' } }
+        dieselPricePaise: { $ref: '#/components/schemas/NullablePaise' }
+        dailyWagePaise: { $ref: '#/components/schemas/NullablePaise' }
+        history:
+          type: array
+          description: The latest exchanges as the owner read them, oldest first. Only a language model uses them.
+          maxItems: 6
+          items:
+            type: object
+            required: [question, answer]
+            properties:
+              question: { type: string, maxLength: 500 }
+              answer: { type: string, maxLength: 2000 }
+    AdvisorTractor:
+      type: object
+      required: [id, name, hp]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        hp: { type: integer, minimum: 1, maximum: 1000 }
+        litresPerHour:
+          {
+            type: number,
+            minimum: 0,
+            maximum: 100000000,
+            nullable: true,
+            description: Of the latest fuel interval.,
+          }
+        baselineLitresPerHour: { type: number, minimum: 0, maximum: 100000000, nullable: true }
+        overdueTaskCount: { type: integer, minimum: 0 }
+    AdvisorImplement:
+      type: object
+      required: [kind]
+      properties:
+        kind: { $ref: '#/components/schemas/ImplementKind' }
+        size: { $ref: '#/components/schemas/NullableName' }
+        defaultUnit: { $ref: '#/components/schemas/Unit' }
+        defaultRatePaise: { $ref: '#/components/schemas/NullablePaise' }
+    AdvisorAnswer:
+      type: object
+      required: [messages]
+      properties:
+        topic: { $ref: '#/components/schemas/AdvisorTopic' }
+        tractorId: { $ref: '#/components/schemas/Id' }
+        messages: { type: array, items: { $ref: '#/components/schemas/AdvisorMessage' } }
+        text: { type: string, description: Plain text from a language model. `messages` is then empty. }
+    AdvisorMessage:
+      type: object
+      required: [key, parameters]
+      properties:
+        key: { $ref: '#/components/schemas/AdvisorMessageKey' }
+        parameters: { $ref: '#/components/schemas/AdvisorMessageParameters' }
+    AdvisorMessageKey:
+      type: string
+      description: |
+        What each message says. Every parameter in braces is present.
+        - `outOfScope`: I cannot answer that. I know implement size, diesel use, rates and causes of high use.
+        - `needsTractor`: Add a tractor, or give its HP in the question.
+        - `estimateNote`: These are estimates; soil, depth and driving change them.
+        - `implementFits`: A {size} {sizeUnit} {implementKind} needs about {requiredHp} HP, so {hp} HP is enough.
+        - `implementMarginal`: A {size} {sizeUnit} {implementKind} needs about {requiredHp} HP; {hp} HP manages only in light soil.
+        - `implementOverloaded`: A {size} {sizeUnit} {implementKind} needs about {requiredHp} HP and overloads {hp} HP.
+        - `recommendedSize`: {hp} HP suits a {implementKind} of up to {size} {sizeUnit}.
+        - `tractorTooSmall`: The smallest {implementKind} needs about {requiredHp} HP, more than {hp} HP.
+        - `dieselPerHour`: A {implementKind} on {hp} HP uses about {litresPerHour} L an hour.
+        - `dieselPerAcre`: A {implementKind} on {hp} HP uses about {litresPerHour} L an hour, {litresPerAcre} L an acre.
+        - `notMeasured`: Record two full tanks with the hour meter to measure this tractor.
+        - `measuredNormal`: The measured {litresPerHour} L/h is normal; about {expectedLitresPerHour} is expected.
+        - `measuredHigh`: The measured {litresPerHour} L/h is above the expected {expectedLitresPerHour}: {costPaise} extra an hour.
+        - `breakEvenRate`: The {implementKind} costs {costPaise} per {unit}; charge {ratePaise} for a fair profit.
+        - `rateBelowCost`: Your {implementKind} rate of {ratePaise} per {unit} is below the cost of {costPaise}.
+        - `costBasis`: Counts diesel at {dieselPricePaise} a litre, a driver at {dailyWagePaise} a day, repairs and wear.
+        - `causeOverdueService`: {count} services are overdue.
+        - `causeOverload`: The {implementKind} needs about {requiredHp} HP, which strains {hp} HP.
+        - `causeLeakOrTheft`: No work explains this much: check for a leak, a missed entry or diesel being taken.
+        - `causeHeavyWork`: Hard or wet soil, deep work and slipping tyres use more.
+        - `causeAirFilter`: Clean the air filter; with black smoke, have the injectors checked.
+        - `causeDriving`: Use a higher gear at lower engine speed, and do not idle.
+      enum:
+        [
+          outOfScope,
+          needsTractor,
+          estimateNote,
+          implementFits,
+          implementMarginal,
+          implementOverloaded,
+          recommendedSize,
+          tractorTooSmall,
+          dieselPerHour,
+          dieselPerAcre,
+          notMeasured,
+          measuredNormal,
+          measuredHigh,
+          breakEvenRate,
+          rateBelowCost,
+          costBasis,
+          causeOverdueService,
+          causeOverload,
+          causeLeakOrTheft,
+          causeHeavyWork,
+          causeAirFilter,
+          causeDriving,
+        ]
+    AdvisorMessageParameters:
+      type: object
+      properties:
+        implementKind: { $ref: '#/components/schemas/ImplementKind' }
+        size: { type: number }
+        sizeUnit: { type: string, enum: [feet, tynes, bottoms, tonnes, quintalsPerHour] }
+        hp: { type: integer }
+        requiredHp: { type: integer }
+        litresPerHour: { type: number }
+        expectedLitresPerHour: { type: number }
+        litresPerAcre: { type: number }
+        unit: { type: string, enum: [acre, hour] }
+        costPaise: { $ref: '#/components/schemas/TotalPaise' }
+        ratePaise: { $ref: '#/components/schemas/TotalPaise' }
+        dieselPricePaise: { $ref: '#/components/schemas/Paise' }
+        dailyWagePaise: { $ref: '#/components/schemas/Paise' }
+        count: { type: integer }
+    AuditRequest:
+      type: object
+      description: Sums and interval counts cover the last 12 months. Balances are as of today.
+      required:
+        [
+          language,
+          scoreParts,
+          revenuePaise,
+          costsPaise,
+          dieselCostPaise,
+          writeOffsPaise,
+          outstandingPaise,
+          outstandingOver60DaysPaise,
+          hasUpiId,
+          fuelIntervalCount,
+          overdueTaskCount,
+        ]
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+        scoreParts: { type: array, maxItems: 5, items: { $ref: '#/components/schemas/FleetScorePart' } }
+        revenuePaise: { type: integer, format: int64, minimum: -9007199254740991, maximum: 9007199254740991 }
+        costsPaise: { $ref: '#/components/schemas/TotalPaise' }
+        dieselCostPaise: { $ref: '#/components/schemas/TotalPaise' }
+        writeOffsPaise: { $ref: '#/components/schemas/TotalPaise' }
+        outstandingPaise: { $ref: '#/components/schemas/TotalPaise' }
+        outstandingOver60DaysPaise: { $ref: '#/components/schemas/TotalPaise' }
+        outstandingWithoutPhonePaise: { $ref: '#/components/schemas/TotalPaise' }
+        cashWithDriversPaise: { $ref: '#/components/schemas/TotalPaise' }
+        hasUpiId: { type: boolean }
+        fuelIntervalCount: { type: integer, minimum: 0 }
+        overdueTaskCount: { type: integer, minimum: 0 }
+        largestDebtor: { $ref: '#/components/schemas/AuditExposure' }
+        fuelAlerts: { type: array, maxItems: 50, items: { $ref: '#/components/schemas/AuditExposure' } }
+    FleetScorePart:
+      type: object
+      required: [name, weight, ratio]
+      properties:
+        name: { type: string, enum: [recovery, recentDues, profitMargin, fuel, maintenance] }
+        weight: { type: number, minimum: 0, maximum: 100 }
+        ratio: { type: number, minimum: 0, maximum: 1, nullable: true }
+    AuditExposure:
+      type: object
+      description: A farmer with their balance, or the tractor of one open fuel alert with the cost of the extra diesel.
+      required: [id, name, amountPaise]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        amountPaise: { $ref: '#/components/schemas/TotalPaise' }
+    AuditReport:
+      type: object
+      required: [tips]
+      properties:
+        tips: { type: array, minItems: 3, maxItems: 5, items: { $ref: '#/components/schemas/AuditTip' } }
+        summary: { type: string, description: Plain text. Present only with a language model. }
+    AuditTip:
+      type: object
+      required: [key, stakePaise, isEstimate, screen, parameters]
+      properties:
+        key: { $ref: '#/components/schemas/AuditTipKey' }
+        stakePaise: { $ref: '#/components/schemas/TotalPaise' }
+        isEstimate: { type: boolean, description: False when the stake is a figure from the ledger. }
+        screen: { $ref: '#/components/schemas/AuditScreen' }
+        targetId: { $ref: '#/components/schemas/Id' }
+        scoreGain: { type: integer, description: The most fleet score points that the tip can restore. }
+        parameters:
+          type: object
+          properties:
+            name: { $ref: '#/components/schemas/Name' }
+            count: { type: integer }
+            percent: { type: integer }
+    AuditScreen:
+      type: string
+      description: Where a tip is acted on. `targetId` is the farmer for `farmer_ledger`, and the tractor, if any, for `fuel`.
+      enum:
+        [
+          collection_list,
+          farmer_ledger,
+          farmers,
+          drivers,
+          business_profile,
+          fuel,
+          maintenance,
+          fleet,
+          contracts,
+          session_form,
+          expenses,
+          credit_dossier,
+        ]
+    AuditTipKey:
+      type: string
+      description: |
+        What each tip says. Every parameter in braces is present and above 0. `stakePaise` can be 0 for a key that does not name it.
+        - `collectOldDues`: Collect {stakePaise} that has been due for more than 60 days.
+        - `remindRecentDues`: Send reminders for {stakePaise} of newer dues before they age.
+        - `callLargestDebtor`: {name} owes {stakePaise}, {percent}% of all dues.
+        - `addPhoneNumbers`: Farmers without a phone number owe {stakePaise}; add numbers to remind them.
+        - `collectDriverCash`: Drivers hold {stakePaise} of your cash.
+        - `checkFuelAlert`: The tractor {name} used {stakePaise} of extra diesel.
+        - `takeTokenAdvances`: {stakePaise} was written off; take a token before large jobs.
+        - `raiseRates`: The margin is thin; rates {percent}% higher would add about {stakePaise}.
+        - `doOverdueService`: {count} services are overdue, which wastes diesel.
+        - `recordFullTanks`: Record full tanks with the hour meter to notice diesel losses.
+        - `addUpiId`: Add a UPI ID so that farmers can pay from a reminder.
+        - `recordSessions`: Record every job on the day.
+        - `recordExpenses`: Record spares and wages, so that the profit is true.
+        - `bookContracts`: Book the next season's work with a token.
+        - `prepareDossier`: Show the credit dossier when asking for a loan.
+      enum:
+        [
+          collectOldDues,
+          remindRecentDues,
+          callLargestDebtor,
+          addPhoneNumbers,
+          collectDriverCash,
+          checkFuelAlert,
+          takeTokenAdvances,
+          raiseRates,
+          doOverdueService,
+          recordFullTanks,
+          addUpiId,
+          recordSessions,
+          recordExpenses,
+          bookContracts,
+          prepareDossier,
+        ]
 
     # Field types. They mirror the app's domain/entities/fields.ts.
     Id:

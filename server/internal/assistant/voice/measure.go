@@ -1,0 +1,152 @@
+package voice
+
+import (
+	"slices"
+
+	"halbahi/server/internal/assistant"
+	"halbahi/server/internal/assistant/decimal"
+	"halbahi/server/internal/assistant/vocabulary"
+)
+
+const defaultMaxQuantity = 99
+
+// maxQuantities holds the units of which one job can exceed defaultMaxQuantity.
+// A larger number beside a unit is its rate, as in "900 ghanta".
+var maxQuantities = map[string]decimal.Decimal{
+	"guntha": 200, vocabulary.UnitMinute: 600, assistant.UnitQuintal: 1000, assistant.UnitBale: assistant.MaxQuantity,
+}
+
+// measure is a number with its unit.
+type measure struct {
+	unit  string
+	value decimal.Decimal
+}
+
+func isPlausibleQuantity(value decimal.Decimal, unit string) bool {
+	return unit != assistant.UnitFixed && value <= max(defaultMaxQuantity, maxQuantities[unit])*decimal.One
+}
+
+func (t *term) canCount(unit string) bool {
+	return t.isFreeNumber() && !t.isMoney && isPlausibleQuantity(t.Value, unit)
+}
+
+// extractMeasure sets the unit, and the quantity or the duration.
+func (terms sentence) extractMeasure(session *assistant.Session) {
+	measures := terms.bindNumbersBeforeUnits()
+	if len(measures) == 0 {
+		measures = terms.bindNumbersAfterUnits()
+	}
+	if len(measures) == 0 {
+		measures = []measure{terms.inferMeasure()}
+	}
+	billed := selectBilledMeasure(measures, terms.findRateUnit())
+	session.Unit = getBillingUnit(billed.unit)
+	if session.Unit == assistant.UnitHour {
+		hours, minutes := findValue(measures, assistant.UnitHour), findValue(measures, vocabulary.UnitMinute)
+		session.DurationMinutes = hours.MultiplyInteger(assistant.MinutesPerHour) + minutes.MultiplyInteger(1)
+	} else if quantity := findValue(measures, billed.unit); quantity > 0 && quantity <= assistant.MaxQuantity*decimal.One {
+		session.Quantity = quantity.String()
+	}
+}
+
+func getBillingUnit(unit string) string {
+	if unit == vocabulary.UnitMinute {
+		return assistant.UnitHour
+	}
+	return unit
+}
+
+// selectBilledMeasure picks the acres in "2 hours, 3 acres at 1200 per acre".
+func selectBilledMeasure(measures []measure, rateUnit string) measure {
+	index := slices.IndexFunc(measures, func(candidate measure) bool { return getBillingUnit(candidate.unit) == rateUnit })
+	return measures[max(index, 0)]
+}
+
+// findValue returns the value stated for unit. A value of 1 gives way to another one,
+// because "one acre 1200, three acres" quotes the rate first.
+func findValue(measures []measure, unit string) decimal.Decimal {
+	var value decimal.Decimal
+	for _, candidate := range measures {
+		if candidate.unit == unit && (value == 0 || value == decimal.One) {
+			value = candidate.value
+		}
+	}
+	return value
+}
+
+// findRateUnit returns the first unit that has no quantity, such as the one in "per acre".
+func (terms sentence) findRateUnit() string {
+	for _, index := range terms.findIndexes(vocabulary.Unit) {
+		if !terms[index].isConsumed {
+			return terms[index].Name
+		}
+	}
+	return ""
+}
+
+// bindNumbersBeforeUnits reads "3 acre", "2 hours and a half", "hora y media" and "an hour 20 minutes".
+func (terms sentence) bindNumbersBeforeUnits() []measure {
+	var measures []measure
+	for _, index := range terms.findIndexes(vocabulary.Unit) {
+		unit := terms[index]
+		var value decimal.Decimal
+		if count := terms.getTerm(index - 1); count.canCount(unit.Name) {
+			count.isConsumed, value = true, count.Value
+		} else if terms.impliesOneUnit(index) {
+			value = decimal.One
+		} else {
+			continue
+		}
+		if fraction := terms.getTerm(index + 1); fraction.Kind == vocabulary.FractionSuffix {
+			value += fraction.Value
+		}
+		unit.isConsumed = true
+		measures = append(measures, measure{unit: unit.Name, value: value})
+	}
+	return measures
+}
+
+func (terms sentence) impliesOneUnit(unitIndex int) bool {
+	if terms.getTerm(unitIndex+1).Kind == vocabulary.FractionSuffix {
+		return true
+	}
+	minutesIndex := terms.findNeighborIndex(unitIndex, forward, vocabulary.Conjunction)
+	return terms[unitIndex].Name == assistant.UnitHour && !terms.isRateUnit(unitIndex) &&
+		terms.getTerm(minutesIndex).isFreeNumber() && terms.getTerm(minutesIndex+1).Name == vocabulary.UnitMinute
+}
+
+// isRateUnit recognises "per acre", "900 rupees hour" and "acre-ku".
+func (terms sentence) isRateUnit(unitIndex int) bool {
+	return terms[unitIndex].IsInflected || terms.getTerm(unitIndex-1).hasKind(vocabulary.Per, vocabulary.Currency, vocabulary.Number)
+}
+
+// bindNumbersAfterUnits reads "Acres: 3".
+func (terms sentence) bindNumbersAfterUnits() []measure {
+	var measures []measure
+	for _, index := range terms.findIndexes(vocabulary.Unit) {
+		unit, count := terms[index], terms.getTerm(index+1)
+		if count.canCount(unit.Name) && !terms.isRateUnit(index) {
+			unit.isConsumed, count.isConsumed = true, true
+			measures = append(measures, measure{unit: unit.Name, value: count.Value})
+		}
+	}
+	return measures
+}
+
+// inferMeasure takes the first small number as the quantity: "rotavator 3 at 1200 per acre", "5 trolley".
+func (terms sentence) inferMeasure() measure {
+	inferred := measure{unit: terms.findRateUnit()}
+	for index, count := range terms {
+		previous, next := terms.getTerm(index-1), terms.getTerm(index+1)
+		isRate := previous.hasKind(vocabulary.RateMarker, vocabulary.Unit) || next.Kind == vocabulary.Per
+		if !count.canCount(inferred.unit) || isRate {
+			continue
+		}
+		count.isConsumed, inferred.value = true, count.Value
+		if next.Kind == vocabulary.Implement && next.Name == assistant.ImplementTrolley {
+			inferred.unit = assistant.UnitTrip
+		}
+		break
+	}
+	return inferred
+}
