@@ -60,6 +60,18 @@ export function listReceiptEntries(
   return listAccountEntries(ledger, condition, request);
 }
 
+/** Lists the write-offs of `range`, newest first. */
+export function listWriteOffEntries(
+  ledger: Ledger,
+  request: PageRequest & { range: DateRange },
+): Page<AccountEntryDetails> {
+  const condition = and(
+    eq(accountEntries.kind, 'write_off'),
+    filterByRange(accountEntries.date, request.range),
+  );
+  return listAccountEntries(ledger, condition, request);
+}
+
 function buildCostCondition({ range, category, tractorId }: CostFilters): SQL | undefined {
   return and(
     filterByRange(costEntries.date, range),

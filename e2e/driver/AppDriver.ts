@@ -100,6 +100,12 @@ export class AppDriver {
       .fill(text);
   }
 
+  /** Scrolls the element with this `text` to the top of its list. */
+  async scrollTo(text: string | RegExp) {
+    await this.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    await waitUntilIdle(this.page);
+  }
+
   async saveRecords(records: RecordInput[]) {
     await this.page.evaluate((inputs) => window.preview.saveRecords(inputs), records);
   }
