@@ -1125,6 +1125,7 @@ components:
       required: [driverId, kind, amountPaise, date]
       properties:
         driverId: { $ref: '#/components/schemas/Id' }
+        settlementId: { $ref: '#/components/schemas/NullableId' }
         kind: { type: string, enum: [wage, payout, handover] }
         amountPaise: { $ref: '#/components/schemas/PositivePaise' }
         date: { $ref: '#/components/schemas/CalendarDate' }
