@@ -73,10 +73,11 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': { include: ['.*[lL]abel', '.*[tT]itle', 'placeholder', 'message', 'hint'] },
-          words: { exclude: [/^\P{L}*$/u] },
+          // Symbols, and identifiers such as a tone or a translation key.
+          words: { exclude: [/^\P{L}*$/u, /^[a-z][\w.-]*$/] },
         },
       ],
-      'no-console': 'error',
+      'no-console': ['error', { allow: ['error'] }],
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'dev/index.ts hands in stand-ins.' }],
       'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS] }],
       'no-restricted-properties': [
