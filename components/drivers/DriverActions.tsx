@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFeedback } from '@/components/common/hooks/useFeedback';
@@ -9,14 +9,11 @@ import { IconDisc } from '@/components/common/IconDisc';
 import { QuickAction } from '@/components/common/QuickAction';
 import type { DriverBalance } from '@/db/repositories/drivers';
 
-import { DriverStatementSheet } from './DriverStatementSheet';
-
 export function DriverActions({ driver }: { driver: DriverBalance }): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { links } = useServices();
   const { runAction } = useFeedback();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id: driverId, phone } = driver;
 
   return (
@@ -34,7 +31,10 @@ export function DriverActions({ driver }: { driver: DriverBalance }): ReactEleme
         <IconDisc icon="hand-coin-outline" size={52} />
       </QuickAction>
       {driver.hasEntries && (
-        <QuickAction label={t('common.share')} onPress={() => setIsSheetOpen(true)}>
+        <QuickAction
+          label={t('statement.title')}
+          onPress={() => navigation.navigate('DriverStatement', { driverId })}
+        >
           <IconDisc icon="file-document-outline" size={52} />
         </QuickAction>
       )}
@@ -43,7 +43,6 @@ export function DriverActions({ driver }: { driver: DriverBalance }): ReactEleme
           <IconDisc icon="phone" size={52} />
         </QuickAction>
       )}
-      <DriverStatementSheet driver={driver} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
 }

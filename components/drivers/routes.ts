@@ -4,6 +4,7 @@ import { DriverEntryFormScreen } from './DriverEntryFormScreen';
 import { DriverFormScreen } from './DriverFormScreen';
 import { DriverLedgerScreen } from './DriverLedgerScreen';
 import { DriversScreen } from './DriversScreen';
+import { DriverStatementScreen } from './DriverStatementScreen';
 import { SettlementFormScreen } from './settlement/SettlementFormScreen';
 import { WagesFormScreen } from './WagesFormScreen';
 
@@ -14,6 +15,7 @@ export type DriverRoutes = {
   SettlementForm: { settlementId: string } | { driverId: string };
   DriverEntryForm: { entryId: string } | { driverId: string; kind: 'payout' | 'handover' };
   WagesForm: { driverId: string };
+  DriverStatement: { driverId: string };
 };
 
 export const DRIVER_SCREENS: ScreenMap<DriverRoutes> = {
@@ -23,4 +25,5 @@ export const DRIVER_SCREENS: ScreenMap<DriverRoutes> = {
   SettlementForm: () => SettlementFormScreen,
   DriverEntryForm: () => DriverEntryFormScreen,
   WagesForm: () => WagesFormScreen,
+  DriverStatement: () => DriverStatementScreen,
 };

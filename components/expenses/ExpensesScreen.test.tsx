@@ -1,0 +1,103 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { Ledger } from '@/db/ledger';
+import { addExpense, addFuelFill, addSettlement, addTractor } from '@/test/builders';
+import { renderApp } from '@/test/renderApp';
+import { chooseOption, fillField, pressButton, pressDialogButton } from '@/test/userActions';
+
+const date = '2026-11-18';
+
+async function openExpenses(seedLedger?: (ledger: Ledger) => unknown) {
+  const app = await renderApp({ seedLedger });
+  await app.openRoute('Expenses');
+  await screen.findByText('November 2026');
+  return app;
+}
+
+function addDieselLine(ledger: Ledger) {
+  return addSettlement(ledger, {
+    date,
+    expenses: [{ id: ledger.createId(), category: 'diesel', amountPaise: 80_000 }],
+  });
+}
+
+it('lists a new expense', async () => {
+  await openExpenses();
+
+  await pressButton('Add expense');
+  await chooseOption('Spare parts');
+  await fillField('Amount', '१२५०');
+  await fillField('Note', 'Fan belt');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Fan belt/ })).toHaveTextContent(/Spare parts.*₹1,250/);
+});
+
+it('removes a deleted expense', async () => {
+  await openExpenses((ledger) => addExpense(ledger, { date, note: 'Fan belt' }));
+
+  await pressButton(/Fan belt/);
+  await pressButton('Delete');
+  await pressDialogButton('Delete');
+
+  expect(await screen.findByText('No expenses in November')).toBeOnTheScreen();
+});
+
+it('steps back to the previous month', async () => {
+  await openExpenses((ledger) => addExpense(ledger, { date: '2026-10-31', note: 'Fan belt' }));
+
+  await pressButton('Previous month');
+
+  expect(await screen.findByText('Fan belt')).toBeOnTheScreen();
+});
+
+it('filters by tractor', async () => {
+  await openExpenses((ledger) => [
+    addExpense(ledger, { date, note: 'Shed rent' }),
+    addExpense(ledger, { date, note: 'Fan belt', tractorId: addTractor(ledger, { name: 'Swaraj' }).id }),
+  ]);
+
+  await pressButton('Tractor');
+  await chooseOption('Swaraj');
+
+  await waitFor(() => expect(screen.queryAllByText('Shed rent').length).toBe(0));
+  expect(screen.getByText('Fan belt · Swaraj')).toBeOnTheScreen();
+});
+
+describe('diesel on a day with a fill of ₹3,600', () => {
+  beforeEach(async () => {
+    await openExpenses((ledger) => addFuelFill(ledger, { date }));
+    await pressButton('Add expense');
+  });
+
+  it('adds nothing to the total when it is that fill', async () => {
+    await chooseOption(/Yes, it is this ₹3,600/);
+    await pressButton('Save');
+
+    expect(await screen.findByText('₹3,600 already counted')).toBeOnTheScreen();
+  });
+
+  it('adds to the total when it is a different expense', async () => {
+    await fillField('Amount', '400');
+    await chooseOption('No, it is a different expense');
+    await pressButton('Save');
+
+    expect(await screen.findAllByText('₹4,000')).not.toHaveLength(0);
+  });
+});
+
+it('warns of a settlement line of the same day and category', async () => {
+  await openExpenses(addDieselLine);
+
+  await pressButton('Add expense');
+
+  expect(await screen.findByText(/already counts ₹800/)).toBeOnTheScreen();
+});
+
+it('opens the settlement behind a cost that a driver paid', async () => {
+  const { getCurrentRoute } = await openExpenses(addDieselLine);
+
+  await pressButton(/Paid by Mohan/);
+
+  expect(getCurrentRoute()?.name).toBe('SettlementForm');
+});

@@ -1,0 +1,44 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { openLedger } from '@/db/ledger';
+import { findFarmerBalance } from '@/db/repositories/farmerBalances';
+import { getProfile, updateProfile } from '@/db/repositories/profile';
+import { farmImplements } from '@/db/schema';
+import { addSession } from '@/test/builders';
+import { createTestLedger } from '@/test/createTestLedger';
+
+const listImplementRows = () => createTestLedger().database.select().from(farmImplements).all();
+
+it('starts with eight built-in implements that are not pending', () => {
+  expect(listImplementRows()).toEqual(
+    Array(8).fill(expect.objectContaining({ syncState: 'synced', version: 0 })),
+  );
+});
+
+it('creates identical defaults on two phones', () => {
+  expect(listImplementRows()).toEqual(listImplementRows());
+});
+
+it('keeps an edited default when the ledger opens again', () => {
+  const ledger = createTestLedger();
+  updateProfile(ledger, { businessName: 'Patil Tractors' });
+
+  expect(getProfile(openLedger(ledger)).businessName).toBe('Patil Tractors');
+});
+
+it('keeps records and balances after the file is closed', () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'halbahi-test-'));
+  const filePath = path.join(directory, 'ledger.db');
+  const ledger = createTestLedger({ filePath });
+  const { farmerId } = addSession(ledger);
+  ledger.close();
+
+  const reopenedLedger = createTestLedger({ filePath });
+  const farmer = findFarmerBalance(reopenedLedger, farmerId);
+  reopenedLedger.close();
+  rmSync(directory, { recursive: true });
+
+  expect(farmer?.balancePaise).toBe(240_000);
+});
