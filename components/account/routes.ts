@@ -1,6 +1,9 @@
+import { ConflictScreen } from '@/components/account/ConflictScreen';
 import { DeleteAccountScreen } from '@/components/account/DeleteAccountScreen';
+import { DevicesScreen } from '@/components/account/DevicesScreen';
 import { SignInCodeScreen } from '@/components/account/signIn/SignInCodeScreen';
 import { SignInScreen } from '@/components/account/signIn/SignInScreen';
+import { SyncStatusScreen } from '@/components/account/SyncStatusScreen';
 import type { ScreenMap } from '@/components/common/navigation';
 
 export type AccountRoutes = {
@@ -13,8 +16,11 @@ export type AccountRoutes = {
   DeleteAccount: undefined;
 };
 
-export const ACCOUNT_SCREENS: Partial<ScreenMap<AccountRoutes>> = {
+export const ACCOUNT_SCREENS: ScreenMap<AccountRoutes> = {
   SignIn: () => SignInScreen,
   SignInCode: () => SignInCodeScreen,
+  SyncStatus: () => SyncStatusScreen,
+  Conflict: () => ConflictScreen,
+  Devices: () => DevicesScreen,
   DeleteAccount: () => DeleteAccountScreen,
 };

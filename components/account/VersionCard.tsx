@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { DescribedConflict } from '@/components/account/queries';
+import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { useToday } from '@/components/common/hooks/useToday';
+import { Icon } from '@/components/common/Icon';
+import { CARD_SHADOW } from '@/components/common/theme';
+import { Touchable } from '@/components/common/Touchable';
+import { type ConflictSide, getNewerSide } from '@/sync/conflicts';
+
+interface FieldRowProps {
+  label: string;
+  value: string | null;
+  isDifferent: boolean;
+}
+
+function FieldRow({ label, value, isDifferent }: FieldRowProps): ReactElement {
+  const tone = isDifferent ? 'warning' : 'neutral';
+  return (
+    <View
+      className={`flex-row justify-between gap-3 rounded-xl px-2.5 py-1.5 ${isDifferent ? 'bg-warning-background' : ''}`}
+    >
+      <AppText tone={tone} className="flex-1">
+        {label}
+      </AppText>
+      <AppText variant="strong" tone={tone} className="max-w-[62%] text-right">
+        {value ?? '—'}
+      </AppText>
+    </View>
+  );
+}
+
+interface VersionCardProps extends Pick<DescribedConflict, 'conflict' | 'fields'> {
+  side: ConflictSide;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+/** One side of a conflict, with the fields that differ highlighted. */
+export function VersionCard({
+  conflict,
+  fields,
+  side,
+  isSelected,
+  onSelect,
+}: VersionCardProps): ReactElement {
+  const { t, format } = useLocalizer();
+  const today = useToday();
+  const { updatedAt, deleted } = conflict[side];
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onSelect}
+      style={CARD_SHADOW}
+      className={`gap-1 rounded-2xl bg-background ${isSelected ? 'border-2 border-primary p-[13px]' : 'border border-border p-3.5'}`}
+    >
+      <View className="flex-row items-center gap-3 pb-1">
+        <Icon
+          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+          size={28}
+          tone={isSelected ? 'primary' : 'secondary'}
+        />
+        <View className="flex-1">
+          <AppText variant="strong">
+            {t(side === 'local' ? 'account.thisPhone' : 'account.otherPhone')}
+          </AppText>
+          <AppText variant="caption">{format.relativeDateTime(new Date(updatedAt), today)}</AppText>
+        </View>
+        {getNewerSide(conflict) === side && <Badge tone="success" label={t('account.conflict.newer')} />}
+      </View>
+      {deleted ? (
+        <View className="flex-row items-center gap-2 rounded-xl bg-danger-background px-2.5 py-1.5">
+          <Icon name="trash-can-outline" size={20} tone="danger" />
+          <AppText variant="strong" tone="danger" className="flex-1">
+            {t('common.deleted')}
+          </AppText>
+        </View>
+      ) : (
+        fields.map((field) => (
+          <FieldRow
+            key={field.key}
+            label={field.label}
+            value={field[side]}
+            isDifferent={field.local !== field.server}
+          />
+        ))
+      )}
+    </Touchable>
+  );
+}
