@@ -43,6 +43,7 @@ export class AppDriver {
   }: OpenOptions = {}) {
     ({ t: this.t, format: this.format } = getLocalizer(language));
     await this.page.route(`${this.previewUrl}/api/**`, (route) => route.abort());
+    await this.page.routeWebSocket('**/api/sync/changes', () => undefined);
     for (const [apiPath, stub] of Object.entries(api)) await this.stubApi(apiPath, stub);
     this.launchOptions = { language, apiBaseUrl, phone: { now: NOW, ...phone } };
     await this.launch({ ...this.launchOptions, ledger, storage });

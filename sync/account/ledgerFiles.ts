@@ -2,7 +2,7 @@ import { type Ledger, openLedger } from '@/db/ledger';
 import type { Services } from '@/services/Services';
 
 /** The file of a fresh install. Later files have random names; each file stores its own owner. */
-export const FIRST_LEDGER_FILE_NAME = 'ledger.db';
+const FIRST_LEDGER_FILE_NAME = 'ledger.db';
 
 const ACTIVE_FILE_NAME_KEY = 'activeLedgerFileName';
 

@@ -1,0 +1,53 @@
+import { AppDriver } from '@/e2e/driver/AppDriver';
+import { expect, test } from '@/e2e/driver/fixtures';
+import { signIn } from '@/e2e/driver/signIn';
+import { DEMO_FARMER_IDS } from '@/dev/demo/ids';
+import { type DevServer, SERVER_START_TIMEOUT_MS, startDevServer } from '@/test/server/devServer';
+
+let server: DevServer;
+
+test.beforeAll(async () => {
+  test.setTimeout(SERVER_START_TIMEOUT_MS);
+  server = await startDevServer();
+});
+
+test.afterAll(() => server?.stop());
+
+async function renameFarmer(app: AppDriver, farmerId: string, name: string) {
+  await app.navigate('FarmerForm', { farmerId });
+  await app.fill('Name', name);
+  await app.press('Save');
+}
+
+test('acceptance check 9: two offline edits show as synced after reconnecting, and appear on a second device', async ({
+  app,
+  browser,
+  previewUrl,
+}) => {
+  const phone = server.createPhone();
+  await app.open({ apiBaseUrl: server.baseUrl });
+  await app.navigate('SignIn');
+  await signIn(app, phone);
+  await expect(app.getText('Backed up')).toBeVisible();
+
+  const secondContext = await browser.newContext();
+  const secondApp = new AppDriver(await secondContext.newPage(), previewUrl);
+  await secondApp.open({ apiBaseUrl: server.baseUrl, ledger: 'none' });
+  await secondApp.press('Continue');
+  await signIn(secondApp, phone);
+  await secondApp.press('Farmers');
+  await secondApp.page.getByRole('searchbox').fill('Deshpande');
+
+  await app.updatePhone({ isOnline: false });
+  await renameFarmer(app, DEMO_FARMER_IDS.ramesh, 'Ramesh Deshpande');
+  await renameFarmer(app, DEMO_FARMER_IDS.sunil, 'Sunil Deshpande');
+  await expect(app.getText('No internet · 2 waiting')).toBeVisible();
+
+  await app.updatePhone({ isOnline: true });
+  await expect(app.getText('Backed up')).toBeVisible();
+
+  // Nobody touches the second device: the server's change notification makes it pull.
+  await expect(secondApp.getText('Ramesh Deshpande')).toBeVisible();
+  await expect(secondApp.getText('Sunil Deshpande')).toBeVisible();
+  await secondContext.close();
+});
