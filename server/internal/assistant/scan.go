@@ -37,3 +37,50 @@ type ScanResult struct {
 	// LowConfidenceFields lists the JSON names of the fields that the owner must check.
 	LowConfidenceFields []string `json:"lowConfidenceFields"`
 }
+
+// ListUnconfirmedFields returns the JSON names of the stated fields that differ in confirmed.
+func (bill FuelBill) ListUnconfirmedFields(confirmed FuelBill) []string {
+	names := appendIfUnconfirmed([]string{}, "litres", bill.Litres, confirmed.Litres)
+	names = appendIfUnconfirmed(names, "pricePerLitrePaise", bill.PricePerLitrePaise, confirmed.PricePerLitrePaise)
+	names = appendIfUnconfirmed(names, "totalPaise", bill.TotalPaise, confirmed.TotalPaise)
+	return appendIfUnconfirmed(names, "date", bill.Date, confirmed.Date)
+}
+
+// ListUnconfirmedFields returns the JSON names of the stated fields that differ in confirmed.
+func (session Session) ListUnconfirmedFields(confirmed Session) []string {
+	names := appendIfUnconfirmed([]string{}, "farmerName", session.FarmerName, confirmed.FarmerName)
+	names = appendIfUnconfirmed(names, "implementKind", session.ImplementKind, confirmed.ImplementKind)
+	names = appendIfUnconfirmed(names, "unit", session.Unit, confirmed.Unit)
+	names = appendIfUnconfirmed(names, "quantity", session.Quantity, confirmed.Quantity)
+	names = appendIfUnconfirmed(names, "durationMinutes", session.DurationMinutes, confirmed.DurationMinutes)
+	names = appendIfUnconfirmed(names, "ratePaise", session.RatePaise, confirmed.RatePaise)
+	names = appendIfUnconfirmed(names, "totalPaise", session.TotalPaise, confirmed.TotalPaise)
+	return appendIfUnconfirmed(names, "date", session.Date, confirmed.Date)
+}
+
+func appendIfUnconfirmed[Value comparable](names []string, name string, value, confirmedValue Value) []string {
+	var zero Value
+	if value == zero || value == confirmedValue {
+		return names
+	}
+	return append(names, name)
+}
+
+// CountFields returns the number of fields that were read, whatever their confidence.
+func (result ScanResult) CountFields() int {
+	if result.FuelBill != nil {
+		return len(result.FuelBill.ListUnconfirmedFields(FuelBill{}))
+	}
+	return len(result.Session.ListUnconfirmedFields(Session{}))
+}
+
+// IsConclusive reports whether the essential fields were read and no field is in doubt.
+func (result ScanResult) IsConclusive() bool {
+	if len(result.LowConfidenceFields) > 0 {
+		return false
+	}
+	if result.FuelBill != nil {
+		return result.FuelBill.TotalPaise > 0 && result.FuelBill.Date != ""
+	}
+	return result.Session.IsComplete()
+}

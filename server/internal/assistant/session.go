@@ -60,3 +60,9 @@ func (session Session) CalculateAmountPaise() int64 {
 	quantity, _ := decimal.Parse(session.Quantity)
 	return quantity.MultiplyInteger(session.RatePaise)
 }
+
+// IsComplete reports whether the session has what the form requires: a farmer, a measure and a price.
+func (session Session) IsComplete() bool {
+	hasMeasure := session.Quantity != "" || session.DurationMinutes > 0 || session.Unit == UnitFixed
+	return session.FarmerName != "" && hasMeasure && (session.RatePaise > 0 || session.TotalPaise > 0)
+}

@@ -47,6 +47,7 @@ type languageFile struct {
 	Suffixes            wordList             `yaml:"suffixes"`
 	NameSuffixes        wordList             `yaml:"nameSuffixes"`
 	NameStems           wordList             `yaml:"nameStems"`
+	NameHonorifics      wordList             `yaml:"nameHonorifics"`
 	NameEndings         wordList             `yaml:"nameEndings"`
 	Keywords            map[Keyword]wordList `yaml:"keywords"`
 }

@@ -1,7 +1,6 @@
 package vocabulary
 
 import (
-	"slices"
 	"strings"
 	"unicode/utf8"
 )
@@ -11,22 +10,18 @@ const (
 	minFoldedKeyLength = 4
 	minStemLength      = 4
 	minUnitStemLength  = 3
-	minPartLength      = 2
 )
 
-const (
-	maxWordLength    = 40
-	maxCompoundParts = 4
-)
+const maxWordLength = 40
 
 // Lexicon looks up the words of one language.
 type Lexicon struct {
 	base        *Lexicon
 	fallback    *Lexicon
 	soundFolder *strings.Replacer
-	exact       map[string]Entry
-	phonetic    map[string]Entry
-	folded      map[string]Entry
+	exact       wordIndex
+	phonetic    wordIndex
+	folded      wordIndex
 	suffixKeys  []string
 	fuzzyKeys   []string
 	keywords    map[Keyword][]string
@@ -55,15 +50,23 @@ func (lexicon *Lexicon) lookUpWord(word string) []Entry {
 	if utf8.RuneCountInString(word) > maxWordLength {
 		return nil
 	}
-	if entry, isFound := lexicon.findListedWord(word); isFound {
-		return []Entry{entry}
-	}
-	keys := lexicon.buildFoldedKeys(word)
-	for _, findEntries := range []func(string) []Entry{
-		lexicon.findFolded, lexicon.findCompound, lexicon.findInflected, lexicon.findMisspelled,
+	exactKeys, phoneticKeys, foldedKeys := []string{word}, buildPhoneticKeys(word), lexicon.buildFoldedKeys(word)
+	// From the strictest match to the loosest.
+	for _, strategy := range []struct {
+		keys        []string
+		findEntries func(key string) []Entry
+	}{
+		{exactKeys, lexicon.exact.findWord},
+		{exactKeys, lexicon.exact.findCompound},
+		{phoneticKeys, lexicon.phonetic.findWord},
+		{phoneticKeys, lexicon.phonetic.findCompound},
+		{foldedKeys, lexicon.findFolded},
+		{foldedKeys, lexicon.folded.findCompound},
+		{foldedKeys, lexicon.findInflected},
+		{foldedKeys, lexicon.findMisspelled},
 	} {
-		for _, key := range keys {
-			if entries := findEntries(key); entries != nil {
+		for _, key := range strategy.keys {
+			if entries := strategy.findEntries(key); entries != nil {
 				return entries
 			}
 		}
@@ -103,10 +106,10 @@ func (lexicon *Lexicon) findListedWord(word string) (Entry, bool) {
 }
 
 func (lexicon *Lexicon) findFolded(key string) []Entry {
-	if entry, isFound := lexicon.folded[key]; isFound && len(key) >= minFoldedKeyLength {
-		return []Entry{entry}
+	if len(key) < minFoldedKeyLength {
+		return nil
 	}
-	return nil
+	return lexicon.folded.findWord(key)
 }
 
 func (lexicon *Lexicon) findInflected(key string) []Entry {
@@ -115,53 +118,11 @@ func (lexicon *Lexicon) findInflected(key string) []Entry {
 		if !hasSuffix {
 			continue
 		}
-		entry, isFound := lexicon.findStem(stem)
+		entry, isFound := lexicon.folded.findStem(stem)
 		if isFound && (len(stem) >= minStemLength || entry.Kind == Unit && len(stem) >= minUnitStemLength) {
 			entry.IsInflected = true
 			return []Entry{entry}
 		}
 	}
 	return nil
-}
-
-// findStem restores the final "u" that Dravidian words lose before a vowel: rend(u) + ekaralu.
-func (lexicon *Lexicon) findStem(stem string) (Entry, bool) {
-	if entry, isFound := lexicon.folded[stem]; isFound {
-		return entry, true
-	}
-	entry, isFound := lexicon.folded[stem+"u"]
-	return entry, isFound
-}
-
-func (lexicon *Lexicon) findCompound(key string) []Entry {
-	return lexicon.splitCompound(key, maxCompoundParts)
-}
-
-// splitCompound splits key into at most partLimit words, trying the longest first word first.
-func (lexicon *Lexicon) splitCompound(key string, partLimit int) []Entry {
-	if partLimit < 2 {
-		return nil
-	}
-	for length := len(key) - minPartLength; length >= minPartLength; length-- {
-		head, isFound := lexicon.findStem(key[:length])
-		if !isFound || compoundSuccessors[head.Kind] == nil {
-			continue
-		}
-		tail := []Entry{lexicon.folded[key[length:]]}
-		if tail[0].Kind == Unknown {
-			tail = lexicon.splitCompound(key[length:], partLimit-1)
-		}
-		if tail != nil && slices.Contains(compoundSuccessors[head.Kind], tail[0].Kind) {
-			return append([]Entry{head}, tail...)
-		}
-	}
-	return nil
-}
-
-// compoundSuccessors lists the kinds that can follow each kind inside one written word.
-var compoundSuccessors = map[Kind][]Kind{
-	Number:         {Number, Multiplier, FractionSuffix, Unit, Currency},
-	Multiplier:     {Number, Currency},
-	FractionPrefix: {Number, Multiplier},
-	Unit:           {FractionSuffix},
 }

@@ -19,6 +19,7 @@ type rewriteRule struct {
 type nameRules struct {
 	suffixes         []rewriteRule
 	stems            []rewriteRule
+	honorifics       []rewriteRule
 	protectedEndings []rewriteRule
 }
 
@@ -26,6 +27,7 @@ func newNameRules(file languageFile) nameRules {
 	return nameRules{
 		suffixes:         parseRewriteRules(file.NameSuffixes),
 		stems:            parseRewriteRules(file.NameStems),
+		honorifics:       parseRewriteRules(file.NameHonorifics),
 		protectedEndings: parseRewriteRules(file.NameEndings),
 	}
 }
@@ -42,7 +44,7 @@ func parseRewriteRules(list wordList) []rewriteRule {
 }
 
 // StripNameSuffix returns the base form of an NFC name, such as "முருகன்" for "முருகனுக்கு",
-// and whether it carried a case suffix or an attached honorific.
+// and whether it carried a case suffix.
 func (lexicon *Lexicon) StripNameSuffix(name string) (string, bool) {
 	rules := lexicon.nameRules
 	lowercaseName := strings.ToLower(name)
@@ -54,6 +56,11 @@ func (lexicon *Lexicon) StripNameSuffix(name string) (string, bool) {
 		stem, _ = rewriteEnding(stem, rules.stems)
 	}
 	return stem, hasSuffix
+}
+
+// StripHonorific returns "Ramesh" for "Rameshbhai", and whether the name had an attached honorific.
+func (lexicon *Lexicon) StripHonorific(name string) (string, bool) {
+	return rewriteEnding(name, lexicon.nameRules.honorifics)
 }
 
 func rewriteEnding(name string, rules []rewriteRule) (string, bool) {

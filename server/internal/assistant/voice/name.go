@@ -36,7 +36,17 @@ func (terms sentence) findFarmerName(lexicon *vocabulary.Lexicon) string {
 			bestName, bestScore = name, score
 		}
 	}
+	if bestName == "" && terms.startsWithAmbiguousName() {
+		bestName, _ = terms.buildName(nameCandidate{start: 0, end: 1}, lexicon)
+	}
 	return bestName
+}
+
+// startsWithAmbiguousName recognises Mani ("hour") and Babu ("sir") where the other meaning has no use.
+func (terms sentence) startsWithAmbiguousName() bool {
+	first := terms.getTerm(0)
+	return first.hasKind(vocabulary.Unit, vocabulary.Honorific) && !first.isConsumed &&
+		terms.getTerm(1).hasKind(vocabulary.Implement, vocabulary.Postposition, vocabulary.Honorific, vocabulary.Filler)
 }
 
 func (terms sentence) listNameCandidates(lexicon *vocabulary.Lexicon) []nameCandidate {
@@ -75,7 +85,8 @@ func (terms sentence) buildName(candidate nameCandidate, lexicon *vocabulary.Lex
 	if terms.getTerm(candidate.end).Kind != vocabulary.Honorific {
 		words[len(words)-1], hasSuffix = lexicon.StripNameSuffix(words[len(words)-1])
 	}
-	return strings.Join(words, " "), hasSuffix
+	lastWord, hasHonorific := lexicon.StripHonorific(words[len(words)-1])
+	return strings.Join(append(words[:len(words)-1], lastWord), " "), hasSuffix || hasHonorific
 }
 
 func (terms sentence) scoreNameCandidate(candidate nameCandidate, hasSuffix bool) int {
