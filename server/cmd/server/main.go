@@ -16,6 +16,9 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"halbahi/server/internal/app"
+	"halbahi/server/internal/assistant"
+	"halbahi/server/internal/assistant/builtin"
+	"halbahi/server/internal/assistant/chatmodel"
 	"halbahi/server/internal/auth"
 	"halbahi/server/internal/config"
 	"halbahi/server/internal/kannel"
@@ -80,6 +83,7 @@ func buildDependencies(settings config.Config, store app.Store, logger *slog.Log
 		},
 		SMS:            kannel.NewGateway(settings.Kannel),
 		GenerateCode:   otp.GenerateRandomCode,
+		Assistant:      buildAssistant(settings, logger),
 		TrustedProxies: settings.TrustedProxies,
 	}
 	if settings.HasStorage() {
@@ -89,4 +93,12 @@ func buildDependencies(settings config.Config, store app.Store, logger *slog.Log
 		dependencies.Mailer = smtpmail.Mailer{Settings: settings.SMTP}
 	}
 	return dependencies
+}
+
+func buildAssistant(settings config.Config, logger *slog.Logger) assistant.Services {
+	builtIn := builtin.New(settings.Assistant)
+	if settings.HasModel() {
+		return chatmodel.NewServices(settings.Model, builtIn, logger)
+	}
+	return builtIn.GetServices()
 }

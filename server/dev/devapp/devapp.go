@@ -12,6 +12,7 @@ import (
 
 	"halbahi/server/dev/standin"
 	"halbahi/server/internal/app"
+	"halbahi/server/internal/assistant/builtin"
 	"halbahi/server/internal/auth"
 )
 
@@ -47,6 +48,7 @@ func (s StandIns) BuildDependencies(store app.Store, logger *slog.Logger) app.De
 		},
 		SMS:          s.Outbox,
 		GenerateCode: standin.GenerateCode,
+		Assistant:    builtin.New(builtin.Settings{}).GetServices(),
 		CodeHashCost: bcrypt.MinCost,
 		Objects:      s.Objects,
 		Mailer:       s.Outbox,

@@ -8,6 +8,7 @@ import (
 
 	"halbahi/server/dev/devapp"
 	"halbahi/server/dev/memorystore"
+	"halbahi/server/dev/standin"
 )
 
 func main() {
@@ -22,7 +23,9 @@ func run(ctx context.Context) error {
 	defer os.RemoveAll(objectDirectory)
 
 	standIns := devapp.NewStandIns(os.Stdout, objectDirectory)
-	server := standIns.NewApp(standIns.BuildDependencies(memorystore.New(), devapp.NewLogger()))
+	dependencies := standIns.BuildDependencies(memorystore.New(), devapp.NewLogger())
+	dependencies.Assistant = standin.NewFixedAssistant()
+	server := standIns.NewApp(dependencies)
 
 	listener, err := devapp.Listen("127.0.0.1")
 	if err != nil {

@@ -12,6 +12,8 @@ import (
 
 	"halbahi/server/internal/account"
 	"halbahi/server/internal/api"
+	"halbahi/server/internal/assistant"
+	assistantroutes "halbahi/server/internal/assistant/routes"
 	"halbahi/server/internal/auth"
 	"halbahi/server/internal/backup"
 	"halbahi/server/internal/httpapi"
@@ -42,6 +44,7 @@ type Dependencies struct {
 	Auth         auth.Settings
 	SMS          auth.SMSGateway
 	GenerateCode otp.Generator
+	Assistant    assistant.Services
 	// CodeHashCost is otp.Service.HashCost.
 	CodeHashCost int
 	// Objects and Mailer are optional. GET /capabilities reports which are set.
@@ -89,6 +92,7 @@ func New(dependencies Dependencies) *App {
 		signIn,
 		photos,
 		backups,
+		assistantroutes.Group{Services: dependencies.Assistant},
 	)
 	return &App{
 		HTTP:    httpApp,

@@ -71,7 +71,7 @@ func (result ScanResult) CountFields() int {
 	if result.FuelBill != nil {
 		return len(result.FuelBill.ListUnconfirmedFields(FuelBill{}))
 	}
-	return len(result.Session.ListUnconfirmedFields(Session{}))
+	return result.Session.CountFields()
 }
 
 // IsConclusive reports whether the essential fields were read and no field is in doubt.

@@ -2,8 +2,11 @@ package assistant
 
 import "halbahi/server/internal/assistant/decimal"
 
-// MinutesPerHour converts between a duration and an hourly rate.
-const MinutesPerHour = 60
+// Unit conversions.
+const (
+	MinutesPerHour = 60
+	PaisePerRupee  = 100
+)
 
 // Limits shared with the app's session form.
 const (
@@ -65,4 +68,9 @@ func (session Session) CalculateAmountPaise() int64 {
 func (session Session) IsComplete() bool {
 	hasMeasure := session.Quantity != "" || session.DurationMinutes > 0 || session.Unit == UnitFixed
 	return session.FarmerName != "" && hasMeasure && (session.RatePaise > 0 || session.TotalPaise > 0)
+}
+
+// CountFields returns the number of stated fields, not counting DaysAgo.
+func (session Session) CountFields() int {
+	return len(session.ListUnconfirmedFields(Session{}))
 }

@@ -7,6 +7,8 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"halbahi/server/internal/assistant/builtin"
+	"halbahi/server/internal/assistant/chatmodel"
 	"halbahi/server/internal/kannel"
 	"halbahi/server/internal/s3store"
 	"halbahi/server/internal/smtpmail"
@@ -27,6 +29,9 @@ type Config struct {
 	Kannel kannel.Settings   `envPrefix:"KANNEL_"`
 	S3     s3store.Settings  `envPrefix:"S3_"`
 	SMTP   smtpmail.Settings `envPrefix:"SMTP_"`
+
+	Assistant builtin.Settings
+	Model     chatmodel.Settings `envPrefix:"MODEL_"`
 }
 
 // Load parses environment. Its error names every missing or invalid variable, and quotes no secret.
@@ -44,4 +49,9 @@ func (c Config) HasStorage() bool {
 // HasMail reports whether any SMTP variable without a default is set.
 func (c Config) HasMail() bool {
 	return c.SMTP != smtpmail.Settings{Port: c.SMTP.Port, Encryption: c.SMTP.Encryption}
+}
+
+// HasModel reports whether any MODEL variable is set.
+func (c Config) HasModel() bool {
+	return c.Model != chatmodel.Settings{}
 }

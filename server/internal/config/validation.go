@@ -29,6 +29,7 @@ func (c Config) validate() error {
 		requireCondition(!slices.ContainsFunc(c.TrustedProxies, isInvalidProxy), "TRUSTED_PROXIES must be comma-separated IP addresses or CIDR ranges"),
 		c.validateStorage(),
 		c.validateMail(),
+		c.validateModel(),
 	)
 }
 
@@ -55,6 +56,16 @@ func (c Config) validateMail() error {
 		requireCondition(fromErr == nil, "SMTP_FROM must be an email address"),
 		requireCondition(slices.Contains(encryptions, c.SMTP.Encryption), "SMTP_ENCRYPTION must be starttls, tls or none"),
 		requireCondition((c.SMTP.Username == "") == (c.SMTP.Password == ""), "SMTP_USERNAME and SMTP_PASSWORD must be set together"),
+	)
+}
+
+func (c Config) validateModel() error {
+	if !c.HasModel() {
+		return nil
+	}
+	return errors.Join(
+		requireCondition(isHTTPURL(c.Model.BaseURL), "MODEL_BASE_URL must be an http or https URL"),
+		requireCondition(c.Model.Name != "", "MODEL_NAME is required with the other MODEL variables"),
 	)
 }
 

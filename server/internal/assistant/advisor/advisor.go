@@ -9,8 +9,6 @@ import (
 	"halbahi/server/internal/assistant/vocabulary"
 )
 
-const paisePerRupee = 100
-
 type (
 	message    = assistant.AdvisorMessage
 	parameters = assistant.MessageParameters
@@ -69,8 +67,8 @@ func (advisor *Advisor) AnswerQuestion(_ context.Context, request assistant.Advi
 		reference:        reference,
 		tractor:          tractor,
 		implements:       reference.selectImplements(request, parsed, tractor.Horsepower),
-		dieselPricePaise: cmp.Or(request.DieselPricePaise, int64(reference.DefaultDieselRupeesPerLitre.Value*paisePerRupee)),
-		dailyWagePaise:   cmp.Or(request.DailyWagePaise, int64(reference.DefaultDailyWageRupees.Value*paisePerRupee)),
+		dieselPricePaise: cmp.Or(request.DieselPricePaise, int64(reference.DefaultDieselRupeesPerLitre.Value*assistant.PaisePerRupee)),
+		dailyWagePaise:   cmp.Or(request.DailyWagePaise, int64(reference.DefaultDailyWageRupees.Value*assistant.PaisePerRupee)),
 	})
 	return assistant.AdvisorAnswer{Topic: topic, TractorID: tractor.ID, Messages: messages}, nil
 }

@@ -7,7 +7,7 @@ import (
 )
 
 // rateStepPaise rounds estimates to ₹10, as rates are quoted.
-const rateStepPaise = 10 * paisePerRupee
+const rateStepPaise = 10 * assistant.PaisePerRupee
 
 func (s scenario) explainBreakEven() []message {
 	var messages []message
@@ -37,7 +37,7 @@ func (s scenario) estimateHourlyCostPaise(implement sizedImplement) float64 {
 	dieselAndOil := s.estimateLitresPerHour(implement) * float64(s.dieselPricePaise) * (1 + s.reference.LubricantShareOfDiesel.Value)
 	wage := float64(s.dailyWagePaise) / s.reference.WorkingHoursPerDay.Value
 	machineRupees := float64(s.tractor.Horsepower)*s.reference.TractorRupeesPerHPHour.Value + implement.reference.RupeesPerHour
-	return dieselAndOil + wage + machineRupees*paisePerRupee
+	return dieselAndOil + wage + machineRupees*assistant.PaisePerRupee
 }
 
 func roundUpPaise(paise, stepPaise float64) int64 {

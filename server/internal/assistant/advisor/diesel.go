@@ -60,7 +60,7 @@ func (s scenario) compareMeasuredUse() message {
 	if measured <= expected*highUseRatio {
 		return message{Key: assistant.MessageMeasuredNormal, Parameters: comparison}
 	}
-	comparison.CostPaise = roundUpPaise((measured-expected)*float64(s.dieselPricePaise), paisePerRupee)
+	comparison.CostPaise = roundUpPaise((measured-expected)*float64(s.dieselPricePaise), assistant.PaisePerRupee)
 	return message{Key: assistant.MessageMeasuredHigh, Parameters: comparison}
 }
 

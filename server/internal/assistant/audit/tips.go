@@ -16,7 +16,6 @@ const (
 	maxRateIncreasePercent = 15
 	// minDebtorSharePercent is the share of all dues from which one farmer gets a tip of their own.
 	minDebtorSharePercent = 20
-	paisePerRupee         = 100
 )
 
 func listDuesTips(request assistant.AuditRequest) []assistant.Tip {
@@ -111,5 +110,5 @@ func listRoutineTips(request assistant.AuditRequest) []assistant.Tip {
 
 // calculatePercentage rounds down to whole rupees, since an estimate in paise would look exact.
 func calculatePercentage(paise, percent int64) int64 {
-	return paise * percent / 100 / paisePerRupee * paisePerRupee
+	return paise * percent / 100 / assistant.PaisePerRupee * assistant.PaisePerRupee
 }

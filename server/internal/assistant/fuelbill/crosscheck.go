@@ -1,9 +1,11 @@
 package fuelbill
 
-import "halbahi/server/internal/assistant/decimal"
+import (
+	"halbahi/server/internal/assistant"
+	"halbahi/server/internal/assistant/decimal"
+)
 
 const (
-	paisePerRupee = 100
 	// presetStepPaise: a preset amount is a multiple of ₹10.
 	presetStepPaise = 1000
 	// volumeResolution is the last digit that a pump prints: 0.01 L.
@@ -22,7 +24,7 @@ func IsConsistent(litres decimal.Decimal, pricePaise, totalPaise int64) bool {
 	}
 	roundedPaise := litres.MultiplyInteger(pricePaise)
 	truncatedPaise := int64(litres) * pricePaise / int64(decimal.One)
-	wholeRupeePaise := (roundedPaise + paisePerRupee/2) / paisePerRupee * paisePerRupee
+	wholeRupeePaise := (roundedPaise + assistant.PaisePerRupee/2) / assistant.PaisePerRupee * assistant.PaisePerRupee
 	difference := max(totalPaise-roundedPaise, roundedPaise-totalPaise)
 	isPreset := totalPaise%presetStepPaise == 0 && difference <= volumeResolution.MultiplyInteger(pricePaise)
 	return totalPaise == roundedPaise || totalPaise == truncatedPaise || totalPaise == wholeRupeePaise || isPreset

@@ -7,6 +7,7 @@ var (
 	mobileNumberPattern = regexp.MustCompile(`(?:\+91[ -]?|\b0?)[6-9]\d{4}[ -]?\d{5}\b`)
 	// Nine or more digits in any grouping: the shortest full number in India or Spain.
 	longDigitRunPattern = regexp.MustCompile(`\+?\(?\d(?:[\s\p{Zs}\p{Pd}().]{0,3}\d){8,}`)
+	phoneLabelPattern   = regexp.MustCompile(`(?i)(^|\s)(mob|mobile|ph|phone|tel|contact|मो|मोबाइल|मोबाईल|फोन)([^\pL\pM]|$)`)
 )
 
 // RemoveMobileNumbers removes Indian mobile numbers in their usual forms and keeps every other number.
@@ -18,4 +19,14 @@ func RemoveMobileNumbers(text string) string {
 // It is for text that leaves the server.
 func MaskPhoneNumbers(text string) string {
 	return longDigitRunPattern.ReplaceAllString(text, "[number]")
+}
+
+// ContainsPhoneLabel reports whether text contains a printed label such as "Mob:".
+func ContainsPhoneLabel(text string) bool {
+	return phoneLabelPattern.MatchString(text)
+}
+
+// MentionsPhoneNumber reports whether text contains a mobile number or the label of one.
+func MentionsPhoneNumber(text string) bool {
+	return ContainsPhoneLabel(text) || mobileNumberPattern.MatchString(text)
 }

@@ -1,6 +1,10 @@
 package vocabulary
 
-import "halbahi/server/internal/assistant/decimal"
+import (
+	"strings"
+
+	"halbahi/server/internal/assistant/decimal"
+)
 
 const (
 	minPartLength    = 2
@@ -19,10 +23,10 @@ func (index wordIndex) findWord(key string) []Entry {
 
 // findStem restores the final "u" that Dravidian words lose before a vowel: rend(u) + ekaralu.
 func (index wordIndex) findStem(stem string) (Entry, bool) {
-	if entry, isFound := index[stem]; isFound {
-		return entry, true
+	entry, isFound := index[stem]
+	if !isFound && !strings.HasSuffix(stem, "a") { // "au" is one vowel.
+		entry, isFound = index[stem+"u"]
 	}
-	entry, isFound := index[stem+"u"]
 	return entry, isFound
 }
 

@@ -56,7 +56,7 @@ var kindsByWordGroup = map[string]Kind{
 	"decimalPoint": DecimalPoint, "conjunction": Conjunction, "otherUnit": OtherUnit, "currency": Currency,
 	"per": Per, "rate": RateMarker, "total": TotalMarker, "payment": PaymentMarker, "daysAgo": DaysAgo,
 	"preposition": Preposition, "postposition": Postposition, "honorific": Honorific,
-	"reference": ReferenceLabel, "place": PlaceLabel, "otherName": OtherNameLabel, "article": Article, "filler": Filler,
+	"reference": ReferenceLabel, "place": PlaceLabel, "otherName": OtherNameLabel, "article": Article, "filler": Filler, "name": Unknown,
 }
 
 func readLanguageFile(language string) (languageFile, error) {
