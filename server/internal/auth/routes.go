@@ -44,15 +44,11 @@ func (s *Service) handleVerifyOTP(c *fiber.Ctx) error {
 	if request.DeviceName != nil {
 		deviceName = *request.DeviceName
 	}
-	identity, err := s.createDevice(c.UserContext(), phone, deviceName)
+	response, err := s.SignInDevice(c.UserContext(), phone, deviceName)
 	if err != nil {
 		return err
 	}
-	token, err := s.issueToken(identity)
-	if err != nil {
-		return err
-	}
-	return c.JSON(api.SignInResponse{Token: token, OwnerID: identity.OwnerID})
+	return c.JSON(response)
 }
 
 func (s *Service) handleRefreshToken(c *fiber.Ctx) error {

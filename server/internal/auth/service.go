@@ -90,14 +90,16 @@ func (s *Service) VerifyPhone(ctx context.Context, phoneInput, code, clientAddre
 	return s.Codes.VerifyCode(ctx, phone, code)
 }
 
-func (s *Service) createDevice(ctx context.Context, phone, deviceName string) (httpapi.Identity, error) {
+// SignInDevice adds a device to the account of verifiedPhone, which it creates if there is none.
+func (s *Service) SignInDevice(ctx context.Context, verifiedPhone, deviceName string) (api.SignInResponse, error) {
 	now := s.Now()
 	device := Device{ID: uuid.NewString(), Name: deviceName, CreatedAt: now, LastSeenAt: now}
-	ownerID, err := s.Store.CreateDevice(ctx, phone, device)
+	ownerID, err := s.Store.CreateDevice(ctx, verifiedPhone, device)
 	if err != nil {
-		return httpapi.Identity{}, fmt.Errorf("create device: %w", err)
+		return api.SignInResponse{}, fmt.Errorf("create device: %w", err)
 	}
-	return httpapi.Identity{OwnerID: ownerID, DeviceID: device.ID}, nil
+	token, err := s.issueToken(httpapi.Identity{OwnerID: ownerID, DeviceID: device.ID})
+	return api.SignInResponse{Token: token, OwnerID: ownerID}, err
 }
 
 func (s *Service) normalizePhone(phoneInput string) (string, error) {

@@ -57,7 +57,7 @@ func discardUnreadBody(c *fiber.Ctx) error {
 // DecodeJSON decodes the request body, which the Router has already validated against openapi.yaml.
 func DecodeJSON[Body any](c *fiber.Ctx) (Body, error) {
 	var body Body
-	err := json.Unmarshal(c.Body(), &body)
+	err := json.Unmarshal(c.Request().Body(), &body)
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
 		return body, NewFieldError(typeError.Field, "value has the wrong type or is out of range")
 	}

@@ -1,8 +1,10 @@
 package httpapi
 
 import (
+	"bytes"
 	"cmp"
 	"errors"
+	"fmt"
 	"maps"
 	"net/http"
 	"slices"
@@ -16,6 +18,12 @@ import (
 
 	"halbahi/server/internal/api"
 )
+
+// maxJSONSeparators bounds the memory of a decoded body, which grows with its number of values and not with its size.
+const maxJSONSeparators = 250_000
+
+var errTooManyValues = NewError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge,
+	fmt.Sprintf("body has more than %d commas and opening brackets", maxJSONSeparators))
 
 // validateRequest checks the parameters, the content type and a JSON body against route.
 // The fields of a form are left to the handler, so that an upload is parsed only once.
@@ -36,6 +44,9 @@ func validateRequest(route *routers.Route) fiber.Handler {
 		if content != nil && content.Get(c.Get(fiber.HeaderContentType)) == nil {
 			return errContentType
 		}
+		if !options.ExcludeRequestBody && countJSONSeparators(c.Request().Body()) > maxJSONSeparators {
+			return errTooManyValues
+		}
 		request, err := adaptor.ConvertRequest(c, true)
 		if err != nil {
 			return NewFieldError("url", "malformed request URI")
@@ -46,6 +57,10 @@ func validateRequest(route *routers.Route) fiber.Handler {
 		}
 		return c.Next()
 	}
+}
+
+func countJSONSeparators(body []byte) int {
+	return bytes.Count(body, []byte(",")) + bytes.Count(body, []byte("[")) + bytes.Count(body, []byte("{"))
 }
 
 func convertValidationError(err error) *Error {
