@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useSignInPrompt } from '@/components/account/signIn/useSignInPrompt';
+import { FarmersScreen } from '@/components/farmers/FarmersScreen';
+import { useReminderNotifications } from '@/components/reminders/useReminderNotifications';
 import { SessionsScreen } from '@/components/sessions/SessionsScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 
@@ -13,6 +15,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactElement {
   useSignInPrompt();
+  useReminderNotifications();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -20,6 +23,7 @@ export function MainTabs(): ReactElement {
       screenLayout={({ children }) => <AppErrorBoundary>{children}</AppErrorBoundary>}
     >
       <Tab.Screen name="Sessions" getComponent={() => SessionsScreen} />
+      <Tab.Screen name="Farmers" getComponent={() => FarmersScreen} />
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );

@@ -77,9 +77,9 @@ export function formatRupees(paise: number, language: Language): string {
 
 /** Formats a rounded amount for chart axes: `₹950`, `₹12.5K`, `₹1.8L`, `₹2Cr`. */
 export function formatCompactRupees(paise: number, language: Language): string {
-  const rupees = new Big(Math.abs(paise)).div(PAISE_PER_RUPEE).round().prec(3);
+  const rupees = new Big(Math.abs(paise)).div(PAISE_PER_RUPEE).round();
   const scales = language === 'es' ? SPANISH_SCALES : INDIAN_SCALES;
-  const scale = scales.find((candidate) => rupees.gte(candidate.rupees)) ?? { rupees: 1, suffix: '' };
+  const scale = scales.find((candidate) => rupees.prec(3).gte(candidate.rupees)) ?? { rupees: 1, suffix: '' };
   const scaledValue = rupees.div(scale.rupees).round(1).toFixed();
   return getCurrencyPrefix(paise) + formatDecimal(scaledValue, language) + scale.suffix;
 }

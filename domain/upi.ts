@@ -1,3 +1,4 @@
+import type { Profile } from './entities';
 import { MAX_NAME_LENGTH } from './limits';
 import { convertPaiseToRupees } from './money';
 
@@ -26,4 +27,11 @@ export function buildUpiLink({ upiId, payeeName, amountPaise }: UpiRequest): str
   const isPayable = amountPaise > 0 && amountPaise <= MAX_UPI_AMOUNT_PAISE;
   const amountParameter = isPayable ? `&am=${convertPaiseToRupees(amountPaise)}` : '';
   return `upi://pay?pa=${payeeAddress}&pn=${encodeURIComponent(payeeName)}${amountParameter}&cu=INR`;
+}
+
+export type UpiPayee = Omit<UpiRequest, 'amountPaise'>;
+
+/** Returns `null` while `profile` has no UPI ID. */
+export function getUpiPayee({ upiId, businessName, ownerName }: Profile): UpiPayee | null {
+  return upiId === null ? null : { upiId, payeeName: businessName ?? ownerName ?? upiId };
 }

@@ -1,7 +1,10 @@
 import type { ScreenMap } from '@/components/common/navigation';
+import { StatementScreen } from '@/components/statement/StatementScreen';
 
 export type StatementRoutes = {
   Statement: { farmerId: string };
 };
 
-export const STATEMENT_SCREENS: Partial<ScreenMap<StatementRoutes>> = {};
+export const STATEMENT_SCREENS: ScreenMap<StatementRoutes> = {
+  Statement: () => StatementScreen,
+};

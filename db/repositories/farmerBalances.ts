@@ -15,8 +15,9 @@ import { parseSearchQuery, selectMatchingIds, selectNamePrefixIds } from '@/db/s
 import { isInJsonArray, memoizePerDatabase, sumIntegers } from '@/db/statements';
 import { ALL_TIME, getAgingRange, type AgingBucket } from '@/domain/aging';
 import type { AccountSummary } from '@/domain/allocation';
-import { toBusinessDate, type BusinessDate } from '@/domain/dates';
+import { addDays, toBusinessDate, toLocalDate, type BusinessDate } from '@/domain/dates';
 import type { Farmer } from '@/domain/entities';
+import { FIRST_REMINDER_AGE_DAYS } from '@/domain/reminders';
 
 /** `deleted` is true for a farmer who was deleted on one phone and billed on another. */
 export interface FarmerBalance extends Farmer, AccountSummary {
@@ -24,7 +25,7 @@ export interface FarmerBalance extends Farmer, AccountSummary {
   lastEntryDate: BusinessDate | null;
 }
 
-export const FARMER_SORTS = ['balance', 'name', 'recent', 'oldestDue'] as const;
+export const FARMER_SORTS = ['balance', 'name', 'recent', 'oldestDue', 'village', 'latestPromise'] as const;
 export type FarmerSort = (typeof FARMER_SORTS)[number];
 
 export interface FarmerFilters {
@@ -34,6 +35,8 @@ export interface FarmerFilters {
   owesOnly?: boolean;
   /** Keeps only farmers with an unpaid charge of this age. */
   agingBucket?: AgingBucket | null;
+  /** True keeps only farmers whose promised date or first automatic reminder has arrived. */
+  reminderDueOnly?: boolean;
   /** Defaults to false; `null` lists active and archived farmers together. */
   archived?: boolean | null;
 }
@@ -48,11 +51,26 @@ const { farmerId, sortName, lastActivityAt, ...summaryColumns } = getTableColumn
 const { balancePaise, oldestUnpaidDate } = summaryColumns;
 const BALANCE_COLUMNS = { ...getTableColumns(farmers), ...summaryColumns };
 
+const dueSinceDate = sql`coalesce(${oldestUnpaidDate}, ${ALL_TIME.to})`;
+
 const SORT_KEYS: Record<FarmerSort, { columns: SQLWrapper[]; direction: 'asc' | 'desc' }> = {
   balance: { columns: [balancePaise, lastActivityAt, farmerId], direction: 'desc' },
   name: { columns: [sortName, farmerId], direction: 'asc' },
   recent: { columns: [lastActivityAt, farmerId], direction: 'desc' },
-  oldestDue: { columns: [sql`coalesce(${oldestUnpaidDate}, ${ALL_TIME.to})`, farmerId], direction: 'asc' },
+  oldestDue: { columns: [dueSinceDate, farmerId], direction: 'asc' },
+  village: {
+    columns: [
+      sql`(${farmers.village} is null)`,
+      sql`coalesce(${farmers.village}, '')`,
+      dueSinceDate,
+      farmerId,
+    ],
+    direction: 'asc',
+  },
+  latestPromise: {
+    columns: [sql`coalesce(${farmers.reminderAt}, '')`, balancePaise, farmerId],
+    direction: 'desc',
+  },
 };
 
 function hasUnpaidCharge(ledger: Ledger, bucket: AgingBucket): SQL {
@@ -61,13 +79,24 @@ function hasUnpaidCharge(ledger: Ledger, bucket: AgingBucket): SQL {
     where unpaid_paise > 0 and ${filterByRange(accountEntries.date, range)})`;
 }
 
+/** A `reminderAt` before the oldest unpaid charge belongs to a debt that has since been paid. */
+function hasDueReminder(ledger: Ledger): SQL {
+  const today = toBusinessDate(ledger.getNow());
+  const endOfToday = toLocalDate(addDays(today, 1)).toISOString();
+  const promisedTime = sql`coalesce(julianday(${farmers.reminderAt}), 0)`;
+  return sql`${balancePaise} > 0 and ${promisedTime} < julianday(${endOfToday})
+    and (${oldestUnpaidDate} <= ${addDays(today, -FIRST_REMINDER_AGE_DAYS)}
+      or ${promisedTime} >= julianday(${oldestUnpaidDate}))`;
+}
+
 function buildFilterCondition(ledger: Ledger, filters: FarmerFilters): SQL | undefined {
-  const { search, village, owesOnly, agingBucket, archived = false } = filters;
+  const { search, village, owesOnly, agingBucket, reminderDueOnly, archived = false } = filters;
   const queryKeys = parseSearchQuery(search);
   return and(
     filterByValue(farmers.archived, archived),
     filterByValue(farmers.village, village),
     owesOnly ? gt(balancePaise, 0) : undefined,
+    reminderDueOnly ? hasDueReminder(ledger) : undefined,
     agingBucket ? hasUnpaidCharge(ledger, agingBucket) : undefined,
     queryKeys.length > 0
       ? sql`${farmerId} in (${selectMatchingIds(farmerSearchKeys, queryKeys)})`

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
 import { filterByRange, getEntryKey, UNLIMITED, type Page, type PageRequest } from '@/db/page';
@@ -63,4 +63,9 @@ export function loadFarmerLedgerPeriod(
 export function listUnpaidCharges(ledger: Ledger, farmerId: string): AccountEntryDetails[] {
   const condition = and(eq(accountEntries.farmerId, farmerId), gt(accountEntries.unpaidPaise, 0));
   return listAccountEntries(ledger, condition, { limit: UNLIMITED }).items.reverse();
+}
+
+/** Returns the balance that a form starts from: without the entry `entryId`, which it is editing. */
+export function getBalanceExcludingEntry(ledger: Ledger, farmerId: string, entryId = ''): number {
+  return sumBalancePaise(ledger, farmerId, ne(accountEntries.id, entryId));
 }

@@ -1,5 +1,5 @@
 import type { Ledger } from '@/db/ledger';
-import { saveRecord, type PayloadInput } from '@/db/records';
+import { runWrite, saveRecord, type PayloadInput } from '@/db/records';
 import type { FarmerAdjustment, Payment } from '@/domain/entities';
 
 export function savePayment(ledger: Ledger, input: PayloadInput<'payment'>, id?: string): Payment {
@@ -12,4 +12,22 @@ export function saveAdjustment(
   id?: string,
 ): FarmerAdjustment {
   return saveRecord(ledger, 'farmerAdjustment', input, id);
+}
+
+/** Saves a payment and, in the same transaction, a discount of `discountPaise` on the same date. */
+export function savePaymentWithDiscount(
+  ledger: Ledger,
+  input: PayloadInput<'payment'>,
+  discountPaise: number,
+): Payment {
+  return runWrite(ledger, () => {
+    const payment = savePayment(ledger, input);
+    saveAdjustment(ledger, {
+      farmerId: input.farmerId,
+      kind: 'discount',
+      amountPaise: discountPaise,
+      date: input.date,
+    });
+    return payment;
+  });
 }

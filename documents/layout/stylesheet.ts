@@ -118,6 +118,10 @@ export const STYLESHEET = html`<style>
     font-size: 15pt;
     font-weight: 700;
   }
+  .key-amount {
+    font-size: 21pt;
+    font-weight: 700;
+  }
   .columns {
     display: flex;
     gap: 10pt;

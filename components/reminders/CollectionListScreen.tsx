@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { ChipRow } from '@/components/common/ChipRow';
+import { FilterChip } from '@/components/common/FilterChip';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import type { ScreenProps } from '@/components/common/navigation';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/states/EmptyState';
+import { NoResultsState } from '@/components/common/states/NoResultsState';
+import { SummaryCard } from '@/components/common/SummaryCard';
+import { useFarmerCounts, useFarmerList } from '@/components/farmers/queries';
+import { VillageFilter } from '@/components/farmers/VillageFilter';
+import { CollectionRow } from '@/components/reminders/CollectionRow';
+import type { FarmerFilters } from '@/db/repositories/farmerBalances';
+import { AGING_BUCKETS } from '@/domain/aging';
+
+function CollectionSummary({ filters }: { filters: FarmerFilters }): ReactElement | null {
+  const { t, format } = useLocalizer();
+  const { data: counts } = useFarmerCounts(filters);
+  if (!counts?.owingCount) return null;
+  return (
+    <SummaryCard className="mb-1">
+      <AppText tone="inverse">{t('reminders.collection.summary', { count: counts.owingCount })}</AppText>
+      <AppText variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+        {format.rupees(counts.outstandingPaise)}
+      </AppText>
+    </SummaryCard>
+  );
+}
+
+export function CollectionListScreen({ route }: ScreenProps<'CollectionList'>): ReactElement {
+  const { t } = useLocalizer();
+  const [village, setVillage] = useState<string | null>(null);
+  const [agingBucket, setAgingBucket] = useState(route.params?.agingBucket ?? null);
+  const filters = { village, agingBucket, owesOnly: true, archived: null };
+  const listQuery = useFarmerList({ ...filters, sort: 'village' });
+  const hasFilters = village !== null || agingBucket !== null;
+  const ageOptions = AGING_BUCKETS.map((bucket) => ({
+    value: bucket,
+    label: t('reminders.collection.ageRange', { range: bucket.replace('-', '–') }),
+  }));
+
+  return (
+    <Screen title={t('reminders.collection.title')} hasAdBanner>
+      {(hasFilters || listQuery.data?.length !== 0) && (
+        <View className="px-4 pb-3">
+          <ChipRow>
+            <VillageFilter village={village} onChange={setVillage} />
+            <FilterChip
+              label={t('reminders.collection.age')}
+              options={ageOptions}
+              value={agingBucket}
+              onChange={setAgingBucket}
+            />
+          </ChipRow>
+        </View>
+      )}
+      <PagedList
+        key={[village, agingBucket].join()}
+        query={listQuery}
+        getKey={(farmer) => farmer.id}
+        getSectionTitle={(farmer) => farmer.village ?? t('reminders.collection.noVillage')}
+        renderRow={(farmer) => <CollectionRow farmer={farmer} />}
+        header={<CollectionSummary filters={filters} />}
+        empty={
+          hasFilters ? (
+            <NoResultsState />
+          ) : (
+            <EmptyState
+              illustration="check"
+              title={t('reminders.collection.emptyTitle')}
+              message={t('reminders.collection.emptyMessage')}
+            />
+          )
+        }
+        skeleton="detail"
+      />
+    </Screen>
+  );
+}

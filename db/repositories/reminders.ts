@@ -1,0 +1,52 @@
+import { eq, gt } from 'drizzle-orm';
+
+import type { Ledger } from '@/db/ledger';
+import type { Page, PageRequest } from '@/db/page';
+import { loadOutstandingDues } from '@/db/reports/dues';
+import {
+  countFarmers,
+  type FarmerBalance,
+  type FarmerFilters,
+  listFarmerBalances,
+} from '@/db/repositories/farmerBalances';
+import { listTaskStatuses, type TaskStatus } from '@/db/repositories/maintenanceTasks';
+import { farmerBalances, farmers } from '@/db/schema';
+import type { Debtor } from '@/domain/notificationPlan';
+
+const DUE_REMINDER_FILTERS: FarmerFilters = { reminderDueOnly: true, archived: null };
+
+export interface DueReminders {
+  /** At most `farmerLimit` of `farmerCount`. */
+  farmers: FarmerBalance[];
+  farmerCount: number;
+  tasks: TaskStatus[];
+  /** True when any debt or maintenance task can cause a reminder, now or later. */
+  hasReminderSources: boolean;
+}
+
+/** Lists every farmer who owes, with only the columns that the notification plan reads. */
+export function listDebtors(ledger: Ledger): Debtor[] {
+  const { id, name, reminderAt } = farmers;
+  const { balancePaise, oldestUnpaidDate } = farmerBalances;
+  return ledger.database
+    .select({ id, name, reminderAt, balancePaise, oldestUnpaidDate })
+    .from(farmerBalances)
+    .innerJoin(farmers, eq(id, farmerBalances.farmerId))
+    .where(gt(balancePaise, 0))
+    .all();
+}
+
+/** Lists the farmers to call today: promised payments first, then the highest dues. */
+export function listFarmersToRemind(ledger: Ledger, request: PageRequest): Page<FarmerBalance> {
+  return listFarmerBalances(ledger, { ...DUE_REMINDER_FILTERS, ...request, sort: 'latestPromise' });
+}
+
+export function loadDueReminders(ledger: Ledger, farmerLimit: number): DueReminders {
+  const taskStatuses = listTaskStatuses(ledger);
+  return {
+    farmers: listFarmersToRemind(ledger, { limit: farmerLimit }).items,
+    farmerCount: countFarmers(ledger, DUE_REMINDER_FILTERS).farmerCount,
+    tasks: taskStatuses.filter(({ state }) => state !== 'ok'),
+    hasReminderSources: taskStatuses.length > 0 || loadOutstandingDues(ledger).farmerCount > 0,
+  };
+}
