@@ -4,7 +4,8 @@ type Name = string | RegExp;
 
 async function pressByRole(role: string, name: Name, container: Pick<typeof screen, 'findByRole'> = screen) {
   const control = await container.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: it stays pending while a dialog waits for an answer.
+  await act(async () => void fireEvent.press(control));
 }
 
 /** Presses a button or a list row. */
