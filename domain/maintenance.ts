@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { addDays, countDaysBetween, type BusinessDate } from './dates';
-import type { MaintenanceTask, MaintenanceType } from './entities';
+import type { MaintenanceTask, MaintenanceType, Payload } from './entities';
 
 const OVERDUE_HOURS_RATIO = 0.1;
 const OVERDUE_DAY_COUNT = 7;
@@ -46,6 +46,23 @@ type Countdown = Pick<MaintenanceStatus, 'state' | 'progress' | 'limitingUnit' |
 
 const STATE_SEVERITY: Record<MaintenanceState, number> = { ok: 0, due: 1, overdue: 2 };
 const IDLE_COUNTDOWN: Countdown = { state: 'ok', progress: 0, limitingUnit: 'hours', remainingAmount: 0 };
+
+/** A `custom` task has no default interval. */
+export function buildDefaultTask(
+  tractorId: string,
+  type: MaintenanceType,
+  startingPoint: ServicePoint,
+): Payload<'maintenanceTask'> {
+  return {
+    tractorId,
+    type,
+    label: null,
+    intervalHours: type === 'custom' ? null : STANDARD_INTERVAL_HOURS[type],
+    intervalDays: null,
+    lastDoneAt: startingPoint.date,
+    lastDoneHours: startingPoint.engineHours,
+  };
+}
 
 /** Sorts the most urgent first. */
 export function compareUrgency(left: Countdown, right: Countdown): number {

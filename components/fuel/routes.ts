@@ -1,6 +1,11 @@
 import type { ScreenMap } from '@/components/common/navigation';
 import type { CapturedImage } from '@/services/photos/Photos';
 
+import { FuelFillFormScreen } from './FuelFillFormScreen';
+import { FuelScreen } from './FuelScreen';
+
+export type PrefilledFieldName = 'date' | 'litres' | 'pricePerLitrePaise' | 'totalPaise';
+
 /** The values read from a fuel bill. */
 export interface FuelFillPrefill {
   date?: string | null;
@@ -10,7 +15,7 @@ export interface FuelFillPrefill {
   /** A compressed image, which is attached when the fill is saved. */
   photo?: CapturedImage;
   /** The fields that the owner is asked to compare with the bill. */
-  uncertainFields?: ('date' | 'litres' | 'pricePerLitrePaise' | 'totalPaise')[];
+  uncertainFields?: PrefilledFieldName[];
 }
 
 export interface FuelFillFormParams {
@@ -26,4 +31,7 @@ export type FuelRoutes = {
   FuelFillForm: FuelFillFormParams | undefined;
 };
 
-export const FUEL_SCREENS: Partial<ScreenMap<FuelRoutes>> = {};
+export const FUEL_SCREENS: ScreenMap<FuelRoutes> = {
+  Fuel: () => FuelScreen,
+  FuelFillForm: () => FuelFillFormScreen,
+};

@@ -1,6 +1,11 @@
 import type { ScreenMap } from '@/components/common/navigation';
 import type { StandardMaintenanceType } from '@/domain/maintenance';
 
+import { MaintenanceScreen } from './MaintenanceScreen';
+import { MaintenanceTaskFormScreen } from './MaintenanceTaskFormScreen';
+import { MaintenanceTaskScreen } from './MaintenanceTaskScreen';
+import { ServiceFormScreen } from './ServiceFormScreen';
+
 export type MaintenanceRoutes = {
   Maintenance: { tractorId?: string } | undefined;
   MaintenanceTask: { taskId: string };
@@ -8,4 +13,9 @@ export type MaintenanceRoutes = {
   ServiceForm: { taskId: string; serviceId?: string };
 };
 
-export const MAINTENANCE_SCREENS: Partial<ScreenMap<MaintenanceRoutes>> = {};
+export const MAINTENANCE_SCREENS: ScreenMap<MaintenanceRoutes> = {
+  Maintenance: () => MaintenanceScreen,
+  MaintenanceTask: () => MaintenanceTaskScreen,
+  MaintenanceTaskForm: () => MaintenanceTaskFormScreen,
+  ServiceForm: () => ServiceFormScreen,
+};

@@ -4,6 +4,7 @@ import { NEWEST_INTERVAL_FIRST } from '@/db/caches/fuelIntervals';
 import type { Ledger } from '@/db/ledger';
 import { deleteRecord, findStoredRecords, saveRecord } from '@/db/records';
 import { fuelIntervals, tractors } from '@/db/schema';
+import { memoizePerDatabase } from '@/db/statements';
 import type { Implement, Payload } from '@/domain/entities';
 import { calculateExcessConsumption, type ExcessConsumption } from '@/domain/fuelAlerts';
 import { deriveFuelAlertDismissalId } from '@/domain/ids';
@@ -82,14 +83,23 @@ export function listOpenFuelAlerts(
   });
 }
 
-export function countOpenFuelAlerts(ledger: Ledger): number {
-  const row = ledger.database
-    .select({ alertCount: count() })
+const getCountStatement = memoizePerDatabase((database) =>
+  database
+    .select({ tractorId: tractors.id, alertCount: count() })
     .from(fuelIntervals)
     .innerJoin(tractors, eq(tractors.id, fuelIntervals.tractorId))
     .where(IS_OPEN_ALERT)
-    .get();
-  return row?.alertCount ?? 0;
+    .groupBy(tractors.id)
+    .prepare(),
+);
+
+/** Omits tractors without an open alert. */
+export function countOpenFuelAlertsByTractor(ledger: Ledger): { tractorId: string; alertCount: number }[] {
+  return getCountStatement(ledger.database).all();
+}
+
+export function countOpenFuelAlerts(ledger: Ledger): number {
+  return countOpenFuelAlertsByTractor(ledger).reduce((total, { alertCount }) => total + alertCount, 0);
 }
 
 export function dismissFuelAlert(ledger: Ledger, { tractorId, fromFillId, toFillId }: FuelAlertKey): void {

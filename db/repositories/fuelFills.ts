@@ -1,21 +1,68 @@
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
+import { buildKeyset, buildPage, filterByValue, getEntryKey, type Page, type PageRequest } from '@/db/page';
 import {
   deleteRecord,
-  findRecord,
   findStoredRecord,
   restoreRecord,
   runWrite,
   saveRecord,
   type PayloadInput,
 } from '@/db/records';
-import { fuelFills } from '@/db/schema';
+import { farmers, fuelFills, fuelIntervals, payments } from '@/db/schema';
 import type { FuelFill, Payment } from '@/domain/entities';
+import type { FuelIntervalStatus } from '@/domain/fuelIntervals';
 
 export interface FuelFillInput extends Omit<PayloadInput<'fuelFill'>, 'paymentId'> {
   /** The farmer who supplied the diesel, or `null` when the owner bought it. */
   supplierFarmerId: string | null;
+}
+
+/** The interval members describe the interval that this fill closes, and are `null` when it closes none. */
+export interface FuelFillDetails extends FuelFill {
+  supplierName: string | null;
+  intervalStatus: FuelIntervalStatus | null;
+  litresPerHour: number | null;
+  isAlert: boolean | null;
+}
+
+/** Lists a tractor's fills, newest first. */
+export function listFuelFills(
+  ledger: Ledger,
+  tractorId: string,
+  request: PageRequest = {},
+): Page<FuelFillDetails> {
+  const keyset = buildKeyset(getEntryKey(fuelFills), 'desc', request);
+  const rows = ledger.database
+    .select({
+      ...getTableColumns(fuelFills),
+      supplierName: farmers.name,
+      intervalStatus: fuelIntervals.status,
+      litresPerHour: fuelIntervals.litresPerHour,
+      isAlert: fuelIntervals.isAlert,
+    })
+    .from(fuelFills)
+    .leftJoin(fuelIntervals, eq(fuelIntervals.toFillId, fuelFills.id))
+    .leftJoin(payments, and(eq(payments.id, fuelFills.paymentId), eq(payments.deleted, false)))
+    .leftJoin(farmers, eq(farmers.id, payments.farmerId))
+    .where(and(eq(fuelFills.tractorId, tractorId), eq(fuelFills.deleted, false), keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.rowLimit)
+    .all();
+  return buildPage(rows, keyset, getEntryKey);
+}
+
+/** Without `tractorId`, returns the latest fill of any tractor. */
+export function findLatestFill(ledger: Ledger, tractorId?: string): FuelFill | null {
+  const fill = ledger.database
+    .select()
+    .from(fuelFills)
+    .where(and(eq(fuelFills.deleted, false), filterByValue(fuelFills.tractorId, tractorId)))
+    .orderBy(...getEntryKey(fuelFills).map(desc))
+    .limit(1)
+    .get();
+  return fill ?? null;
 }
 
 function findSupplierPayment(ledger: Ledger, fillId: string): Payment | null {

@@ -1,10 +1,11 @@
-import { deleteRecord, updateRecord } from '@/db/records';
+import { deleteRecord, findRecord, updateRecord } from '@/db/records';
 import {
   addStandardTasks,
   countMaintenanceTasks,
   findTaskStatus,
   listTaskStatuses,
 } from '@/db/repositories/maintenanceTasks';
+import { saveTractor } from '@/db/repositories/tractors';
 import { addFuelFill, addMaintenanceTask, addServiceRecord, addTractor } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 
@@ -87,4 +88,10 @@ it('does not duplicate the standard tasks when they are added twice', () => {
   addStandardTasks(ledger, tractor);
 
   expect(listTaskStatuses(ledger, [tractor])).toHaveLength(3);
+});
+
+it('moves a task with a correction of the starting value that it counts from', () => {
+  saveTractor(ledger, { ...findRecord(ledger, 'tractor', tractorId), initialHourMeter: '1000' }, tractorId);
+
+  expect(findTaskStatus(ledger, taskId)).toMatchObject({ state: 'ok', dueHours: '1250' });
 });

@@ -10,9 +10,9 @@ import { toBusinessDate } from '@/domain/dates';
 import type { MaintenanceTask, Payload, Tractor } from '@/domain/entities';
 import { deriveMaintenanceTaskId } from '@/domain/ids';
 import {
+  buildDefaultTask,
   calculateMaintenanceStatus,
   compareUrgency,
-  STANDARD_INTERVAL_HOURS,
   STANDARD_MAINTENANCE_TYPES,
   type MaintenanceStatus,
   type ServicePoint,
@@ -41,7 +41,9 @@ function buildTaskStatus(
   today: string,
 ): TaskStatus {
   const startingPoint = { id: task.id, date: task.lastDoneAt, engineHours: task.lastDoneHours };
-  const { id, date, engineHours } = events.findLast((event) => event.taskId === task.id) ?? startingPoint;
+
+  const latestService = events.findLast((event) => event.taskId === task.id);
+  const { id, date, engineHours } = latestService ?? startingPoint;
   const lastService = { date, engineHours };
   const status = calculateMaintenanceStatus(task, lastService, { date: today, engineHours: currentHours });
   return { ...status, task, tractor, lastService, cycleId: id };
@@ -96,17 +98,10 @@ export function saveMaintenanceTask(
 
 /** Adds engine oil, hydraulic filter and greasing to a new tractor, counted from today and its starting value. */
 export function addStandardTasks(ledger: Ledger, tractor: Tractor): void {
+  const startingPoint = { date: toBusinessDate(ledger.getNow()), engineHours: tractor.initialHourMeter };
   runWrite(ledger, () => {
     for (const type of STANDARD_MAINTENANCE_TYPES) {
-      saveMaintenanceTask(ledger, {
-        tractorId: tractor.id,
-        type,
-        label: null,
-        intervalHours: STANDARD_INTERVAL_HOURS[type],
-        intervalDays: null,
-        lastDoneAt: toBusinessDate(ledger.getNow()),
-        lastDoneHours: tractor.initialHourMeter,
-      });
+      saveMaintenanceTask(ledger, buildDefaultTask(tractor.id, type, startingPoint));
     }
   });
 }

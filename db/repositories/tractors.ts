@@ -1,8 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
+import { findRecord, runWrite, saveRecord, updateRecord, type PayloadInput } from '@/db/records';
 import { listEngineHours } from '@/db/repositories/engineHours';
-import { tractors } from '@/db/schema';
+import { maintenanceTasks, tractors } from '@/db/schema';
 import { memoizePerDatabase } from '@/db/statements';
 import type { Tractor } from '@/domain/entities';
 
@@ -57,4 +58,35 @@ export function listTractorSummaries(ledger: Ledger): TractorSummary[] {
 
 export function findTractorSummary(ledger: Ledger, tractorId: string): TractorSummary | null {
   return listTractorSummaries(ledger).find((tractor) => tractor.id === tractorId) ?? null;
+}
+
+/** Tasks that count from the tractor's starting value follow a correction of that value. */
+function correctTaskStartingPoints(ledger: Ledger, storedTractor: Tractor, initialHourMeter: string): void {
+  const tasks = ledger.database
+    .select({ id: maintenanceTasks.id })
+    .from(maintenanceTasks)
+    .where(
+      and(
+        eq(maintenanceTasks.tractorId, storedTractor.id),
+        eq(maintenanceTasks.lastDoneHours, storedTractor.initialHourMeter),
+        eq(maintenanceTasks.deleted, false),
+      ),
+    )
+    .all();
+  for (const { id } of tasks)
+    updateRecord(ledger, 'maintenanceTask', id, { lastDoneHours: initialHourMeter });
+}
+
+export function saveTractor(
+  ledger: Ledger,
+  input: PayloadInput<'tractor'>,
+  tractorId: string = ledger.createId(),
+): Tractor {
+  return runWrite(ledger, () => {
+    const storedTractor = findRecord(ledger, 'tractor', tractorId);
+    if (storedTractor && storedTractor.initialHourMeter !== input.initialHourMeter) {
+      correctTaskStartingPoints(ledger, storedTractor, input.initialHourMeter);
+    }
+    return saveRecord(ledger, 'tractor', input, tractorId);
+  });
 }

@@ -15,6 +15,7 @@ export function FieldFrame({
   label,
   hint,
   isOptional,
+  isUncertain,
   errorMessage,
   children,
 }: FieldFrameProps): ReactElement {
@@ -33,6 +34,11 @@ export function FieldFrame({
           {errorMessage}
         </AppText>
       ) : null}
+      {isUncertain && !errorMessage ? (
+        <AppText variant="label" tone="warning" className="px-1">
+          {t('validation.uncertain')}
+        </AppText>
+      ) : null}
       {hint && !errorMessage ? (
         <AppText variant="caption" className="px-1">
           {hint}
@@ -43,9 +49,10 @@ export function FieldFrame({
 }
 
 /** The classes of the grey pill. A thicker border takes its width from the padding, so that the text stays put. */
-export function getPillClassName({ isFocused = false, hasError = false }): string {
+export function getPillClassName({ isFocused = false, hasError = false, isUncertain = false }): string {
   const baseClassName = 'min-h-[52px] flex-row items-center gap-1 rounded-[26px]';
   if (hasError) return `${baseClassName} border-2 border-danger bg-background px-[15px]`;
   if (isFocused) return `${baseClassName} border-2 border-primary bg-background px-[15px]`;
+  if (isUncertain) return `${baseClassName} border-2 border-warning bg-warning-background px-[15px]`;
   return `${baseClassName} border border-border-strong bg-surface px-4`;
 }

@@ -39,7 +39,7 @@ export function SelectBox({
           Keyboard.dismiss();
           onPress();
         }}
-        className={`py-1 ${getPillClassName({ hasError: Boolean(frameProps.errorMessage) })}`}
+        className={`py-1 ${getPillClassName({ isUncertain: frameProps.isUncertain, hasError: Boolean(frameProps.errorMessage) })}`}
       >
         <AppText variant={text ? 'strong' : 'body'} tone={text ? 'neutral' : 'secondary'} className="flex-1">
           {displayText}

@@ -21,6 +21,7 @@ export function TextBox({
   label,
   hint,
   isOptional,
+  isUncertain,
   errorMessage,
   prefix,
   suffix,
@@ -32,8 +33,14 @@ export function TextBox({
   // A line height shifts the text of an iOS input downwards, so only the font size is set.
   const fontClassName = isEmphasized ? 'text-[18px] font-bold' : 'text-[16px]';
   return (
-    <FieldFrame label={label} hint={hint} isOptional={isOptional} errorMessage={errorMessage}>
-      <View className={getPillClassName({ isFocused, hasError: Boolean(errorMessage) })}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      isOptional={isOptional}
+      isUncertain={isUncertain}
+      errorMessage={errorMessage}
+    >
+      <View className={getPillClassName({ isFocused, isUncertain, hasError: Boolean(errorMessage) })}>
         {prefix ? <AppText variant="title">{prefix}</AppText> : null}
         <TextInput
           aria-label={label}

@@ -11,6 +11,8 @@ export interface FieldLabelProps {
   /** Shown below the field while it has no error. */
   hint?: string | null;
   isOptional?: boolean;
+  /** Asks the user to check a value that a scan or speech supplied with low confidence. */
+  isUncertain?: boolean;
 }
 
 export type FieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> & FieldLabelProps;

@@ -1,0 +1,70 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { useLedger } from '@/components/common/hooks/useLedger';
+import { Icon } from '@/components/common/Icon';
+import { Screen } from '@/components/common/Screen';
+import { ScrollBody } from '@/components/common/ScrollBody';
+import { QueryView } from '@/components/common/states/QueryView';
+import { listTractorOverviews, type TractorOverview } from '@/db/reports/fleet';
+
+import { NoTractorState } from './NoTractorState';
+import { useTractorOverviews } from './queries';
+import { buildTractorOptions } from './tractorOptions';
+
+interface PerTractorScreenProps {
+  title: string;
+  /** Defaults to the first tractor that has a warning, and otherwise to the first active one. */
+  tractorId: string | undefined;
+  onSelectTractor: (tractorId: string) => void;
+  hasWarning: (tractor: TractorOverview) => boolean;
+  children: (tractor: TractorOverview) => ReactNode;
+}
+
+/** A screen that shows one tractor at a time, chosen from a row of chips. */
+export function PerTractorScreen({
+  title,
+  tractorId,
+  onSelectTractor,
+  hasWarning,
+  children,
+}: PerTractorScreenProps): ReactElement {
+  const ledger = useLedger();
+  const tractorsQuery = useTractorOverviews();
+  // Read once, so that clearing a warning does not switch to another tractor.
+  const [initialTractorId] = useState(() => listTractorOverviews(ledger).find(hasWarning)?.id);
+
+  const tractors = tractorsQuery.data ?? [];
+  const selectedTractor =
+    tractors.find(({ id }) => id === (tractorId ?? initialTractorId)) ??
+    tractors.find(({ archived }) => !archived);
+  const warningIds = tractors.filter(hasWarning).map(({ id }) => id);
+  const options = buildTractorOptions(tractors, selectedTractor?.id ?? null).map((option) => ({
+    ...option,
+    leading: warningIds.includes(option.value) && <Icon name="alert" size={18} tone="warning" />,
+  }));
+
+  return (
+    <Screen title={title} hasAdBanner>
+      <QueryView query={tractorsQuery}>
+        {() =>
+          selectedTractor ? (
+            <>
+              <View className="px-4 pb-2">
+                <ChipGroup options={options} value={selectedTractor.id} onChange={onSelectTractor} />
+              </View>
+              <View key={selectedTractor.id} className="flex-1">
+                {children(selectedTractor)}
+              </View>
+            </>
+          ) : (
+            <ScrollBody>
+              <NoTractorState />
+            </ScrollBody>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
