@@ -15,7 +15,8 @@ function deriveState({
   const activity = {
     sessionCount,
     tokenPaidPaise,
-    unpaidPaiseByChargeId: new Map(Object.entries<number>(unpaid)),
+    closingUnpaidPaise: 0,
+    unpaidPaiseByMilestoneId: new Map(Object.entries<number>(unpaid)),
   };
   return deriveContractState(buildContractPayload({ status: 'locked', ...overrides }), activity, today);
 }
@@ -30,6 +31,12 @@ describe('deriveContractState', () => {
       status: 'active',
       tokenUnpaidPaise: 500_000,
     });
+  });
+
+  it('settles the rest of a partial token with a paid milestone', () => {
+    const state = deriveState({ tokenPaidPaise: 1_500_000, milestones: [{ ...FIRST, ...DONE }, SECOND] });
+
+    expect(state).toMatchObject({ tokenStatus: 'paid', tokenUnpaidPaise: 0 });
   });
 
   it('keeps a milestone done while a remainder is unpaid', () => {

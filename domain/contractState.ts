@@ -25,8 +25,8 @@ export interface ContractActivity {
   sessionCount: number;
   /** The sum of the payments that are linked to the contract and to no milestone. */
   tokenPaidPaise: number;
-  /** The unpaid remainder by charge id: a milestone id, or the contract id for the closing charge. */
-  unpaidPaiseByChargeId: ReadonlyMap<string, number>;
+  closingUnpaidPaise: number;
+  unpaidPaiseByMilestoneId: ReadonlyMap<string | null, number>;
 }
 
 export interface MilestoneState extends Milestone {
@@ -42,8 +42,10 @@ export interface ContractState {
   status: ContractStatus;
   milestones: MilestoneState[];
   sessionCount: number;
-  tokenPaidPaise: number;
+  /** `done` means that the token is due. */
+  tokenStatus: MilestoneStatus;
   tokenUnpaidPaise: number;
+  closingUnpaidPaise: number;
   billedPaise: number;
   unbilledPaise: number;
   unpaidPaise: number;
@@ -64,7 +66,7 @@ function deriveMilestoneStates(
   today: BusinessDate,
 ): MilestoneState[] {
   return calculateMilestoneShares(contract).map((milestone) => {
-    const unpaidPaise = activity.unpaidPaiseByChargeId.get(milestone.id) ?? 0;
+    const unpaidPaise = activity.unpaidPaiseByMilestoneId.get(milestone.id) ?? 0;
     const status = deriveMilestoneStatus(milestone, unpaidPaise, contract.status);
     const isOpen = status === 'done' || (status === 'pending' && contract.status === 'locked');
     const overdueDays = isOpen ? Math.max(0, countDaysBetween(milestone.dueDate, today)) : 0;
@@ -82,6 +84,13 @@ function deriveContractStatus(
   return tokenPaidPaise > 0 ? 'active' : 'locked';
 }
 
+function deriveTokenStatus({ status }: Payload<'contract'>, tokenUnpaidPaise: number): MilestoneStatus {
+  if (status === 'draft') return 'pending';
+  if (status === 'cancelled') return 'dropped';
+  if (tokenUnpaidPaise === 0) return 'paid';
+  return status === 'locked' ? 'done' : 'dropped';
+}
+
 export function calculateBilledPaise(contract: Payload<'contract'>): number {
   return (
     sumPaise(contract.milestones.map(({ billedPaise }) => billedPaise ?? 0)) +
@@ -94,18 +103,23 @@ export function deriveContractState(
   activity: ContractActivity,
   today: BusinessDate,
 ): ContractState {
-  const { sessionCount, tokenPaidPaise, unpaidPaiseByChargeId } = activity;
+  const { sessionCount, tokenPaidPaise, closingUnpaidPaise } = activity;
   const milestones = deriveMilestoneStates(contract, activity, today);
   const billedPaise = calculateBilledPaise(contract);
+  const unpaidPaise = sumPaise(milestones.map((milestone) => milestone.unpaidPaise)) + closingUnpaidPaise;
+  // The token is part of the price, so paid work also settles the rest of a partly paid token.
+  const tokenSettledPaise = tokenPaidPaise > 0 ? Math.max(tokenPaidPaise, billedPaise - unpaidPaise) : 0;
+  const tokenUnpaidPaise = Math.max(0, contract.tokenAdvancePaise - tokenSettledPaise);
   return {
     status: deriveContractStatus(contract.status, milestones, tokenPaidPaise),
     milestones,
     sessionCount,
-    tokenPaidPaise,
-    tokenUnpaidPaise: Math.max(0, contract.tokenAdvancePaise - tokenPaidPaise),
+    tokenStatus: deriveTokenStatus(contract, tokenUnpaidPaise),
+    tokenUnpaidPaise,
+    closingUnpaidPaise,
     billedPaise,
     unbilledPaise: contract.totalValuePaise - billedPaise,
-    unpaidPaise: sumPaise([...unpaidPaiseByChargeId.values()]),
+    unpaidPaise,
   };
 }
 

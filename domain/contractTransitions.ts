@@ -2,6 +2,8 @@ import { calculateBilledPaise, type ContractState, listContractActions } from '.
 import { calculateMilestoneShares, listLockViolations } from './contractTerms';
 import type { BusinessDate } from './dates';
 import type { Payload } from './entities';
+import { roundDownToRupee } from './money';
+import { clampRatio } from './ratio';
 
 type ContractPayload = Payload<'contract'>;
 
@@ -79,4 +81,10 @@ export function applyContractTransition(
     case 'markDefaulted':
       return closeContract(contract, transition);
   }
+}
+
+/** Values `progressRatio` of the contract in whole rupees, less what is already billed. */
+export function estimateClosingChargePaise(contract: ContractPayload, progressRatio: number): number {
+  const workValuePaise = roundDownToRupee(contract.totalValuePaise * clampRatio(progressRatio));
+  return Math.max(0, workValuePaise - calculateBilledPaise(contract));
 }

@@ -34,6 +34,11 @@ export function sumPaise(amountsPaise: readonly number[]): number {
   return amountsPaise.reduce((total, amount) => total + amount, 0);
 }
 
+/** Drops the paise of an estimate. Rounding to the paisa first removes floating-point error. */
+export function roundDownToRupee(paise: number): number {
+  return Math.floor(Math.round(paise) / PAISE_PER_RUPEE) * PAISE_PER_RUPEE;
+}
+
 /** Converts a canonical decimal of rupees to paise, rounding half up. */
 export function convertRupeesToPaise(rupees: string): number {
   return calculateAmountPaise(rupees, PAISE_PER_RUPEE);

@@ -30,10 +30,10 @@ function listReportedMonths({ months, input }: CreditAssessment): MonthlyTotals[
   return months.slice(months.findIndex((month, index) => index >= firstSessionIndex || hasFigures(month)));
 }
 
-/** Returns `null` while the ledger has too little history for a score. */
-export function loadDossier(ledger: Ledger): Dossier | null {
+/** Throws while the ledger has too little history for a score. */
+export function loadDossier(ledger: Ledger): Dossier {
   const assessment = loadCreditAssessment(ledger);
-  if (assessment === null) return null;
+  if (assessment === null) throw new Error('The ledger has too little history for a dossier');
 
   const today = toBusinessDate(ledger.getNow());
   const months = listReportedMonths(assessment);

@@ -17,6 +17,9 @@ import { type ContractActivity, type ContractState, deriveContractState } from '
 import { toBusinessDate } from '@/domain/dates';
 import type { Contract } from '@/domain/entities';
 
+/** About four screens of contract cards. */
+const PAGE_SIZE = 20;
+
 export interface ContractSummary {
   contract: Contract;
   /** `null` until sync delivers the farmer. */
@@ -49,12 +52,13 @@ function selectActivityRows(ledger: Ledger, contractIds: string[]): ActivityRow[
     .all();
 }
 
-function buildActivity(contractId: string, rows: ActivityRow[]): ContractActivity {
+function buildActivity(rows: ActivityRow[]): ContractActivity {
   const contractRow = rows.find(({ milestoneId }) => milestoneId === null);
   return {
     sessionCount: contractRow?.sessionCount ?? 0,
     tokenPaidPaise: contractRow?.paymentsPaise ?? 0,
-    unpaidPaiseByChargeId: new Map(rows.map((row) => [row.milestoneId ?? contractId, row.unpaidPaise])),
+    closingUnpaidPaise: contractRow?.unpaidPaise ?? 0,
+    unpaidPaiseByMilestoneId: new Map(rows.map((row) => [row.milestoneId, row.unpaidPaise])),
   };
 }
 
@@ -77,7 +81,7 @@ function selectSummaries(
   const contractIds = rows.map(({ contract }) => contract.id);
   const activityRows = groupItems(selectActivityRows(ledger, contractIds), (row) => row.contractId);
   const summaries = rows.map(({ contract, farmerName }) => {
-    const activity = buildActivity(contract.id, activityRows.get(contract.id) ?? []);
+    const activity = buildActivity(activityRows.get(contract.id) ?? []);
     return { contract, farmerName, state: deriveContractState(contract, activity, today) };
   });
   return buildPage(summaries, keyset, ({ contract }) => getEntryKey(contract));
@@ -85,7 +89,7 @@ function selectSummaries(
 
 /** Lists contracts with their derived state, newest first. */
 export function listContracts(ledger: Ledger, request: PageRequest = {}): Page<ContractSummary> {
-  return selectSummaries(ledger, undefined, request);
+  return selectSummaries(ledger, undefined, { limit: PAGE_SIZE, ...request });
 }
 
 export function findContractSummary(ledger: Ledger, contractId: string): ContractSummary | null {

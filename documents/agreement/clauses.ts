@@ -1,3 +1,4 @@
+import type { Agreement } from '@/db/reports/agreement';
 import { formatAmountInWords } from '@/documents/amountInWords';
 import { renderDetails, renderTable, type SafeHtml } from '@/documents/layout';
 import { DEFAULT_THRESHOLD_DAYS } from '@/domain/contractState';
@@ -6,7 +7,6 @@ import type { Contract } from '@/domain/entities';
 import { sumPaise } from '@/domain/money';
 import type { Localizer } from '@/i18n/localizer';
 
-import type { AgreementData } from './agreementData';
 import { renderParties } from './parties';
 
 /** The days within which a refund or a final payment is due. */
@@ -57,9 +57,9 @@ function renderMilestoneTable(contract: Contract, { t, format }: Localizer): Saf
   });
 }
 
-export async function buildClauses(data: AgreementData, localizer: Localizer): Promise<Clause[]> {
+export async function buildClauses(agreement: Agreement, localizer: Localizer): Promise<Clause[]> {
   const { t, format, language } = localizer;
-  const { contract } = data;
+  const { contract } = agreement;
   const price = {
     amount: format.rupees(contract.totalValuePaise),
     words: await formatAmountInWords(contract.totalValuePaise, language),
@@ -73,7 +73,7 @@ export async function buildClauses(data: AgreementData, localizer: Localizer): P
     {
       title: t('agreement.parties.title'),
       paragraphs: [t('agreement.parties.text', { date: format.date(contract.date) })],
-      attachment: renderParties(data, localizer),
+      attachment: renderParties(agreement, localizer),
     },
     {
       title: t('agreement.scope.title'),

@@ -1,8 +1,7 @@
+import type { Agreement } from '@/db/reports/agreement';
 import { html, type LabelledValue, renderDetails, type SafeHtml } from '@/documents/layout';
 import { formatPhone } from '@/domain/phone';
 import type { Localizer } from '@/i18n/localizer';
-
-import type { AgreementData } from './agreementData';
 
 /** A detail that the ledger lacks keeps its row, so that it can be filled in by hand. */
 function renderParty(role: string, details: LabelledValue[]): SafeHtml {
@@ -12,7 +11,7 @@ function renderParty(role: string, details: LabelledValue[]): SafeHtml {
   </div>`;
 }
 
-export function renderParties({ issuer, farmer }: AgreementData, { t }: Localizer): SafeHtml {
+export function renderParties({ issuer, farmer }: Agreement, { t }: Localizer): SafeHtml {
   const contractorPanel = renderParty(t('agreement.contractor'), [
     { label: t('common.name'), value: issuer.ownerName },
     { label: t('agreement.business'), value: issuer.businessName },
@@ -28,7 +27,7 @@ export function renderParties({ issuer, farmer }: AgreementData, { t }: Localize
   return html`<div class="columns">${contractorPanel}${farmerPanel}</div>`;
 }
 
-export function renderAttestation({ issuer, farmer }: AgreementData, { t }: Localizer): SafeHtml {
+export function renderAttestation({ issuer, farmer }: Agreement, { t }: Localizer): SafeHtml {
   function renderSignatory(role: string, name: string | null, extraLabel: string): SafeHtml {
     return html`<div>
       <strong>${role}</strong>

@@ -1,7 +1,7 @@
+import type { Agreement } from '@/db/reports/agreement';
 import { html, renderDocument, renderSection, type SafeHtml } from '@/documents/layout';
 import type { Localizer } from '@/i18n/localizer';
 
-import type { AgreementData } from './agreementData';
 import { buildClauses, type Clause } from './clauses';
 import { renderAttestation } from './parties';
 
@@ -13,10 +13,10 @@ function renderClause({ title, paragraphs, attachment }: Clause, index: number):
 }
 
 /** Renders the HTML of the agreement that both parties sign. */
-export async function renderAgreement(data: AgreementData, localizer: Localizer): Promise<string> {
+export async function renderAgreement(agreement: Agreement, localizer: Localizer): Promise<string> {
   const { t, format, language } = localizer;
-  const { id, date, status } = data.contract;
-  const clauses = await buildClauses(data, localizer);
+  const { id, date, status } = agreement.contract;
+  const clauses = await buildClauses(agreement, localizer);
   const reference = t('agreement.reference', {
     reference: id.slice(0, REFERENCE_LENGTH).toUpperCase(),
     date: format.date(date),
@@ -27,14 +27,14 @@ export async function renderAgreement(data: AgreementData, localizer: Localizer)
 
   return renderDocument({
     language,
-    issuer: data.issuer,
+    issuer: agreement.issuer,
     title: t('agreement.title'),
     subtitle: reference,
     body: [
       notice,
       html`<section class="blank-box secondary">${t('agreement.stamp')}</section>`,
       clauses.map(renderClause),
-      renderAttestation(data, localizer),
+      renderAttestation(agreement, localizer),
     ],
     footer: `${t('agreement.title')} · ${reference}`,
   });

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Columns } from '@/components/common/Columns';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import type { ContractSummary } from '@/db/repositories/contractSummaries';
+import { listContractActions } from '@/domain/contractState';
+import { listLockViolations, sumPercents } from '@/domain/contractTerms';
+import type { Contract } from '@/domain/entities';
+
+import { useContractActions } from './useContractActions';
+
+export function DraftFooter({ contract }: { contract: Contract }): ReactElement {
+  const { t, format } = useLocalizer();
+  const actions = useContractActions(contract);
+  const percent = format.decimal(sumPercents(contract.milestones));
+  const violationTexts = listLockViolations(contract).map((violation) =>
+    t(`contracts.lockViolations.${violation}`, { percent }),
+  );
+
+  return (
+    <>
+      {violationTexts.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('contracts.lockViolations.title')}
+          message={violationTexts.join('\n')}
+        />
+      )}
+      <Columns>
+        <Button {...actions.edit} label={t('common.edit')} variant="outline" />
+        <Button {...actions.lock} variant="accent" isDisabled={violationTexts.length > 0} />
+      </Columns>
+    </>
+  );
+}
+
+/** Offers the agreement, and the payment that is due next. */
+export function ContractFooter({ contract, state }: ContractSummary): ReactElement {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const { recordToken } = useContractActions(contract);
+  const { id: contractId, farmerId } = contract;
+  const isTokenDue = listContractActions(state).includes('recordToken');
+
+  function openPaymentForm(): void {
+    const milestoneId = state.milestones.find(({ unpaidPaise }) => unpaidPaise > 0)?.id;
+    navigation.navigate('PaymentForm', { farmerId, contractId, milestoneId });
+  }
+
+  return (
+    <Columns>
+      <Button
+        label={t('contracts.agreement.title')}
+        className="grow"
+        onPress={() => navigation.navigate('Agreement', { contractId })}
+      />
+      {isTokenDue && (
+        <Button label={recordToken.label} variant="accent" className="grow" onPress={recordToken.onPress} />
+      )}
+      {!isTokenDue && state.unpaidPaise > 0 && (
+        <Button
+          label={t('contracts.addPayment')}
+          variant="accent"
+          className="grow"
+          onPress={openPaymentForm}
+        />
+      )}
+    </Columns>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { SummaryCard } from '@/components/common/SummaryCard';
+import type { ContractSummary } from '@/db/repositories/contractSummaries';
+
+import { ContractStatusBadge } from './ContractStatusBadge';
+
+export function ContractValueCard({ contract, state }: ContractSummary): ReactElement {
+  const { t, format } = useLocalizer();
+  return (
+    <SummaryCard>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <AppText tone="inverse">{t('contracts.fields.totalValue')}</AppText>
+        <ContractStatusBadge status={state.status} />
+      </View>
+      <AppText variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+        {format.rupees(contract.totalValuePaise)}
+      </AppText>
+      <AppText variant="caption" tone="inverse">
+        {state.billedPaise > 0
+          ? t('contracts.billedAndDue', {
+              billed: format.rupees(state.billedPaise),
+              due: format.rupees(state.unpaidPaise),
+            })
+          : format.quantity(contract.area, contract.unit)}
+      </AppText>
+    </SummaryCard>
+  );
+}

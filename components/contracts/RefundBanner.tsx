@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/common/Banner';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { useFarmerBalance } from '@/components/farmers/queries';
+
+/** Shown on an ended contract while the farmer's account holds an advance. */
+export function RefundBanner({ farmerId }: { farmerId: string }): ReactElement | null {
+  const { t, format } = useLocalizer();
+  const navigation = useNavigation();
+  const { data: farmer } = useFarmerBalance(farmerId);
+  if (!farmer || farmer.balancePaise >= 0) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="cash-refund"
+      title={`${t('contracts.closure.refund', { name: farmer.name })}: ${format.rupees(-farmer.balancePaise)}`}
+      action={{
+        label: t('contracts.closure.recordRefund'),
+        onPress: () => navigation.navigate('AdjustmentForm', { farmerId, kind: 'refund' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import type { IconName } from '@/components/common/Icon';
+import { IconDisc } from '@/components/common/IconDisc';
+import { RowValue } from '@/components/common/RowValue';
+import type { StatusTone } from '@/components/common/theme';
+
+interface TimelineItemProps {
+  icon: IconName;
+  tone: StatusTone;
+  title: string;
+  subtitle: string;
+  amount: string;
+  /** The payment status in words, shown below `amount`. */
+  statusText: string | null;
+  isLast: boolean;
+  children?: ReactNode;
+}
+
+export function TimelineItem({
+  icon,
+  tone,
+  title,
+  subtitle,
+  amount,
+  statusText,
+  isLast,
+  children,
+}: TimelineItemProps): ReactElement {
+  return (
+    <View className="flex-row gap-3">
+      <View className="items-center">
+        <IconDisc icon={icon} tone={tone} size={40} />
+        {!isLast && <View className={`w-0.5 flex-1 ${tone === 'success' ? 'bg-accent' : 'bg-border'}`} />}
+      </View>
+      <View className={`flex-1 ${isLast ? '' : 'pb-4'}`}>
+        <View className="flex-row gap-2">
+          <View className="flex-1">
+            <AppText variant="strong">{title}</AppText>
+            <AppText variant="caption">{subtitle}</AppText>
+          </View>
+          <View className="max-w-[48%]">
+            <RowValue value={amount} caption={statusText} captionTone={tone} />
+          </View>
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
