@@ -46,8 +46,9 @@ export function ContractFooter({ contract, state }: ContractSummary): ReactEleme
   const isTokenDue = listContractActions(state).includes('recordToken');
 
   function openPaymentForm(): void {
-    const milestoneId = state.milestones.find(({ unpaidPaise }) => unpaidPaise > 0)?.id;
-    navigation.navigate('PaymentForm', { farmerId, contractId, milestoneId });
+    const milestone = state.milestones.find(({ unpaidPaise }) => unpaidPaise > 0);
+const amountPaise = milestone?.unpaidPaise ?? state.closingUnpaidPaise;
+    navigation.navigate('PaymentForm', { farmerId, contractId, milestoneId: milestone?.id, amountPaise });
   }
 
   return (
