@@ -47,7 +47,7 @@ export function ContractFooter({ contract, state }: ContractSummary): ReactEleme
 
   function openPaymentForm(): void {
     const milestone = state.milestones.find(({ unpaidPaise }) => unpaidPaise > 0);
-const amountPaise = milestone?.unpaidPaise ?? state.closingUnpaidPaise;
+    const amountPaise = milestone?.unpaidPaise ?? state.closingUnpaidPaise;
     navigation.navigate('PaymentForm', { farmerId, contractId, milestoneId: milestone?.id, amountPaise });
   }
 

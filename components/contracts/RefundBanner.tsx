@@ -16,7 +16,10 @@ export function RefundBanner({ farmerId }: { farmerId: string }): ReactElement |
     <Banner
       tone="warning"
       icon="cash-refund"
-      title={t('contracts.closure.refund', { name: farmer.name, amount: format.rupees(-farmer.balancePaise) })}
+      title={t('contracts.closure.refund', {
+        name: farmer.name,
+        amount: format.rupees(-farmer.balancePaise),
+      })}
       action={{
         label: t('contracts.closure.recordRefund'),
         onPress: () => navigation.navigate('AdjustmentForm', { farmerId, kind: 'refund' }),

@@ -28,27 +28,24 @@ export function renderParties({ issuer, farmer }: Agreement, { t }: Localizer): 
 }
 
 export function renderAttestation({ issuer, farmer }: Agreement, { t }: Localizer): SafeHtml {
-  function renderSignatory(role: string, name: string | null, extraLabel: string): SafeHtml {
-    return html`<div>
-      <strong>${role}</strong>
-      <div class="blank-box secondary">${t('agreement.signature')}</div>
-      ${renderDetails([
-        { label: t('common.name'), value: name ?? '' },
-        { label: extraLabel, value: '' },
-      ])}
-    </div>`;
-  }
-
-  const parties = [
-    renderSignatory(t('agreement.contractor'), issuer.ownerName, t('common.date')),
-    renderSignatory(t('common.farmer'), farmer.name, t('common.date')),
+  const signatories = [
+    { role: t('agreement.contractor'), name: issuer.ownerName, lastLabel: t('common.date') },
+    { role: t('common.farmer'), name: farmer.name, lastLabel: t('common.date') },
+    ...[1, 2].map((number) => ({
+      role: t('agreement.witness', { number }),
+      name: null,
+      lastLabel: t('common.village'),
+    })),
   ];
-  const witnesses = [1, 2].map((number) =>
-    renderSignatory(t('agreement.witness', { number }), null, t('agreement.address')),
+  const columns = signatories.map(
+    ({ role, name, lastLabel }) =>
+      html`<div>
+        <strong>${role}</strong>
+        <div class="blank-box secondary">${t('agreement.signature')}</div>
+        <p class="writing-line">${name ?? html`<span class="secondary">${t('common.name')}</span>`}</p>
+        <p class="writing-line secondary">${lastLabel}</p>
+      </div>`,
   );
-  return html`<section class="unbroken">
-    <p><strong>${t('agreement.attestation')}</strong></p>
-    <section class="columns">${parties}</section>
-    <section class="columns">${witnesses}</section>
-  </section>`;
+  return html`<section><strong>${t('agreement.attestation')}</strong></section>
+    <section class="columns">${columns}</section>`;
 }

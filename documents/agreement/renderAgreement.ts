@@ -9,14 +9,15 @@ const REFERENCE_LENGTH = 8;
 
 function renderClause({ title, paragraphs, attachment }: Clause, index: number): SafeHtml {
   const content = [paragraphs.map((paragraph) => html`<p class="paragraph">${paragraph}</p>`), attachment];
-  return renderSection(`${index + 1}. ${title}`, content);
+  const section = renderSection(`${index + 1}. ${title}`, content);
+  return html`<div class="unbroken">${section}</div>`;
 }
 
 /** Renders the HTML of the agreement that both parties sign. */
 export async function renderAgreement(agreement: Agreement, localizer: Localizer): Promise<string> {
   const { t, format, language } = localizer;
   const { id, date, status } = agreement.contract;
-  const clauses = await buildClauses(agreement, localizer);
+  const clauses = (await buildClauses(agreement, localizer)).map(renderClause);
   const reference = t('agreement.reference', {
     reference: id.slice(0, REFERENCE_LENGTH).toUpperCase(),
     date: format.date(date),
@@ -33,8 +34,9 @@ export async function renderAgreement(agreement: Agreement, localizer: Localizer
     body: [
       notice,
       html`<section class="blank-box secondary">${t('agreement.stamp')}</section>`,
-      clauses.map(renderClause),
-      renderAttestation(agreement, localizer),
+      clauses.slice(0, -1),
+      // The last clause shares a page with the signatures, so that no signed page is without terms.
+      html`<div class="unbroken">${clauses.at(-1)}${renderAttestation(agreement, localizer)}</div>`,
     ],
     footer: `${t('agreement.title')} · ${reference}`,
   });

@@ -4,7 +4,7 @@ import type { Localizer } from '@/i18n/localizer';
 
 const WIDTH = 516;
 const PLOT_TOP = 34;
-const PLOT_HEIGHT = 104;
+const PLOT_HEIGHT = 88;
 const HEIGHT = PLOT_TOP + PLOT_HEIGHT + 18;
 const BAR_WIDTH = 14;
 const LEGEND_ITEM_WIDTH = 100;

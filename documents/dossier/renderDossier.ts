@@ -60,21 +60,22 @@ const SECTION_RENDERERS = [
   renderSummary,
   renderBusinessSection,
   renderScoreSection,
+  renderDebtSection,
   renderMonthsSection,
   renderReceiptsAndAging,
-  renderDebtSection,
   renderDeclaration,
 ];
 
 /** Renders the HTML of the dossier that the owner gives to a lender. */
 export function renderDossier(dossier: Dossier, localizer: Localizer): string {
   const { t, format, language } = localizer;
+  const sections = SECTION_RENDERERS.map((renderer) => renderer(dossier, localizer));
   return renderDocument({
     language,
     issuer: dossier.profile,
     title: t('dossier.title'),
     subtitle: format.dateRange(dossier.period),
-    body: SECTION_RENDERERS.map((renderPart) => renderPart(dossier, localizer)),
+    body: html`<div class="compact">${sections}</div>`,
     footer: t('dossier.footer', { date: format.date(dossier.period.to) }),
   });
 }

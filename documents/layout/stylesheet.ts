@@ -173,6 +173,14 @@ export const STYLESHEET = html`<style>
   .paragraph {
     margin: 4pt 0;
   }
+  .writing-line {
+    padding-top: 9pt;
+    border-bottom: 0.5pt solid #8e8e8e;
+  }
+  .compact th,
+  .compact td {
+    padding: 1.5pt 6pt;
+  }
   .unbroken {
     break-inside: avoid;
   }
