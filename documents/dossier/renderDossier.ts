@@ -46,14 +46,13 @@ function renderBusinessSection({ assessment, tractors }: Dossier, { t, format }:
 }
 
 function renderDeclaration({ profile }: Dossier, { t }: Localizer): SafeHtml {
-  const section = renderSection(t('dossier.declaration.title'), [
+  return renderSection(t('dossier.declaration.title'), [
     html`<p>${t('dossier.declaration.text')}</p>`,
     renderSignatures([
       { label: t('dossier.declaration.placeAndDate'), value: null },
       { label: t('dossier.declaration.signature'), value: profile.ownerName },
     ]),
   ]);
-  return html`<div class="unbroken">${section}</div>`;
 }
 
 const SECTION_RENDERERS = [
@@ -75,7 +74,7 @@ export function renderDossier(dossier: Dossier, localizer: Localizer): string {
     issuer: dossier.profile,
     title: t('dossier.title'),
     subtitle: format.dateRange(dossier.period),
-    body: html`<div class="compact">${sections}</div>`,
+    body: sections.map((section) => html`<div class="compact unbroken">${section}</div>`),
     footer: t('dossier.footer', { date: format.date(dossier.period.to) }),
   });
 }

@@ -179,7 +179,8 @@ export const STYLESHEET = html`<style>
   }
   .compact th,
   .compact td {
-    padding: 1.5pt 6pt;
+    padding: 1pt 6pt;
+    font-size: 9pt;
   }
   .unbroken {
     break-inside: avoid;
