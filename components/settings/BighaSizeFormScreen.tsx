@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
-
-import { FormScreen } from '@/components/common/form/FormScreen';
-import { useAppForm } from '@/components/common/form/useAppForm';
-import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { z } from 'zod';
+
 import { Banner } from '@/components/common/Banner';
+import { FormScreen } from '@/components/common/form/FormScreen';
 import { NumberField } from '@/components/common/form/TextField';
+import { useAppForm } from '@/components/common/form/useAppForm';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { OptionRow } from '@/components/common/OptionRow';
 import { MAX_BIGHA_SQUARE_FEET } from '@/domain/limits';
 import { BIGHA_SQUARE_FEET_BY_REGION } from '@/domain/units';

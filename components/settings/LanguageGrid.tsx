@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Columns } from '@/components/common/Columns';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { Icon } from '@/components/common/Icon';
 import { CARD_SHADOW } from '@/components/common/theme';
+import { TileGrid } from '@/components/common/TileGrid';
 import { Touchable } from '@/components/common/Touchable';
 import { TRANSLATED_LANGUAGES } from '@/i18n/translations';
 import { useAppDispatch } from '@/store';
 import { setLanguage } from '@/store/preferencesSlice';
-import { View } from 'react-native';
 
 import { LANGUAGE_NAMES } from './languageNames';
 
@@ -18,7 +18,7 @@ export function LanguageGrid(): ReactElement {
   const { language: currentLanguage } = useLocalizer();
   const dispatch = useAppDispatch();
   return (
-    <Columns minColumnWidth={104}>
+    <TileGrid>
       {TRANSLATED_LANGUAGES.map((language) => {
         const { native, english } = LANGUAGE_NAMES[language];
         const isSelected = language === currentLanguage;
@@ -40,6 +40,6 @@ export function LanguageGrid(): ReactElement {
           </Touchable>
         );
       })}
-    </Columns>
+    </TileGrid>
   );
 }

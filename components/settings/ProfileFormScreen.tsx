@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { FormScreen } from '@/components/common/form/FormScreen';
+import { TextField } from '@/components/common/form/TextField';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { TextField } from '@/components/common/form/TextField';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { formatPhone } from '@/domain/phone';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
+import { Banner } from '@/components/common/Banner';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { Banner } from '@/components/common/Banner';
 
 import { UpiIdField } from './UpiIdField';
 import { useProfileEditor } from './useProfileEditor';

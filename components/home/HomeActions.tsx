@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { Illustration } from '@/components/common/Illustration';
+import { QuickAction } from '@/components/common/QuickAction';
+
+const ACTIONS = [
+  { labelKey: 'home.actions.session', illustration: 'tractor', route: 'SessionForm' },
+  { labelKey: 'home.actions.payment', illustration: 'money', route: 'PaymentForm' },
+  { labelKey: 'home.actions.fuelFill', illustration: 'fuel', route: 'FuelFillForm' },
+] as const;
+
+export function HomeActions(): ReactElement {
+  const { t } = useLocalizer();
+  const { navigate } = useNavigation();
+  return (
+    <View className="flex-row gap-1">
+      {ACTIONS.map(({ labelKey, illustration, route }) => (
+        <QuickAction key={route} label={t(labelKey)} onPress={() => navigate(route)}>
+          <Illustration name={illustration} size={60} />
+        </QuickAction>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '@/components/common/AppText';
+import { COLORS } from '@/components/common/theme';
+import { MAX_FLEET_SCORE } from '@/domain/fleetScore';
+
+const SIZE = 64;
+const STROKE_WIDTH = 7;
+const CENTER = SIZE / 2;
+const RADIUS = CENTER - STROKE_WIDTH / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const RING_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+
+export function ScoreRing({ score }: { score: number }): ReactElement {
+  return (
+    <View className="items-center justify-center">
+      <Svg width={SIZE} height={SIZE}>
+        <Circle {...RING_PROPS} stroke={COLORS.background} strokeOpacity={0.22} />
+        <Circle
+          {...RING_PROPS}
+          stroke={COLORS['accent-bright']}
+          strokeLinecap="round"
+          strokeDasharray={[(CIRCUMFERENCE * score) / MAX_FLEET_SCORE, CIRCUMFERENCE]}
+          transform={`rotate(-90 ${CENTER} ${CENTER})`}
+        />
+      </Svg>
+      <AppText variant="heading" tone="inverse" allowFontScaling={false} className="absolute">
+        {score}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import type { ScreenProps } from '@/components/common/navigation';
+import { Screen } from '@/components/common/Screen';
+import { ScrollBody } from '@/components/common/ScrollBody';
+import { EmptyState } from '@/components/common/states/EmptyState';
+import { QueryView } from '@/components/common/states/QueryView';
+import { FleetScoreGauge } from '@/components/reports/FleetScoreGauge';
+import { FleetScoreParts } from '@/components/reports/FleetScoreParts';
+import { useFleetScore } from '@/components/reports/queries';
+
+export function FleetScoreScreen({ navigation }: ScreenProps<'FleetScore'>): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Screen title={t('reports.fleetScore.title')}>
+      <QueryView query={useFleetScore()} skeleton="cards">
+        {({ fleetScore }) =>
+          fleetScore ? (
+            <ScrollBody>
+              <FleetScoreGauge score={fleetScore.score} />
+              <AppText variant="caption" className="text-center">
+                {t('reports.fleetScore.note')}
+              </AppText>
+              <FleetScoreParts parts={fleetScore.parts} />
+            </ScrollBody>
+          ) : (
+            <EmptyState
+              illustration="clipboard"
+              title={t('home.firstSession.title')}
+              message={t('reports.fleetScore.empty')}
+              action={{
+                label: t('reports.empty.action'),
+                icon: 'plus',
+                onPress: () => navigation.navigate('SessionForm'),
+              }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

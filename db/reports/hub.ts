@@ -1,0 +1,45 @@
+import type { Ledger } from '@/db/ledger';
+import { loadCreditAssessment } from '@/db/reports/credit';
+import { loadOutstandingDues } from '@/db/reports/dues';
+import { loadTotals } from '@/db/reports/totals';
+import { countActiveContracts } from '@/db/repositories/contractSummaries';
+import { listDrivers } from '@/db/repositories/drivers';
+import { countOpenFuelAlerts } from '@/db/repositories/fuelAlerts';
+import { listTaskStatuses } from '@/db/repositories/maintenanceTasks';
+import { listActiveTractors } from '@/db/repositories/tractors';
+import { findWorkTimer } from '@/db/repositories/workTimer';
+import { type BusinessDate, getMonthRange } from '@/domain/dates';
+import { sumPaise } from '@/domain/money';
+import type { MoneyTotals } from '@/domain/totals';
+import type { WorkTimer } from '@/domain/workTimer';
+
+export interface HubSummary {
+  tractorCount: number;
+  driverCount: number;
+  owedToDriversPaise: number;
+  fuelAlertCount: number;
+  /** Overdue tasks included. */
+  dueTaskCount: number;
+  monthTotals: MoneyTotals;
+  outstandingPaise: number;
+  activeContractCount: number;
+  /** `null` without enough history. */
+  creditScore: number | null;
+  timer: WorkTimer | null;
+}
+
+export function loadHubSummary(ledger: Ledger, today: BusinessDate): HubSummary {
+  const allDrivers = listDrivers(ledger, { includeArchived: true });
+  return {
+    tractorCount: listActiveTractors(ledger).length,
+    driverCount: allDrivers.filter((driver) => !driver.archived).length,
+    owedToDriversPaise: sumPaise(allDrivers.map((driver) => Math.max(driver.balancePaise, 0))),
+    fuelAlertCount: countOpenFuelAlerts(ledger),
+    dueTaskCount: listTaskStatuses(ledger).filter((status) => status.state !== 'ok').length,
+    monthTotals: loadTotals(ledger, getMonthRange(today)),
+    outstandingPaise: loadOutstandingDues(ledger).outstandingPaise,
+    activeContractCount: countActiveContracts(ledger),
+    creditScore: loadCreditAssessment(ledger)?.score ?? null,
+    timer: findWorkTimer(ledger),
+  };
+}
