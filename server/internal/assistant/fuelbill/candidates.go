@@ -44,7 +44,7 @@ var (
 	// Labels of the density, the pump's running totals, a time or a serial number.
 	unrelatedLabelPattern = regexp.MustCompile(`(?i)densit|[av]tot\b|\btime\b|\bno\b|\btel\b|gstin|tender|change`)
 	splitDecimalPattern   = regexp.MustCompile(`(\d)(?: ?\. ?|, ?)(\d\d)(\D|$)`)
-	misreadZeroPattern    = regexp.MustCompile(`[\dOo]*\d[\dOo]*\.[\dOo]{2}`)
+	misreadZeroPattern    = regexp.MustCompile(`[\dOo]*\d[\dOo]* ?[.,] ?[\dOo]{2}`)
 	numberPattern         = regexp.MustCompile(`\d+(?:,\d{2,3})*(?:\.\d{1,3})?`)
 	zeroReplacer          = strings.NewReplacer("O", "0", "o", "0")
 )
@@ -63,7 +63,8 @@ func findCandidates(lines []ocr.Line) map[field][]candidate {
 	position := 0
 	for _, line := range lines {
 		_, text := printeddate.Extract(vocabulary.NormalizeDigits(line.String()))
-		text = misreadZeroPattern.ReplaceAllStringFunc(splitDecimalPattern.ReplaceAllString(text, "$1.$2$3"), zeroReplacer.Replace)
+		text = misreadZeroPattern.ReplaceAllStringFunc(text, zeroReplacer.Replace)
+		text = splitDecimalPattern.ReplaceAllString(text, "$1.$2$3")
 		labelStart := 0
 		for _, match := range numberPattern.FindAllStringIndex(text, -1) {
 			label := text[labelStart:match[0]]

@@ -16,9 +16,9 @@ type sale struct {
 	litres, price, total candidate
 }
 
-// IsConsistent reports whether a pump could print the three figures together. A plain tolerance would
+// isConsistent reports whether a pump could print the three figures together. A plain tolerance would
 // accept a total with a misread last digit, so only the pump's own kinds of rounding are allowed.
-func IsConsistent(litres decimal.Decimal, pricePaise, totalPaise int64) bool {
+func isConsistent(litres decimal.Decimal, pricePaise, totalPaise int64) bool {
 	if litres <= 0 || pricePaise <= 0 || totalPaise <= 0 {
 		return false
 	}
@@ -42,7 +42,7 @@ func findConsistentSale(candidates map[field][]candidate) (sale, bool) {
 					continue
 				}
 				current := sale{litres: litres, price: price, total: total}
-				if score := current.scoreEvidence(); score > bestScore && IsConsistent(litres.value, price.value.ToPaise(), total.value.ToPaise()) {
+				if score := current.scoreEvidence(); score > bestScore && isConsistent(litres.value, price.value.ToPaise(), total.value.ToPaise()) {
 					best, bestScore = current, score
 				}
 			}

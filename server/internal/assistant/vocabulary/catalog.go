@@ -80,6 +80,7 @@ func (catalog *Catalog) addLanguage(language string) error {
 		phonetic:            map[string]Entry{},
 		folded:              map[string]Entry{},
 		keywords:            map[Keyword][]string{},
+		verbStems:           wordList(NormalizeWord(string(file.VerbStems))).splitWords(),
 		nameRules:           newNameRules(file),
 	}
 	// English words are mixed into every language; the language's own words replace them.

@@ -45,6 +45,7 @@ type languageFile struct {
 	Units               map[string]wordList  `yaml:"units"`
 	Words               map[string]wordList  `yaml:"words"`
 	Suffixes            wordList             `yaml:"suffixes"`
+	VerbStems           wordList             `yaml:"verbStems"`
 	NameSuffixes        wordList             `yaml:"nameSuffixes"`
 	NameStems           wordList             `yaml:"nameStems"`
 	NameHonorifics      wordList             `yaml:"nameHonorifics"`

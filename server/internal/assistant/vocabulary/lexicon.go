@@ -23,6 +23,7 @@ type Lexicon struct {
 	phonetic    wordIndex
 	folded      wordIndex
 	suffixKeys  []string
+	verbStems   []string
 	fuzzyKeys   []string
 	keywords    map[Keyword][]string
 	nameRules   nameRules
@@ -64,6 +65,7 @@ func (lexicon *Lexicon) lookUpWord(word string) []Entry {
 		{foldedKeys, lexicon.folded.findCompound},
 		{foldedKeys, lexicon.findInflected},
 		{foldedKeys, lexicon.findMisspelled},
+		{exactKeys, lexicon.findVerb},
 	} {
 		for _, key := range strategy.keys {
 			if entries := strategy.findEntries(key); entries != nil {
@@ -122,6 +124,16 @@ func (lexicon *Lexicon) findInflected(key string) []Entry {
 		if isFound && (len(stem) >= minStemLength || entry.Kind == Unit && len(stem) >= minUnitStemLength) {
 			entry.IsInflected = true
 			return []Entry{entry}
+		}
+	}
+	return nil
+}
+
+// findVerb recognises any conjugation of a common verb, so that it is not taken for a name.
+func (lexicon *Lexicon) findVerb(word string) []Entry {
+	for _, stem := range lexicon.verbStems {
+		if strings.HasPrefix(word, stem) {
+			return []Entry{{Kind: Filler}}
 		}
 	}
 	return nil

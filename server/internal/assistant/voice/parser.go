@@ -37,7 +37,7 @@ func (parser *Parser) ParseVoice(_ context.Context, request assistant.VoiceReque
 		return assistant.Session{}, err
 	}
 	date, text := printeddate.Extract(vocabulary.NormalizeDigits(request.Text))
-	text = clockDurationPattern.ReplaceAllStringFunc(redact.RemoveMobileNumbers(text), convertClockToDecimal)
+	text = clockDurationPattern.ReplaceAllStringFunc(redact.RemovePhoneNumbers(text), convertClockToDecimal)
 	terms := newSentence(combineNumbers(resolveArticles(lexicon.Tokenize(text))))
 
 	// Each step consumes the numbers it explains, so the order runs from the most to the least certain.

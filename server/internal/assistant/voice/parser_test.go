@@ -143,3 +143,12 @@ func BenchmarkParseVoice(b *testing.B) {
 		})
 	}
 }
+
+// Bengali words without vowel signs have the most romanisations.
+func BenchmarkParseLongestUnknownText(b *testing.B) {
+	text := strings.Repeat("পকরমনতসলব ", assistant.MaxTextLength/10)
+	parseText(b, "bn", text)
+	for b.Loop() {
+		parseText(b, "bn", text)
+	}
+}

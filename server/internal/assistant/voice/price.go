@@ -12,6 +12,9 @@ import (
 // minUnmarkedPrice keeps a stray small number, such as the surname Das ("ten"), from becoming a price.
 const minUnmarkedPrice = 11 * decimal.One
 
+// minLargeUnitPrice replaces minUnmarkedPrice for every unit but the small ones, such as a bale.
+const minLargeUnitPrice = 30 * decimal.One
+
 // extractPrices sets the rate and the total. A price is a rate unless the sentence marks it as a total.
 func (terms sentence) extractPrices(session *assistant.Session) {
 	session.RatePaise = consumePaise(terms.findPricePerUnit())
@@ -25,7 +28,7 @@ func (terms sentence) extractPrices(session *assistant.Session) {
 			session.RatePaise = consumePaise(terms.findMarkedPrice(vocabulary.RateMarker, direction))
 		}
 	}
-	for _, index := range terms.rankUnmarkedPrices() {
+	for _, index := range terms.rankUnmarkedPrices(session.Unit) {
 		isTotal := session.Unit == assistant.UnitFixed || terms.isPriceOfWholeJob(index) ||
 			terms[index].Value.ToPaise() == session.CalculateAmountPaise()
 		if isTotal && session.TotalPaise == 0 {
@@ -76,12 +79,16 @@ func (terms sentence) findMarkedPrice(markerKind vocabulary.Kind, direction int)
 }
 
 // rankUnmarkedPrices returns the indexes of the remaining prices, those with a currency word first.
-func (terms sentence) rankUnmarkedPrices() []int {
+func (terms sentence) rankUnmarkedPrices(unit string) []int {
+	minPrice := minLargeUnitPrice
+	if _, isSmallUnit := maxQuantities[unit]; isSmallUnit {
+		minPrice = minUnmarkedPrice
+	}
 	var withCurrency, withoutCurrency []int
 	for index, price := range terms {
 		if price.isFreeNumber() && price.isMoney {
 			withCurrency = append(withCurrency, index)
-		} else if price.isFreeNumber() && price.Value >= minUnmarkedPrice {
+		} else if price.isFreeNumber() && price.Value >= minPrice {
 			withoutCurrency = append(withoutCurrency, index)
 		}
 	}

@@ -17,7 +17,7 @@ numbers:
   1.5: দেড়, der
   2.5: আড়াই, arai
 multipliers:
-  100: শো, শ, শত
+  100: শো, শ, শত, so
   1000: হাজার
   100000: লাখ, লক্ষ
 fractionPrefixes:
@@ -80,6 +80,7 @@ nameEndings: >-
   haldar, halder, majumdar, majumder, sardar, poddar, sikdar, thakur, gafur, abdur, sameer
 nameSuffixes: ের, ইয়ের>ই, উয়ের>উ, ার>া, ির>ি, ীর>ী, ুর>ু, কে, er, dar>da, ur>u, ke
 nameHonorifics: দা, বাবু, কাকা, কাকু, ভাই, babu, kaka
+verbStems: চালা, চালি, চলে, করেছ, করল, করিয়, হয়ে, দিয়ে, দিলা, লিখ, লেখ, মেরে, বেঁধে, বাঁধল, বানা, বানি, নিয়ে, নিলা, লেগে, লাগল, গেছ, গিয়ে, chaliye, chalal, korech, korl, hoyech, diyech, dilam, likh
 keywords:
   suitability: সাইজ, মাপ, মাপের, এইচপি, উপযুক্ত, টানতে, টানবে, ফুট, যন্ত্র, মানানসই
   choice: কোন, চলবে

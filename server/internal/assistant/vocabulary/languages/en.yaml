@@ -78,7 +78,8 @@ words:
     finished, completed, charge, charged, charges, charging, price, cost, please, add, log, note, down, write, put, record, enter, entry, new,
     session, ok, okay, um, uh, hmm, also, then, just, only, about, around, approx, approximately, morning, afternoon, evening, night, now,
     wheat, paddy, rice, maize, soybean, cotton, sugarcane, cane, straw, hay, sand, soil, bricks, manure, mustard, crop, took, went, made,
-    make, carried, delivered, cut, will, should, pay, later, owes, account, date, implement, quantity, qty, area, time, duration, slip,
+    make, came, tilled, tilling, gave, got, drove, spent, start, started, save, book, place, house, hey, hello, well, like, so,
+    carried, delivered, cut, will, should, pay, later, owes, account, date, implement, quantity, qty, area, time, duration, slip,
     service, services, sign, signature, mobile, mob, phone, thanks, thank, you
 keywords:
   suitability: suit, suits, suitable, size, fit, fits, match, pull, handle, hp, horsepower, implement, feet, overload, enough, attach, pair

@@ -80,6 +80,7 @@ words:
     pasé, pasamos, pasada, usé, usamos, llevé, llevamos, di, dimos, eché, saqué, terminé, terminamos, cobré, cobro, cobrar, cobramos, cobrando, cóbrale, debe, sale, salió, quedó, anota, anotar, anótale, apunta, apúntale,
     registra, registrar, agrega, añade, pon, ponle, por favor, campo, finca, parcela, terreno, tierra, tierras, rancho, lote, tractor, máquina, trigo, maíz, arroz, caña, paja, arena, abono, cebada, grano,
     mañana, tarde, noche, día, días, bueno, pues, oye, vale, eh, este, unos, unas, como, más, cuenta, servicio, fecha, cantidad, ver
+verbStems: trabaj, cobr, anot, apunt, registr, termin, llev, estuv, hicim, pasam, transport, acarre, realiz, utiliz, acab
 keywords:
   suitability: tamaño, apero, aperos, implemento, adecuado, adecuada, caballos, potencia, cv, tirar, jalar, arrastrar
   choice: cuál, qué, puede, conviene, sirve

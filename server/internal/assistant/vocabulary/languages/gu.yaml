@@ -79,6 +79,7 @@ suffixes: નું, નો, ની, ના, ને, માં, થી, એ, દ
 nameEndings: સોની, જાની, ભાનુ, કૃષ્ના, soni, ani, bhanu, manu, kanu, krishna, makwana, makvana, rana, meena
 nameSuffixes: નું, નુ, નો, ની, ના, નાં, ને, ભાઈએ>ભાઈ, nu, no, ni, na, ne
 nameHonorifics: ભાઈ, ભાઇ, બેન, બહેન, કાકા, બાપા, bhai, ben, kaka
+verbStems: ચલાવ, ચાલ્ય, કર્ય, કરાવ, માર્ય, હાંક, ફેરવ, લખા, નોંધ, નાખ, નાંખ, કાઢ, બાંધ, બનાવ, આપ્ય, લીધ, લાગ્ય, થય, રાખ્ય, chalav, karyu, karya, karyo, maryu, marya, thay
 keywords:
   suitability: સાઈઝ, માપ, એચપી, ખેંચશે, ફૂટ, ઓજાર, સાધન
   choice: કયું, કયો, ચાલશે, ચાલે, યોગ્ય

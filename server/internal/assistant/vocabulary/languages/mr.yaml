@@ -82,6 +82,7 @@ nameEndings: माने, सोनवणे, कमला, निर्मल�
 nameSuffixes: चा, ची, चे, चं, च्या, ला, ंना>ं, ंनी>ं, ने, कडे, कडचे, साठी, च्याकडे, च्यासाठी, cha, chi, che, chya, la, nna>n, kade, sathi, chyakade
 nameStems: पाटलां>पाटील, पाटला>पाटील, ां, ें>े, ीं>ी, ूं>ू, ईं>ई, ऊं>ऊ, ्यां>े, दादां>दादा, काकां>काका, मामां>मामा, तात्यां>तात्या, ण्णां>ण्णा, रावा>राव, Patlan>Patil, patlan>patil, Patla>Patil, raon>rao, ravan>rao, avan>av, aran>ar, en>e, bhaun>bhau, kakan>kaka
 nameHonorifics: भाऊ, दादा, काका, मामा, तात्या, bhau, dada, kaka
+verbStems: चालव, चालल, फिरव, मारल, मारू, लावल, लावा, लिह, नोंद, टाकल, टाकू, ठरल, ठरव, बांध, काढल, काढू, वाहिल, वाहून, आणल, नेल, घेतल, करू, करा, झाल, केल, chalav, chalal, marl, lavl, lihu, takl, tharl, bandhl, kadhl, zhal, jhal
 keywords:
   suitability: साईज, आकार, एचपी, ओढेल, झेपेल, फूट, अवजार, औजार
   choice: कोणता, कोणते, चालेल, योग्य

@@ -93,6 +93,7 @@ nameStems: >-
   வ், ிய்>ி, ைய்>ை, த்த்>ம், முத்த்>முத்து, முத்துவ்>முத்து, பாப்>பாபு, பிரப்>பிரபு, ராவ்>ராவ்,
   uv>u, av>a, iy>i, yy>y, ath>am, nath>nath, muth>muthu, Muth>Muthu, Bab>Babu, Prabh>Prabhu, Sampath>Sampath
 nameEndings: ஸ்டாலின், அஸ்வின், கவின், பிரவின்
+verbStems: ஓட்ட, ஓடி, ஓடு, பண்ணி, பண்ணு, பண்ணா, செய், செஞ்ச, அடிச்ச, அடித்த, போட்ட, போடு, கட்டின, கட்டிய, எழுது, எழுதி, முடிச்ச, முடிஞ்ச, முடித்த, முடிந்த, ஏத்தி, ஏற்றி, கொடுத்த, குடுத்த, வாங்க, பேசி, இருக்க, குறிச்ச, ottin, ottun, otten, pannin, pannen, pannu, senj, adich, potten, pottu, ezhuth, mudich
 keywords:
   suitability: சைஸ், அளவு, எச்பி, ஹெச்பி, ஏற்றது, ஏற்ற, பொருந்தும், பொருத்தம், இழுக்குமா, அடி, கருவி
   choice: எந்த, ஓடுமா

@@ -77,6 +77,7 @@ nameStems: షు>ష్, శు>శ్
 nameEndings: జానకి, దేవకి, వెంకి, వెంకీ, janaki, devaki, venki
 nameSuffixes: కి, కు, కీ, కోసం, ki, ku
 nameHonorifics: గారు, గారి, garu, gari
+verbStems: చేశ, చేస, చేయ, చెయ్య, వేశ, వేస, కొట్ట, తోల, నడిప, నడిచ, తిప్పా, పెట్ట, పట్టి, కట్టా, కట్టి, అయ్యి, అయిం, అయిపో, రాసు, రాసి, రాయం, తీసు, ఇచ్చ, మాట్లాడ, ches, vesa, vesha, kotta, tola, thola, nadip, ayind, ayyind, rasuk
 keywords:
   suitability: సైజు, సైజ్, హెచ్పీ, సరిపోతుంది, సరిపోతుందా, లాగుతుందా, అడుగుల, పనిముట్టు, పరికరం
   choice: ఏది, ఏ, సరైన, నడుస్తుందా
