@@ -59,7 +59,7 @@ export function startSyncEngine({
   async function exchangeChanges(signal: AbortSignal): Promise<void> {
     const context = { ledger, client, signal };
     await pushChanges(context);
-    await pullChanges(context, (downloadedCount) => updateStatus({ downloadedCount }));
+    await pullChanges(context, (downloadedCount) => updateStatus({ downloadedCount, failure: null }));
 
     const lastSyncedAt = ledger.getNow().toISOString();
     setLocalValue(ledger, LAST_SYNCED_AT, lastSyncedAt);
@@ -75,7 +75,12 @@ export function startSyncEngine({
       updateStatus({ failure: 'offline' });
       return 'done';
     }
-    updateStatus({ isRunning: true, failure: null, downloadedCount: 0 });
+    // A failure stays until the server answers, so that the status does not flicker with every retry.
+    updateStatus({
+      isRunning: true,
+      failure: status.failure === 'offline' ? null : status.failure,
+      downloadedCount: 0,
+    });
     try {
       await exchangeChanges(signal);
       return 'done';

@@ -29,7 +29,7 @@ export function FirstDownloadScreen({ navigation }: ScreenProps<'FirstDownload'>
   const ledger = useLedger();
   const dispatch = useAppDispatch();
   const accountManager = useAccountManager();
-  const { failure, downloadedCount, lastSyncedAt } = useAppSelector((state) => state.syncStatus);
+  const { isRunning, failure, downloadedCount, lastSyncedAt } = useAppSelector((state) => state.syncStatus);
   const isDownloaded = lastSyncedAt !== null;
 
   useEffect(() => {
@@ -44,7 +44,7 @@ export function FirstDownloadScreen({ navigation }: ScreenProps<'FirstDownload'>
   return (
     <SafeScreen>
       <ScrollBody>
-        {failure === null ? (
+        {isRunning || failure === null ? (
           <EmptyState
             illustration="cloud"
             title={t('account.states.downloading.title')}
