@@ -17,6 +17,7 @@ interface FarmerFieldProps<Values extends FieldValues, Output> extends FieldBind
   /** Defaults to "Farmer". */
   label?: string;
   hint?: string | null;
+  isUncertain?: boolean;
   /** A name from voice or a scan that matched no farmer. It is offered as a new farmer. */
   suggestedName?: string | null;
   /** Called for the user's choice only, after the form holds it. */
@@ -29,6 +30,7 @@ export function FarmerField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  isUncertain,
   suggestedName,
   onChange,
 }: FarmerFieldProps<Values, Output>): ReactElement {
@@ -58,6 +60,7 @@ export function FarmerField<Values extends FieldValues, Output>({
       <SelectBox
         label={fieldLabel}
         hint={hint}
+        isUncertain={isUncertain}
         text={selectedFarmer?.name}
         detail={selectedFarmer && describeFarmer(selectedFarmer, t)}
         errorMessage={fieldState.error?.message}

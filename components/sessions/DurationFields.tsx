@@ -10,7 +10,12 @@ import { TimeRangeFields } from '@/components/sessions/TimeRangeFields';
 
 const FIELD_NAMES = ['hours', 'minutes'] as const;
 
-export function DurationFields({ form }: { form: SessionAppForm }): ReactElement {
+interface DurationFieldsProps {
+  form: SessionAppForm;
+  isUncertain: boolean;
+}
+
+export function DurationFields({ form, isUncertain }: DurationFieldsProps): ReactElement {
   const { t } = useLocalizer();
   const [hasTimeRange, setHasTimeRange] = useState(false);
 
@@ -36,6 +41,7 @@ export function DurationFields({ form }: { form: SessionAppForm }): ReactElement
             name={name}
             label={t(`sessions.form.${name}`)}
             inputMode="numeric"
+            isUncertain={isUncertain}
             onChangeText={handleTypedDuration}
           />
         ))}

@@ -8,6 +8,7 @@ import { useImplements } from '@/components/fleet/queries';
 import { buildImplementOption } from '@/components/sessions/implementOption';
 
 interface ImplementFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
+  isUncertain?: boolean;
   onChange: () => void;
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { Columns } from '@/components/common/Columns';
 import { ChipField } from '@/components/common/form/ChipField';
@@ -29,6 +29,12 @@ export function SessionFields({ form, draft }: SessionFieldsProps): ReactElement
   const farmerId = useWatch({ control, name: 'farmerId' });
   const price = usePriceSuggestion(form, draft.suggestion);
   const unmatchedName = farmerId === null ? draft.prefill?.farmerName : null;
+  const { dirtyFields } = useFormState({ control });
+  const changedFields = {
+    ...dirtyFields,
+    quantity: dirtyFields.quantity || dirtyFields.hours || dirtyFields.minutes,
+  };
+  const uncertainFields = draft.prefill?.uncertainFields?.filter((name) => !changedFields[name]) ?? [];
 
   function handleFarmerChange(nextFarmerId: string): void {
     if (nextFarmerId !== farmerId) form.setValue('contractId', null);
@@ -40,22 +46,40 @@ export function SessionFields({ form, draft }: SessionFieldsProps): ReactElement
       <FarmerField
         control={control}
         name="farmerId"
+        isUncertain={uncertainFields.includes('farmerId')}
         suggestedName={unmatchedName}
         hint={unmatchedName && t('sessions.form.unmatchedFarmer', { name: unmatchedName })}
         onChange={handleFarmerChange}
       />
       <ContractField control={control} name="contractId" farmerId={farmerId} />
-      <ImplementField control={control} name="implementId" onChange={price.refreshUnitAndRate} />
+      <ImplementField
+        control={control}
+        name="implementId"
+        isUncertain={uncertainFields.includes('implementId')}
+        onChange={price.refreshUnitAndRate}
+      />
       <ChipField
         control={control}
         name="unit"
+        isUncertain={uncertainFields.includes('unit')}
         label={t('sessions.form.unit')}
         options={UNITS.map((unit) => ({ value: unit, label: t(`terms.units.${unit}`) }))}
         onChange={price.refreshRate}
       />
-      <WorkFields form={form} suggestion={price.suggestion} onRateTyped={price.clearSuggestion} />
+      <WorkFields
+        form={form}
+        uncertainFields={uncertainFields}
+        suggestion={price.suggestion}
+        onRateTyped={price.clearSuggestion}
+      />
       <Columns>
-        <DateField control={control} name="date" label={t('common.date')} maximumDate={today} />
+        <DateField
+          control={control}
+          name="date"
+          isUncertain={uncertainFields.includes('date')}
+          label={t('common.date')}
+          maximumDate={today}
+        />
         <TractorField control={control} name="tractorId" isOptional />
       </Columns>
       <ExtraFields form={form} hasPaymentFields={draft.session === null} />

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { ListRow } from '@/components/common/ListRow';
 import type { StatusTone } from '@/components/common/theme';
-import { ImplementIcon } from '@/components/fleet/ImplementIcon';
+import { ImplementDisc } from '@/components/fleet/ImplementDisc';
 import { getImplementName } from '@/components/fleet/implementName';
 import type { SessionDetails } from '@/db/repositories/sessions';
 import type { PaidStatus } from '@/domain/allocation';
@@ -50,11 +49,7 @@ export function SessionRow({ session, subtitle }: SessionRowProps): ReactElement
     <ListRow
       title={session.farmerName ?? t('common.farmer')}
       subtitle={subtitle ?? `${implementName} · ${format.workMeasure(session)}`}
-      leading={
-        <View className="h-12 w-12 items-center justify-center rounded-full bg-success-background">
-          <ImplementIcon kind={implement?.kind ?? 'custom'} size={32} />
-        </View>
-      }
+      leading={<ImplementDisc kind={implement?.kind ?? 'custom'} size={48} />}
       trailing={<SessionAmount session={session} />}
       syncState={session.syncState}
       onPress={() => navigation.navigate('SessionForm', { sessionId: session.id })}

@@ -1,14 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { Columns } from '@/components/common/Columns';
-import { SelectBox } from '@/components/common/form/SelectBox';
+import { TimeBox } from '@/components/common/form/TimeBox';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { useServices } from '@/components/common/hooks/useServices';
-import { DateTimeDialog } from '@/components/common/overlay/DateTimeDialog';
 import { calculateDurationMinutes, toTotalMinutes, type HoursAndMinutes } from '@/domain/duration';
-
-const BOUNDARIES = ['startTime', 'endTime'] as const;
-type Boundary = (typeof BOUNDARIES)[number];
 
 interface TimeRangeFieldsProps {
   /** Called whenever both times are set. */
@@ -21,47 +16,31 @@ function getTimeOfDay(time: Date): HoursAndMinutes {
 
 /** Calculates a duration from two times of day. The times themselves are not stored. */
 export function TimeRangeFields({ onDurationChange }: TimeRangeFieldsProps): ReactElement {
-  const { t, format } = useLocalizer();
-  const { clock } = useServices();
-  const [times, setTimes] = useState<Partial<Record<Boundary, Date>>>({});
-  const [openBoundary, setOpenBoundary] = useState<Boundary | null>(null);
+  const { t } = useLocalizer();
+  const [startTime, setStartTime] = useState<Date | null>(null);
+  const [endTime, setEndTime] = useState<Date | null>(null);
   const endsNextDay =
-    times.startTime &&
-    times.endTime &&
-    toTotalMinutes(getTimeOfDay(times.endTime)) < toTotalMinutes(getTimeOfDay(times.startTime));
+    startTime && endTime && toTotalMinutes(getTimeOfDay(endTime)) < toTotalMinutes(getTimeOfDay(startTime));
 
-  function changeTime(boundary: Boundary, time: Date): void {
-    const nextTimes = { ...times, [boundary]: time };
-    const { startTime, endTime } = nextTimes;
-    setTimes(nextTimes);
-    setOpenBoundary(null);
-    if (startTime && endTime)
-      onDurationChange(calculateDurationMinutes(getTimeOfDay(startTime), getTimeOfDay(endTime)));
+  function changeTimes(start: Date | null, end: Date | null): void {
+    setStartTime(start);
+    setEndTime(end);
+    if (start && end) onDurationChange(calculateDurationMinutes(getTimeOfDay(start), getTimeOfDay(end)));
   }
 
   return (
-    <>
-      <Columns>
-        {BOUNDARIES.map((boundary) => (
-          <SelectBox
-            key={boundary}
-            label={t(`sessions.form.${boundary}`)}
-            text={times[boundary] && format.time(times[boundary])}
-            hint={boundary === 'endTime' && endsNextDay ? t('sessions.form.nextDay') : null}
-            icon="clock-outline"
-            onPress={() => setOpenBoundary(boundary)}
-          />
-        ))}
-      </Columns>
-      {openBoundary && (
-        <DateTimeDialog
-          mode="time"
-          title={t(`sessions.form.${openBoundary}`)}
-          value={times[openBoundary] ?? clock.getNow()}
-          onConfirm={(time) => changeTime(openBoundary, time)}
-          onCancel={() => setOpenBoundary(null)}
-        />
-      )}
-    </>
+    <Columns>
+      <TimeBox
+        label={t('sessions.form.startTime')}
+        value={startTime}
+        onChange={(time) => changeTimes(time, endTime)}
+      />
+      <TimeBox
+        label={t('sessions.form.endTime')}
+        hint={endsNextDay ? t('sessions.form.nextDay') : null}
+        value={endTime}
+        onChange={(time) => changeTimes(startTime, time)}
+      />
+    </Columns>
   );
 }

@@ -7,6 +7,7 @@ import { Columns } from '@/components/common/Columns';
 import { AmountField, NumberField } from '@/components/common/form/TextField';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { DurationFields } from '@/components/sessions/DurationFields';
+import type { UncertainSessionField } from '@/components/sessions/routes';
 import { getRateLabel, type SessionAppForm } from '@/components/sessions/sessionSchema';
 import { useProfile } from '@/components/settings/queries';
 import type { PriceSuggestion } from '@/db/repositories/sessionDefaults';
@@ -16,11 +17,17 @@ import { convertForDisplay } from '@/domain/units';
 interface WorkFieldsProps {
   form: SessionAppForm;
   suggestion: PriceSuggestion | null;
+  uncertainFields: UncertainSessionField[];
   onRateTyped: () => void;
 }
 
 /** The measure and the rate, in the shape that the chosen unit needs. */
-export function WorkFields({ form, suggestion, onRateTyped }: WorkFieldsProps): ReactElement {
+export function WorkFields({
+  form,
+  suggestion,
+  uncertainFields,
+  onRateTyped,
+}: WorkFieldsProps): ReactElement {
   const { t, format, language } = useLocalizer();
   const { data: profile } = useProfile();
   const { control } = form;
@@ -37,13 +44,14 @@ export function WorkFields({ form, suggestion, onRateTyped }: WorkFieldsProps): 
 
   return (
     <>
-      {unit === 'hour' && <DurationFields form={form} />}
+      {unit === 'hour' && <DurationFields form={form} isUncertain={uncertainFields.includes('quantity')} />}
       <View className="gap-1">
         <Columns>
           {hasQuantity && (
             <NumberField
               control={control}
               name="quantity"
+              isUncertain={uncertainFields.includes('quantity')}
               label={t('sessions.form.quantity')}
               suffix={t(`terms.units.${unit}`).toLowerCase()}
             />
@@ -52,6 +60,7 @@ export function WorkFields({ form, suggestion, onRateTyped }: WorkFieldsProps): 
             <AmountField
               control={control}
               name="rate"
+              isUncertain={uncertainFields.includes('rate')}
               label={getRateLabel(unit, t)}
               onChangeText={onRateTyped}
             />

@@ -3,6 +3,9 @@ import { SessionFormScreen } from '@/components/sessions/SessionFormScreen';
 import type { BusinessDate } from '@/domain/dates';
 import type { SessionSource, Unit } from '@/domain/entities';
 
+/** `quantity` also stands for the duration of an hourly job. */
+export type UncertainSessionField = 'farmerId' | 'implementId' | 'unit' | 'quantity' | 'rate' | 'date';
+
 /** Values from voice, a scan or the timer, which the owner checks before saving. */
 export interface SessionPrefill {
   source: Exclude<SessionSource, 'manual'> | 'timer';
@@ -18,6 +21,8 @@ export interface SessionPrefill {
   ratePaise?: number | null;
   receivedPaise?: number | null;
   note?: string | null;
+  /** The form marks these until the owner changes them. */
+  uncertainFields?: UncertainSessionField[];
 }
 
 export interface SessionFormParams {

@@ -1,6 +1,7 @@
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useConfirmation } from '@/components/common/overlay/DialogProvider';
+import { useOverpaymentConfirmation } from '@/components/payments/useOverpaymentConfirmation';
 import type { SessionPrefill } from '@/components/sessions/routes';
 import type { SessionOutput } from '@/components/sessions/sessionSchema';
 import { runWrite, updateRecord } from '@/db/records';
@@ -25,6 +26,7 @@ export function useSaveSession(
   const { t, format } = useLocalizer();
   const ledger = useLedger();
   const requestConfirmation = useConfirmation();
+  const confirmOverpayment = useOverpaymentConfirmation();
   const newSessionSource = prefillSource === 'timer' ? undefined : prefillSource;
   const source = editedSession?.source ?? newSessionSource ?? 'manual';
 
@@ -33,14 +35,7 @@ export function useSaveSession(
     const balancePaise = findFarmerBalance(ledger, output.farmerId)?.balancePaise ?? 0;
     const excessPaise =
       output.receivedPaise - Math.max(0, balancePaise + calculateSessionAmountPaise(output));
-    return (
-      excessPaise <= 0 ||
-      requestConfirmation({
-        title: t('payments.overpayment.title'),
-        message: t('payments.overpayment.message', { amount: format.rupees(excessPaise) }),
-        confirmLabel: t('payments.overpayment.confirm'),
-      })
-    );
+    return confirmOverpayment(excessPaise);
   }
 
   /** A job written under the wrong farmer usually has its payment there too. */
