@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/common/AppText';
@@ -27,34 +28,37 @@ export function ColumnChart({ columns, threshold = null }: ColumnChartProps): Re
 
   function renderPlot(columnWidth: number): ReactElement {
     const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth - MIN_BAR_GAP);
+    const barGap = columnWidth - barWidth;
     return (
-      <BarChart
-        {...BARE_PLOT_PROPS}
-        data={columns.map(({ value, valueText, color }) => ({
-          value: Math.max(value, 0),
-          frontColor: COLORS[color],
-          topLabelComponent: () => (
-            <AppText variant="tab" numberOfLines={1} className="rounded bg-background px-0.5">
-              {valueText}
-            </AppText>
-          ),
-        }))}
-        topLabelContainerStyle={{ width: columnWidth, left: (barWidth - columnWidth) / 2 }}
-        width={columnWidth * columns.length}
-        height={PLOT_HEIGHT}
-        maxValue={greatestValue / TALLEST_BAR_FRACTION}
-        barWidth={barWidth}
-        spacing={columnWidth - barWidth}
-        initialSpacing={(columnWidth - barWidth) / 2}
-        barBorderRadius={6}
-        minHeight={2}
-        xAxisThickness={0}
-        disablePress
-        showReferenceLine1={threshold !== null}
-        referenceLine1Position={threshold ?? 0}
-        referenceLinesOverChartContent={false}
-        referenceLine1Config={{ color: COLORS['text-secondary'], thickness: 1.5, dashWidth: 5, dashGap: 4 }}
-      />
+      <View style={{ marginLeft: barGap / 2 }}>
+        <BarChart
+          {...BARE_PLOT_PROPS}
+          data={columns.map(({ value, valueText, color }) => ({
+            value: Math.max(value, 0),
+            frontColor: COLORS[color],
+            topLabelComponent: () => (
+              <AppText variant="tab" numberOfLines={1} className="rounded bg-background px-0.5">
+                {valueText}
+              </AppText>
+            ),
+          }))}
+          topLabelContainerStyle={{ width: columnWidth, left: -barGap / 2 }}
+          width={columnWidth * columns.length}
+          height={PLOT_HEIGHT}
+          maxValue={greatestValue / TALLEST_BAR_FRACTION}
+          barWidth={barWidth}
+          spacing={barGap}
+          initialSpacing={0}
+          barBorderRadius={6}
+          minHeight={2}
+          xAxisThickness={0}
+          disablePress
+          showReferenceLine1={threshold !== null}
+          referenceLine1Position={threshold ?? 0}
+          referenceLinesOverChartContent={false}
+          referenceLine1Config={{ color: COLORS['text-secondary'], thickness: 1.5, dashWidth: 5, dashGap: 4 }}
+        />
+      </View>
     );
   }
 
