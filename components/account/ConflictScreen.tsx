@@ -88,11 +88,25 @@ function ConflictChoice({
 export function ConflictScreen({ navigation, route }: ScreenProps<'Conflict'>): ReactElement {
   const { t } = useLocalizer();
   const conflictQuery = useConflict(route.params.recordId);
+  // The query finds nothing once the conflict is resolved, so the last result stays while the screen slides away.
+  const [resolvedConflict, setResolvedConflict] = useState<DescribedConflict | null>(null);
+
+  function renderChoice(describedConflict: DescribedConflict): ReactElement {
+    function leaveScreen(): void {
+      setResolvedConflict(describedConflict);
+      navigation.goBack();
+    }
+    return <ConflictChoice {...describedConflict} onResolved={leaveScreen} />;
+  }
+
+  const shownConflict = resolvedConflict ?? conflictQuery.data;
   return (
     <Screen title={t('account.conflict.title')}>
-      <QueryView query={conflictQuery}>
-        {(describedConflict) => <ConflictChoice {...describedConflict} onResolved={navigation.goBack} />}
-      </QueryView>
+      {shownConflict ? (
+        renderChoice(shownConflict)
+      ) : (
+        <QueryView query={conflictQuery}>{renderChoice}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ApiSchemas } from '@/api/client';
 import { DEMO_FARMER_IDS } from '@/dev/demo/ids';
+import { PROFILE_ID } from '@/domain/ids';
 import type { ScreenState } from '@/e2e/catalogue';
 import { type ApiStub, type AppDriver, TODAY } from '@/e2e/driver/AppDriver';
 import { restartSignedIn, SIGN_IN_STUBS, signIn } from '@/e2e/driver/signIn';
@@ -26,7 +27,12 @@ const DEVICES = [
 function defineSignedInState(name: string, arrange: (app: AppDriver) => Promise<void>): ScreenState {
   return {
     name,
+    ledger: 'empty',
     arrange: async (app) => {
+      await app.saveRecords([
+        { type: 'profile', id: PROFILE_ID, payload: { businessName: 'Patil Tractors', currency: 'INR' } },
+        { type: 'farmer', id: SESSION.farmerId, payload: { name: 'Ramesh Yadav', archived: false } },
+      ]);
       await restartSignedIn(app);
       await arrange(app);
     },

@@ -32,13 +32,16 @@ export function CodeStep({ phone, onSignedIn }: CodeStepProps): ReactElement {
     <KeyboardScreen
       title={t('account.code.title')}
       footer={
-        <Button
-          variant="accent"
-          label={t('common.continue')}
-          isDisabled={code.length < CODE_LENGTH}
-          isLoading={verification.isVerifying}
-          onPress={verification.verifyCode}
-        />
+        <>
+          {error && <Banner tone="danger" message={describeApiError(error, localizer)} />}
+          <Button
+            variant="accent"
+            label={t('common.continue')}
+            isDisabled={code.length < CODE_LENGTH}
+            isLoading={verification.isVerifying}
+            onPress={verification.verifyCode}
+          />
+        </>
       }
     >
       <ScreenIntro
@@ -52,7 +55,6 @@ export function CodeStep({ phone, onSignedIn }: CodeStepProps): ReactElement {
         isDisabled={verification.isLocked}
         onChange={verification.changeCode}
       />
-      {error && <Banner tone="danger" message={describeApiError(error, localizer)} />}
       {resendSeconds > 0 ? (
         <AppText tone="secondary" className="py-3 text-center">
           {t('account.code.resendIn', { time: formatCountdown(resendSeconds) })}

@@ -26,7 +26,8 @@ const styles = StyleSheet.create({
   countryButton: { width: 'auto', minWidth: 56, minHeight: 48, height: 'auto' },
   callingCode: { marginRight: 0, fontSize: 18, fontWeight: '700', color: COLORS.text },
   textContainer: { paddingHorizontal: 8, paddingVertical: 0, backgroundColor: 'transparent' },
-  textInput: { minWidth: 48, minHeight: 48, padding: 0, fontSize: 18, fontWeight: '700', color: COLORS.text },
+  textInput: { minWidth: 48, minHeight: 48, padding: 0, fontSize: 16, color: COLORS.text },
+  typedText: { fontSize: 18, fontWeight: '700' },
 });
 
 /** A phone field with a country picker, India by default. */
@@ -56,10 +57,11 @@ export function PhoneNumberBox({
           countryPickerButtonStyle={styles.countryButton}
           codeTextStyle={styles.callingCode}
           textContainerStyle={styles.textContainer}
-          textInputStyle={styles.textInput}
+          textInputStyle={[styles.textInput, value.text !== '' && styles.typedText]}
           textInputProps={{
             'aria-label': t('common.phone'),
-            placeholder: '',
+            placeholder: t('account.signIn.phonePlaceholder'),
+            placeholderTextColor: COLORS['text-secondary'],
             autoComplete: 'tel',
             cursorColor: COLORS.primary,
             selectionColor: COLORS.accent,
@@ -68,12 +70,15 @@ export function PhoneNumberBox({
             onSubmitEditing: onSubmit,
           }}
           filterProps={{
+            'aria-label': t('common.search'),
             placeholder: t('common.search'),
             placeholderTextColor: COLORS['text-secondary'],
             style: [styles.textInput, pickerHeaderStyle, { flex: 1 }],
           }}
           // React 19 ignores the `defaultProps` that the picker relies on.
           countryPickerProps={{
+            preferredCountries: ['IN'],
+            withFlag: false,
             withModal: true,
             withCloseButton: true,
             closeButtonStyle: pickerHeaderStyle,

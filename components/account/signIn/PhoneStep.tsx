@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { requestOtp } from '@/api/auth';
@@ -51,9 +52,11 @@ export function PhoneStep({ onCodeSent, onContinueOffline }: PhoneStepProps): Re
     fieldState,
   } = useController({ control: form.control, name: 'phone' });
   const request = useMutation({ mutationFn: (phone: string) => requestOtp(client, { phone }) });
-  const sendCode = form.handleSubmit(({ phone }) =>
-    request.mutate(phone, { onSuccess: () => onCodeSent(phone) }),
-  );
+  const sendCode = form.handleSubmit(({ phone }) => {
+    // The keyboard and the footer would cover a failure message.
+    Keyboard.dismiss();
+    request.mutate(phone, { onSuccess: () => onCodeSent(phone) });
+  });
 
   function continueOffline(): void {
     // A slow request that succeeds later must not open the code step.
