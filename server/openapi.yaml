@@ -385,8 +385,10 @@ components:
         application/json:
           schema: { $ref: '#/components/schemas/Health' }
     PageResponse:
-      description: An HTML page.
+      description: An HTML page, or an error for a request that the page cannot have sent.
       content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ApiError' }
         text/html:
           schema: { type: string }
 

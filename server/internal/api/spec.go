@@ -15,6 +15,10 @@ import (
 	"halbahi/server"
 )
 
+// ValidationOptions is for every validation of client input. The error details would pretty-print the invalid value,
+// which takes memory quadratic in its nesting depth.
+var ValidationOptions = []openapi3.SchemaValidationOption{openapi3.DisableSchemaErrorDetails()}
+
 // GetSpec returns the parsed openapi.yaml. It panics if the embedded document is invalid, which is a build defect.
 var GetSpec = sync.OnceValue(func() *openapi3.T {
 	// The library's own format checks are regular expressions that accept 30 February.

@@ -1,12 +1,15 @@
 package httpapi
 
 import (
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
 	"net/http"
+	"slices"
+	"strings"
 
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/gofiber/fiber/v2"
 
 	"halbahi/server/internal/api"
@@ -55,14 +58,16 @@ func discardUnreadBody(c *fiber.Ctx) error {
 }
 
 // DecodeJSON decodes the request body, which the Router has already validated against openapi.yaml.
+// encoding/json would let unvalidated values in, since it ignores the case of keys and merges repeated ones.
 func DecodeJSON[Body any](c *fiber.Ctx) (Body, error) {
 	var body Body
-	err := json.Unmarshal(c.Request().Body(), &body)
-	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
-		return body, NewFieldError(typeError.Field, "value has the wrong type or is out of range")
+	err := json.Unmarshal(c.Request().Body(), &body, jsontext.AllowInvalidUTF8(true))
+	if typeError, ok := errors.AsType[*json.SemanticError](err); ok {
+		field := strings.Join(slices.Collect(typeError.JSONPointer.Tokens()), ".")
+		return body, NewFieldError(field, "value has the wrong type or is out of range")
 	}
 	if err != nil {
-		return body, NewFieldError("body", "malformed JSON")
+		return body, NewFieldError("body", "JSON is malformed or repeats a key")
 	}
 	return body, nil
 }

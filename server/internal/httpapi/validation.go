@@ -35,9 +35,10 @@ func validateRequest(route *routers.Route) fiber.Handler {
 	errContentType := NewError(http.StatusUnsupportedMediaType, api.ErrorCodeUnsupportedMediaType,
 		"Content-Type must be "+strings.Join(slices.Sorted(maps.Keys(content)), " or "))
 	options := &openapi3filter.Options{
-		AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
-		ExcludeRequestBody:  content[fiber.MIMEApplicationJSON] == nil,
-		SkipSettingDefaults: true,
+		AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc,
+		ExcludeRequestBody:      content[fiber.MIMEApplicationJSON] == nil,
+		SkipSettingDefaults:     true,
+		SchemaValidationOptions: api.ValidationOptions,
 	}
 
 	return func(c *fiber.Ctx) error {

@@ -75,7 +75,7 @@ func normalizePayload(entityType string, rawPayload json.RawMessage) (json.RawMe
 }
 
 func validatePayload(entityType string, payload map[string]any) *api.APIError {
-	if err := api.GetPayloadSchema(entityType).VisitJSON(payload); err != nil {
+	if err := api.GetPayloadSchema(entityType).VisitJSON(payload, api.ValidationOptions...); err != nil {
 		field, reason := api.DescribeSchemaError(err)
 		return newRejection("payload."+field, reason)
 	}
