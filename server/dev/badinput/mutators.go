@@ -8,11 +8,14 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 )
 
+// nestingDepth is below the limit of encoding/json, so the value reaches the validator.
+const nestingDepth = 5000
+
 var valuesByType = map[string]any{
 	openapi3.TypeString:  "text",
 	openapi3.TypeNumber:  1.5,
 	openapi3.TypeBoolean: true,
-	openapi3.TypeArray:   []any{[]any{}},
+	openapi3.TypeArray:   json.RawMessage(strings.Repeat("[", nestingDepth) + strings.Repeat("]", nestingDepth)),
 	openapi3.TypeObject:  map[string]any{"key": 1},
 }
 

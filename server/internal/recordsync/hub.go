@@ -33,7 +33,7 @@ type Hub struct {
 	bus           ChangeBus
 	logger        *slog.Logger
 	publishQueue  chan Change
-	subscriptions subscriptionSet
+	subscriptions *subscriptionSet
 }
 
 // NewHub returns a Hub, which delivers nothing until Run is called.
@@ -42,7 +42,7 @@ func NewHub(bus ChangeBus, logger *slog.Logger) *Hub {
 		bus:           bus,
 		logger:        logger,
 		publishQueue:  make(chan Change, publishQueueSize),
-		subscriptions: subscriptionSet{channelsByOwner: map[string]map[string]chan struct{}{}},
+		subscriptions: newSubscriptionSet(),
 	}
 }
 

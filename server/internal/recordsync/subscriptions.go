@@ -12,6 +12,10 @@ type subscriptionSet struct {
 	channelsByOwner map[string]map[string]chan struct{}
 }
 
+func newSubscriptionSet() *subscriptionSet {
+	return &subscriptionSet{channelsByOwner: map[string]map[string]chan struct{}{}}
+}
+
 // add closes the device's previous channel, which bounds the sockets that one token can hold open.
 func (s *subscriptionSet) add(identity httpapi.Identity) <-chan struct{} {
 	s.mutex.Lock()
