@@ -19,7 +19,3 @@ export function getAgingRange(bucket: AgingBucket, today: BusinessDate): DateRan
       return { from: ALL_TIME.from, to: addDays(today, -91) };
   }
 }
-
-export function getAgingBucket(chargeDate: BusinessDate, today: BusinessDate): AgingBucket {
-  return AGING_BUCKETS.find((bucket) => chargeDate >= getAgingRange(bucket, today).from) ?? '90+';
-}

@@ -13,6 +13,7 @@ export function DriverLedgerRow({ entry }: { entry: DriverLedgerEntry }): ReactE
   const { t, format } = localizer;
   const navigation = useNavigation();
   const { id, kind, changePaise, runningBalancePaise } = entry;
+  const amount = format.rupees(Math.abs(changePaise));
 
   function openEntry(): void {
     if (kind === 'settlement') navigation.navigate('SettlementForm', { settlementId: id });
@@ -27,7 +28,7 @@ export function DriverLedgerRow({ entry }: { entry: DriverLedgerEntry }): ReactE
       subtitle={describeDriverEntry(entry, localizer).join('\n')}
       trailing={
         <RowValue
-          value={`${changePaise > 0 ? '+' : ''}${format.rupees(changePaise)}`}
+          value={changePaise === 0 ? amount : `${changePaise > 0 ? '+' : '−'} ${amount}`}
           tone={changePaise < 0 ? 'success' : 'neutral'}
           caption={t('drivers.runningBalance', { amount: format.rupees(runningBalancePaise) })}
         />
