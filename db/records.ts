@@ -10,7 +10,7 @@ import { defineLocalValue, getLocalValue, setLocalValue } from '@/db/localValues
 import { parsePayload, type PayloadInput } from '@/db/payloads';
 import { syncIssues } from '@/db/schema';
 import { upsertRows } from '@/db/statements';
-import { runWrite, trackWrittenId } from '@/db/write';
+import { appendToWriteLog, runWrite } from '@/db/write';
 import type { EntityType, LedgerRecord, RecordMetadata } from '@/domain/entities';
 
 export { findRecord, findStoredRecord, findStoredRecords } from '@/db/findRecords';
@@ -32,7 +32,7 @@ export function upsertRecords<Type extends EntityType>(
   if (records.length === 0) return;
   runWrite(ledger, () => {
     upsertRows<SQLiteTable>(ledger.database, ENTITY_TABLES[entityType], records);
-    for (const { id } of records) trackWrittenId(ledger, entityType, id);
+    appendToWriteLog(ledger, { entityType, records });
 
     const creationTime = records.reduce(
       (latest, { createdAt }) => Math.max(latest, Date.parse(createdAt)),

@@ -31,7 +31,7 @@ export function sumIntegers(expression: SQLWrapper, condition?: SQL): SQL<number
 
 const getUpsertStatement = memoizePerDatabase((database, table: SQLiteTable) => {
   const columns = Object.entries(getTableColumns(table));
-  const values = sql.raw(columns.map(([key]) => `value ->> '$.${key}'`).join(', '));
+  const values = sql.raw(columns.map((_, index) => `value ->> '$[${index}]'`).join(', '));
   const assignments = columns
     .filter(([, column]) => !column.primary)
     .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`] as const);
@@ -53,7 +53,10 @@ export function upsertRows<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Table['$inferInsert'][],
 ): void {
-  if (rows.length > 0) getUpsertStatement(database, table).run({ rows: JSON.stringify(rows) });
+  if (rows.length === 0) return;
+  const keys = Object.keys(getTableColumns(table));
+  const valueLists = rows.map((row: Record<string, unknown>) => keys.map((key) => row[key]));
+  getUpsertStatement(database, table).run({ rows: JSON.stringify(valueLists) });
 }
 
 const getUpdateStatement = memoizePerDatabase((database, column: SQLiteColumn) => {

@@ -2,9 +2,10 @@ import { sql } from 'drizzle-orm';
 
 import { DiskFullError } from '@/db/errors';
 import type { Ledger } from '@/db/ledger';
+import { loadOutstandingDues } from '@/db/reports/dues';
 import { listFarmerBalances } from '@/db/repositories/farmerBalances';
 import { runWrite } from '@/db/write';
-import { addFarmer } from '@/test/builders';
+import { addFarmer, addSession } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 
 let ledger: Ledger;
@@ -33,6 +34,18 @@ it('rolls back only the nested write whose error is caught', () => {
   });
 
   expect(listNames()).toEqual(['Committed']);
+});
+
+it('keeps a rolled-back nested write out of the caches', () => {
+  const addSessionThenThrow = () =>
+    runWrite(ledger, () => {
+      addSession(ledger);
+      throw new Error('callback failed');
+    });
+
+  runWrite(ledger, () => expect(addSessionThenThrow).toThrow());
+
+  expect(loadOutstandingDues(ledger).outstandingPaise).toBe(0);
 });
 
 describe('a listener', () => {

@@ -1,19 +1,18 @@
 import { refreshCaches } from '@/db/caches/refreshCaches';
 import type { Ledger, LedgerChange, LedgerListener } from '@/db/ledger';
-import { addRecordId, type RecordIds } from '@/db/recordIds';
 import { memoizePerDatabase } from '@/db/statements';
 import { runTransaction } from '@/db/transaction';
-import type { EntityType } from '@/domain/entities';
+import type { WriteLog } from '@/db/writeLog';
 
 interface WriteState {
   listeners: Set<LedgerListener>;
   /** `null` outside a transaction. */
-  writtenIds: RecordIds | null;
+  writeLog: WriteLog | null;
 }
 
 type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
 
-const getWriteState = memoizePerDatabase((): WriteState => ({ listeners: new Set(), writtenIds: null }));
+const getWriteState = memoizePerDatabase((): WriteState => ({ listeners: new Set(), writeLog: null }));
 
 export function addWriteListener(ledger: Ledger, listener: LedgerListener): () => void {
   const { listeners } = getWriteState(ledger.database);
@@ -23,10 +22,21 @@ export function addWriteListener(ledger: Ledger, listener: LedgerListener): () =
   };
 }
 
-export function trackWrittenId(ledger: Ledger, entityType: EntityType, id: string): void {
-  const { writtenIds } = getWriteState(ledger.database);
-  if (!writtenIds) throw new Error(`${entityType} ${id} was written outside runWrite`);
-  addRecordId(writtenIds, entityType, id);
+export function appendToWriteLog(ledger: Ledger, batch: WriteLog[number]): void {
+  const { writeLog } = getWriteState(ledger.database);
+  if (!writeLog) throw new Error(`${batch.entityType} records were written outside runWrite`);
+  writeLog.push(batch);
+}
+
+function runNestedWrite<Result>(ledger: Ledger, writeLog: WriteLog, callback: () => Result): Result {
+  const batchCount = writeLog.length;
+  try {
+    return runTransaction(ledger.database, callback);
+  } catch (error) {
+    // The savepoint was rolled back, so its records must not reach the caches.
+    writeLog.splice(batchCount);
+    throw error;
+  }
 }
 
 /**
@@ -40,17 +50,17 @@ export function runWrite<Result>(
   source: LedgerChange['source'] = 'local',
 ): Result {
   const state = getWriteState(ledger.database);
-  if (state.writtenIds) return runTransaction(ledger.database, callback);
+  if (state.writeLog) return runNestedWrite(ledger, state.writeLog, callback);
 
   const result = runTransaction(ledger.database, () => {
-    const writtenIds: RecordIds = new Map();
-    state.writtenIds = writtenIds;
+    const writeLog: WriteLog = [];
+    state.writeLog = writeLog;
     try {
       const callbackResult = callback();
-      refreshCaches(ledger, writtenIds);
+      refreshCaches(ledger, writeLog);
       return callbackResult;
     } finally {
-      state.writtenIds = null;
+      state.writeLog = null;
     }
   });
   for (const listener of [...state.listeners]) listener({ source });

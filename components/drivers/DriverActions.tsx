@@ -19,7 +19,7 @@ export function DriverActions({ driver }: { driver: DriverBalance }): ReactEleme
   return (
     <View className="flex-row gap-1">
       <QuickAction
-        label={t('drivers.wages.add')}
+        label={t('terms.expenseCategories.wages')}
         onPress={() => navigation.navigate('WagesForm', { driverId })}
       >
         <IconDisc icon="calendar-check-outline" size={52} />

@@ -6,7 +6,7 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { ListRow } from '@/components/common/ListRow';
 import { RowValue } from '@/components/common/RowValue';
 import { describeDriverEntry } from '@/documents/driverEntryText';
-import type { DriverLedgerEntry } from '@/domain/driverAccount';
+import { getDriverBalanceState, type DriverLedgerEntry } from '@/domain/driverAccount';
 
 export function DriverLedgerRow({ entry }: { entry: DriverLedgerEntry }): ReactElement {
   const localizer = useLocalizer();
@@ -30,7 +30,9 @@ export function DriverLedgerRow({ entry }: { entry: DriverLedgerEntry }): ReactE
         <RowValue
           value={changePaise === 0 ? amount : `${changePaise > 0 ? '+' : '−'} ${amount}`}
           tone={changePaise < 0 ? 'success' : 'neutral'}
-          caption={t('drivers.runningBalance', { amount: format.rupees(runningBalancePaise) })}
+          caption={t(`drivers.runningBalance.${getDriverBalanceState(runningBalancePaise)}`, {
+            amount: format.rupees(Math.abs(runningBalancePaise)),
+          })}
         />
       }
       onPress={openEntry}

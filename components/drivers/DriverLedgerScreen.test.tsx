@@ -45,7 +45,7 @@ it('adds cash taken from the driver to the balance', async () => {
   await fillField('Amount', '200');
   await pressButton('Save');
 
-  expect(await screen.findByText('Balance ₹500')).toBeOnTheScreen();
+  expect(await screen.findByText('You owe ₹500')).toBeOnTheScreen();
 });
 
 it('shows the corrected balance after a shift is edited', async () => {
@@ -73,7 +73,7 @@ it('deletes a shift and restores it with Undo', async () => {
 
 describe('adding wages for all days on 18 November', () => {
   async function postAllDays() {
-    await pressButton('Add wages');
+    await pressButton('Wages');
     await pressButton('Mark all days');
     await pressButton('Save');
   }
@@ -90,7 +90,7 @@ describe('adding wages for all days on 18 November', () => {
     await openDriverLedger();
     await postAllDays();
 
-    await pressButton('Add wages');
+    await pressButton('Wages');
 
     expect(await screen.findByRole('checkbox', { name: '18 Nov 2026', checked: true })).toBeDisabled();
   });

@@ -47,10 +47,12 @@ export function CostSummary({ costsByCategory, category }: CostSummaryProps): Re
                 {format.rupees(costsByCategory[name])}
               </AppText>
             </View>
-            <View
-              className="h-1.5 min-w-1.5 rounded-full bg-accent-bright"
-              style={{ width: `${(100 * costsByCategory[name]) / totalPaise}%` }}
-            />
+            <View className="h-1.5 rounded-full bg-background/20">
+              <View
+                className="h-1.5 min-w-1.5 rounded-full bg-accent-bright"
+                style={{ width: `${(100 * costsByCategory[name]) / totalPaise}%` }}
+              />
+            </View>
           </View>
         ))
       )}

@@ -1,12 +1,15 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { deriveEntries, SOURCE_TYPES, type DerivedEntries } from '@/db/caches/deriveEntries';
+import { deriveEntries, SOURCE_TYPES, type DerivedEntries, type SourceType } from '@/db/caches/deriveEntries';
 import { findDuplicateEntryIds, replaceLinks } from '@/db/caches/links';
 import { findStoredRecords } from '@/db/findRecords';
 import type { Ledger } from '@/db/ledger';
-import { addRecordId, listRecordIds, type RecordIds } from '@/db/recordIds';
 import { accountEntries, costEntries, driverAccountEntries } from '@/db/schema';
 import { memoizePerDatabase, upsertRows } from '@/db/statements';
+import { listWrittenRecords, type WriteLog } from '@/db/writeLog';
+import type { LedgerRecord } from '@/domain/entities';
+
+type EntriesBySourceId = Map<string, DerivedEntries>;
 
 /** The farmers, drivers and dates of the entries that were removed or inserted. Values can repeat. */
 export interface ChangedKeys {
@@ -40,14 +43,18 @@ const getDeleteStatements = memoizePerDatabase((database) => ({
     .prepare(),
 }));
 
-function deriveStoredEntries(ledger: Ledger, recordIds: RecordIds): DerivedEntries[] {
-  return SOURCE_TYPES.flatMap((sourceType) => {
-    const records = findStoredRecords(ledger, sourceType, listRecordIds(recordIds, sourceType));
-    return records.map((record) => deriveEntries(sourceType, record));
-  });
+function deriveRecords(
+  listRecords: <Type extends SourceType>(sourceType: Type) => LedgerRecord<Type>[],
+): EntriesBySourceId {
+  return new Map(
+    SOURCE_TYPES.flatMap((sourceType) =>
+      listRecords(sourceType).map((record) => [record.id, deriveEntries(sourceType, record)] as const),
+    ),
+  );
 }
 
-function replaceEntries({ database }: Ledger, sourceIds: string[], derived: DerivedEntries[]): ChangedKeys {
+function replaceEntries({ database }: Ledger, entriesBySourceId: EntriesBySourceId): ChangedKeys {
+  const derived = [...entriesBySourceId.values()];
   const links = derived.flatMap((entries) => entries.links ?? []);
   const duplicateIds = findDuplicateEntryIds(database, links);
   const account = derived
@@ -59,7 +66,7 @@ function replaceEntries({ database }: Ledger, sourceIds: string[], derived: Deri
   const driverAccount = derived.flatMap((entries) => entries.driverAccount ?? []);
 
   const deleteStatements = getDeleteStatements(database);
-  const ids = JSON.stringify(sourceIds);
+  const ids = JSON.stringify([...entriesBySourceId.keys()]);
   const changedAccount = [...deleteStatements.account.all({ ids }), ...account];
   const changedCosts = [...deleteStatements.costs.all({ ids }), ...costs];
   const changedDriverAccount = [...deleteStatements.driverAccount.all({ ids }), ...driverAccount];
@@ -75,17 +82,14 @@ function replaceEntries({ database }: Ledger, sourceIds: string[], derived: Deri
 }
 
 /** Derives the entries of the written records again, and of every record linked to them. */
-export function refreshEntries(ledger: Ledger, writtenIds: RecordIds): ChangedKeys {
-  const writtenSourceIds = listRecordIds(writtenIds, ...SOURCE_TYPES);
-  if (writtenSourceIds.length === 0) return { farmerIds: [], driverIds: [], dates: [] };
+export function refreshEntries(ledger: Ledger, writeLog: WriteLog): ChangedKeys {
+  const written = deriveRecords((sourceType) => listWrittenRecords(writeLog, sourceType));
+  if (written.size === 0) return { farmerIds: [], driverIds: [], dates: [] };
 
-  const written = deriveStoredEntries(ledger, writtenIds);
-  const writtenLinks = written.flatMap((entries) => entries.links ?? []);
-  const linkedIds: RecordIds = new Map();
-  for (const { sourceType, sourceId } of replaceLinks(ledger.database, writtenSourceIds, writtenLinks)) {
-    if (!writtenIds.get(sourceType)?.has(sourceId)) addRecordId(linkedIds, sourceType, sourceId);
-  }
-
-  const sourceIds = [...writtenSourceIds, ...listRecordIds(linkedIds, ...SOURCE_TYPES)];
-  return replaceEntries(ledger, sourceIds, [...written, ...deriveStoredEntries(ledger, linkedIds)]);
+  const writtenLinks = [...written.values()].flatMap((entries) => entries.links ?? []);
+  const linkedIds = replaceLinks(ledger.database, [...written.keys()], writtenLinks)
+    .map((link) => link.sourceId)
+    .filter((sourceId) => !written.has(sourceId));
+  const linked = deriveRecords((sourceType) => findStoredRecords(ledger, sourceType, linkedIds));
+  return replaceEntries(ledger, new Map([...written, ...linked]));
 }

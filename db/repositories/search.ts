@@ -19,7 +19,7 @@ function listIds(ledger: Ledger, query: SQL): string[] {
   return ledger.database.values<[string]>(query).map(([id]) => id);
 }
 
-/** Returns up to `limit` farmers, archived ones included, and up to `limit` sessions. */
+/** Returns the first `limit` matches: farmers, archived ones included, and then sessions. */
 export function searchLedger(ledger: Ledger, query: string, limit = DEFAULT_PAGE_SIZE): SearchResults {
   const queryKeys = parseSearchQuery(query);
   if (queryKeys.length === 0) return { farmers: [], sessions: [] };
@@ -28,8 +28,7 @@ export function searchLedger(ledger: Ledger, query: string, limit = DEFAULT_PAGE
     ...listIds(ledger, selectNamePrefixIds(queryKeys, limit)),
     ...listIds(ledger, selectMatchingIds(farmerSearchKeys, queryKeys, limit)),
   ]);
-  return {
-    farmers: findFarmerBalances(ledger, farmerIds.slice(0, limit)),
-    sessions: findSessions(ledger, listIds(ledger, selectMatchingIds(sessionSearchKeys, queryKeys, limit))),
-  };
+  const farmers = findFarmerBalances(ledger, farmerIds.slice(0, limit));
+  const sessionIds = listIds(ledger, selectMatchingIds(sessionSearchKeys, queryKeys, limit - farmers.length));
+  return { farmers, sessions: findSessions(ledger, sessionIds) };
 }
