@@ -1,39 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Columns } from '@/components/common/Columns';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ContractSummary } from '@/db/repositories/contractSummaries';
 import { listContractActions } from '@/domain/contractState';
-import { listLockViolations, sumPercents } from '@/domain/contractTerms';
+import { listLockViolations } from '@/domain/contractTerms';
 import type { Contract } from '@/domain/entities';
 
 import { useContractActions } from './useContractActions';
 
 export function DraftFooter({ contract }: { contract: Contract }): ReactElement {
-  const { t, format } = useLocalizer();
+  const { t } = useLocalizer();
   const actions = useContractActions(contract);
-  const percent = format.decimal(sumPercents(contract.milestones));
-  const violationTexts = listLockViolations(contract).map((violation) =>
-    t(`contracts.lockViolations.${violation}`, { percent }),
-  );
-
   return (
-    <>
-      {violationTexts.length > 0 && (
-        <Banner
-          tone="warning"
-          title={t('contracts.lockViolations.title')}
-          message={violationTexts.join('\n')}
-        />
-      )}
-      <Columns>
-        <Button {...actions.edit} label={t('common.edit')} variant="outline" />
-        <Button {...actions.lock} variant="accent" isDisabled={violationTexts.length > 0} />
-      </Columns>
-    </>
+    <Columns>
+      <Button {...actions.edit} label={t('common.edit')} variant="outline" />
+      <Button {...actions.lock} variant="accent" isDisabled={listLockViolations(contract).length > 0} />
+    </Columns>
   );
 }
 

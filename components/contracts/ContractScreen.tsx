@@ -13,6 +13,7 @@ import { ContractProgressCard } from './ContractProgressCard';
 import { ContractTermsCard } from './ContractTermsCard';
 import { ContractTimeline } from './ContractTimeline';
 import { ContractValueCard } from './ContractValueCard';
+import { LockViolationBanner } from './LockViolationBanner';
 import { useContractDetails } from './queries';
 import { RefundBanner } from './RefundBanner';
 
@@ -45,6 +46,7 @@ export function ContractScreen({ route }: ScreenProps<'Contract'>): ReactElement
           <>
             <ScrollBody>
               <ContractValueCard {...details} />
+              {details.state.status === 'draft' && <LockViolationBanner contract={details.contract} />}
               {details.contract.closureDate !== null && <RefundBanner farmerId={details.contract.farmerId} />}
               <ContractProgressCard {...details} />
               <SectionHeader title={t('contracts.milestones.title')} />

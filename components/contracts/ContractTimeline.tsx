@@ -24,6 +24,7 @@ export function ContractTimeline({ contract, state }: ContractSummary): ReactEle
   const actions = useContractActions(contract);
   const allowedActions = listContractActions(state);
   const { closureDate } = contract;
+  const lastDoneMilestone = state.milestones.filter(({ doneDate }) => doneDate !== null).at(-1);
 
   function getAppearance(status: MilestoneStatus, unpaidPaise: number): Appearance {
     const appearances: Record<MilestoneStatus, Appearance> = {
@@ -45,6 +46,7 @@ export function ContractTimeline({ contract, state }: ContractSummary): ReactEle
       date: format.dayMonth(doneDate ?? dueDate),
     });
     const action = doneDate ? 'revertMilestone' : 'completeMilestone';
+    const isActionOffered = allowedActions.includes(action) && (!doneDate || milestone === lastDoneMilestone);
     return (
       <TimelineItem
         key={id}
@@ -55,7 +57,7 @@ export function ContractTimeline({ contract, state }: ContractSummary): ReactEle
         isLast={closureDate === null && index === state.milestones.length - 1}
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          {allowedActions.includes(action) && (
+          {isActionOffered && (
             <TextButton
               {...actions[action](id)}
               tone={doneDate ? 'secondary' : 'primary'}

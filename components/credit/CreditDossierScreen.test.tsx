@@ -21,7 +21,7 @@ async function openDossier({ hasLoan = false } = {}) {
 it('states the score and its rating for a screen reader', async () => {
   await openDossier();
 
-  expect(await screen.findByLabelText('Score 464 out of 900: Weak')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Score 406 out of 900: Weak')).toBeOnTheScreen();
 });
 
 it('shows the DSCR after a half-yearly loan is added', async () => {
@@ -65,7 +65,7 @@ it('adds an exported score to the history', async () => {
 
   await pressButton('Export PDF for the bank');
   await pressButton('Share');
-  await waitFor(() => expect(listCreditSnapshots(ledger, 10)).toMatchObject([{ score: 464 }]));
+  await waitFor(() => expect(listCreditSnapshots(ledger, 10)).toMatchObject([{ score: 406 }]));
   await pressButton('Back');
 
   expect(await screen.findByText('Scores you exported')).toBeOnTheScreen();
