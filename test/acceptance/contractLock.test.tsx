@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listContracts } from '@/db/repositories/contractSummaries';
 import { addFarmer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
-import { chooseOption, fillField, pressButton, pressDialogButton } from '@/test/userActions';
+import { chooseOption, fillField, openTab, pressButton, pressDialogButton } from '@/test/userActions';
 
 async function fillPercents(percents: string[]) {
   const inputs = await screen.findAllByLabelText('Share');
@@ -13,8 +13,9 @@ async function fillPercents(percents: string[]) {
 }
 
 it('acceptance check 8: Lock is disabled at 50% + 40%, and succeeds at 50% + 50% with an advance', async () => {
-  const { ledger, openRoute } = await renderApp({ seedLedger: addFarmer });
-  await openRoute('Contracts');
+  const { ledger } = await renderApp({ seedLedger: addFarmer });
+  await openTab('Hub');
+  await pressButton(/^Contracts/);
   await pressButton('New contract');
   await pressButton('Farmer');
   await chooseOption(/Ramesh/);
