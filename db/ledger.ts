@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 
+import { hasQueuedAggregates, refreshQueuedAggregates } from '@/db/caches/aggregates';
 import type { Database } from '@/db/database';
 import { insertDefaultRecords } from '@/db/defaults';
 import { migrateDatabase } from '@/db/migrate';
 import { MIGRATIONS } from '@/db/migrations/index.gen';
+import { runTransaction } from '@/db/transaction';
 import { addWriteListener } from '@/db/write';
 
 export interface LedgerChange {
@@ -39,6 +41,8 @@ export function openLedger({ database, getNow, createId }: LedgerDependencies): 
   for (const pragma of PRAGMAS) database.run(sql.raw(`pragma ${pragma}`));
   migrateDatabase(database, MIGRATIONS);
   insertDefaultRecords(database);
+  // The queue is empty unless the app was closed during a download.
+  while (hasQueuedAggregates(database)) runTransaction(database, () => refreshQueuedAggregates(database));
 
   const ledger: Ledger = {
     database,

@@ -8,11 +8,16 @@ interface WriteState {
   listeners: Set<LedgerListener>;
   /** `null` outside a transaction. */
   writeLog: WriteLog | null;
+  defersAggregates: boolean;
 }
 
 type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
 
-const getWriteState = memoizePerDatabase((): WriteState => ({ listeners: new Set(), writeLog: null }));
+const getWriteState = memoizePerDatabase((): WriteState => ({
+  listeners: new Set(),
+  writeLog: null,
+  defersAggregates: false,
+}));
 
 export function addWriteListener(ledger: Ledger, listener: LedgerListener): () => void {
   const { listeners } = getWriteState(ledger.database);
@@ -26,6 +31,11 @@ export function appendToWriteLog(ledger: Ledger, batch: WriteLog[number]): void 
   const { writeLog } = getWriteState(ledger.database);
   if (!writeLog) throw new Error(`${batch.entityType} records were written outside runWrite`);
   writeLog.push(batch);
+}
+
+/** Makes the enclosing `runWrite` queue its balances and totals for `refreshQueuedAggregates`. */
+export function deferAggregates(ledger: Ledger): void {
+  getWriteState(ledger.database).defersAggregates = true;
 }
 
 function runNestedWrite<Result>(ledger: Ledger, writeLog: WriteLog, callback: () => Result): Result {
@@ -55,9 +65,10 @@ export function runWrite<Result>(
   const result = runTransaction(ledger.database, () => {
     const writeLog: WriteLog = [];
     state.writeLog = writeLog;
+    state.defersAggregates = false;
     try {
       const callbackResult = callback();
-      refreshCaches(ledger, writeLog);
+      refreshCaches(ledger, writeLog, state.defersAggregates);
       return callbackResult;
     } finally {
       state.writeLog = null;

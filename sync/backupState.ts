@@ -23,5 +23,6 @@ export function getBackupState(
   if (counts.rejectedCount > 0) return 'rejected';
   if (syncStatus.failure !== null) return syncStatus.failure;
   if (counts.pendingCount > 0) return 'waiting';
-  return syncStatus.lastSyncedAt === null ? 'downloading' : 'backedUp';
+  const isLongDownload = syncStatus.isRunning && syncStatus.downloadedCount > 0;
+  return isLongDownload || syncStatus.lastSyncedAt === null ? 'downloading' : 'backedUp';
 }

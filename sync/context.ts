@@ -5,6 +5,6 @@ import type { Ledger } from '@/db/ledger';
 export interface SyncContext {
   ledger: Ledger;
   client: ApiClient;
-  /** Cancels the request in flight, after which the run rejects without writing. */
+  /** Cancels the request in flight, which makes the run reject. */
   signal?: AbortSignal;
 }

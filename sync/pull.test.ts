@@ -1,14 +1,21 @@
 import { createApiClient } from '@/api/client';
-import type { Ledger } from '@/db/ledger';
+import { createWorkload } from '@/bench/workload';
+import { type Ledger, openLedger } from '@/db/ledger';
 import { getLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { findRecord, updateRecord } from '@/db/records';
+import { sumUnpaidPaise } from '@/db/reports/dues';
+import { loadMonthlyReport } from '@/db/reports/totals';
+import { listDrivers } from '@/db/repositories/drivers';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
+import { resetRecordVersions } from '@/db/repositories/syncQueue';
+import { farmerBalances, fuelIntervals } from '@/db/schema';
 import type { Farmer } from '@/domain/entities';
 import { findConflict, storeConflict } from '@/sync/conflicts';
+import { readPendingBatches } from '@/sync/pendingBatches';
 import { applyPulledPage, pullChanges } from '@/sync/pull';
 import { addFarmer, addSession } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
-import { startStubApi } from '@/test/server/stubApi';
+import { startStubApi, type StubApi } from '@/test/server/stubApi';
 import { buildPulledPage, buildServerRecord } from '@/test/syncBuilders';
 
 let ledger: Ledger;
@@ -101,21 +108,76 @@ describe('applyPulledPage', () => {
 });
 
 describe('pullChanges', () => {
+  let api: StubApi;
+
+  beforeEach(async () => {
+    api = await startStubApi();
+  });
+
+  afterEach(() => api.stop());
+
+  const runPull = () =>
+    pullChanges({ ledger, client: createApiClient({ baseUrl: api.baseUrl, getToken: () => 'token' }) });
+
+  /** The first of several pages, with a farmer who owes ₹2,400. */
+  function buildFirstPage() {
+    const session = addSession(otherLedger, { farmerId: farmer.id });
+    return buildPulledPage([buildServerRecord('farmer', farmer), buildServerRecord('workSession', session)], {
+      hasMore: true,
+    });
+  }
+
   it('sends each cursor back unchanged until the last page', async () => {
-    const api = await startStubApi();
     const nextCursor = '2026-06-15T08:30:00.123456+00:00';
     api.setResponse('/sync/pull', ({ query }) => ({
       json: buildPulledPage([buildServerRecord('farmer', farmer)], { nextCursor, hasMore: !query.since }),
     }));
 
-    await pullChanges({
-      ledger,
-      client: createApiClient({ baseUrl: api.baseUrl, getToken: () => 'token' }),
-    }).finally(api.stop);
+    await runPull();
 
     expect(api.listRequests('/sync/pull').map((request) => request.query)).toEqual([
       {},
       { since: nextCursor },
     ]);
+  });
+
+  it('derives the same balances, totals and fuel intervals from many pages as the phone that wrote them', async () => {
+    const source = createTestLedger();
+    const { range } = createWorkload(source, { recordCount: 2_000, seed: 7 });
+    resetRecordVersions(source);
+    const batches = [...readPendingBatches(source)];
+    api.setResponse('/sync/pull', () => {
+      const records = (batches.pop() ?? []).map((record) => ({ ...record, version: 1 }));
+      return { json: buildPulledPage(records, { hasMore: batches.length > 0 }) };
+    });
+    const loadAggregates = (target: Ledger) => ({
+      farmers: target.database.select().from(farmerBalances).orderBy(farmerBalances.farmerId).all(),
+      fuelIntervals: target.database.select().from(fuelIntervals).orderBy(fuelIntervals.toFillId).all(),
+      drivers: listDrivers(target).map((driver) => driver.balancePaise),
+      months: loadMonthlyReport(target, range),
+      unpaidPaise: sumUnpaidPaise(target, range),
+    });
+
+    await runPull();
+
+    expect(loadAggregates(ledger)).toEqual(loadAggregates(source));
+  });
+
+  it('updates the balances for the pages that arrived before a failure', async () => {
+    api.setResponse('/sync/pull', ({ query }) =>
+      query.since ? { status: 502 } : { json: buildFirstPage() },
+    );
+
+    await expect(runPull()).rejects.toMatchObject({ code: 'unreachable' });
+
+    expect(findFarmerBalance(ledger, farmer.id)?.balancePaise).toBe(240_000);
+  });
+
+  it('updates the balances at the next start when the app was closed between pages', () => {
+    applyPulledPage(ledger, buildFirstPage());
+
+    const reopenedLedger = openLedger(ledger);
+
+    expect(findFarmerBalance(reopenedLedger, farmer.id)?.balancePaise).toBe(240_000);
   });
 });

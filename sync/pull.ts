@@ -1,13 +1,19 @@
 import type { ApiSchemas } from '@/api/client';
 import { pullRecords } from '@/api/sync';
+import { hasQueuedAggregates, refreshQueuedAggregates } from '@/db/caches/aggregates';
 import type { Ledger } from '@/db/ledger';
 import { getLocalValue, setLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { findStoredRecords, runWrite, upsertRecords } from '@/db/records';
 import { convertToLedgerRecord, type VersionedSyncRecord } from '@/db/syncRecords';
+import { deferAggregates } from '@/db/write';
 import type { EntityType, RecordMetadata } from '@/domain/entities';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { storeConflict } from '@/sync/conflicts';
 import type { SyncContext } from '@/sync/context';
 import { groupByEntityType, parseServerRecord } from '@/sync/serverRecords';
+
+/** Receives the number of records stored so far, while more pages follow. */
+type ProgressListener = (recordCount: number) => void;
 
 /** A pending or rejected record is never replaced: its next push finds the conflict. */
 function shouldReplace(localRecord: RecordMetadata, serverRecord: VersionedSyncRecord): boolean {
@@ -42,6 +48,10 @@ function applyServerRecords(
 /** Stores `page` and its cursor in one transaction, so an interrupted download resumes without a gap. */
 export function applyPulledPage(ledger: Ledger, page: ApiSchemas['PullResponse']): void {
   function applyPage(): void {
+    // Later pages touch the same farmers and days, so refreshing those per page would take quadratic time.
+    if (page.hasMore || hasQueuedAggregates(ledger.database)) {
+      deferAggregates(ledger);
+    }
     for (const [entityType, records] of groupByEntityType(page.records.map(parseServerRecord))) {
       applyServerRecords(ledger, entityType, records);
     }
@@ -54,18 +64,38 @@ export function applyPulledPage(ledger: Ledger, page: ApiSchemas['PullResponse']
   }
 }
 
-/** Downloads every change after the stored cursor. `onProgress` receives the record count after each page. */
-export async function pullChanges(
+async function downloadPages(
   { ledger, client, signal }: SyncContext,
-  onProgress?: (recordCount: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<void> {
+  let page = await pullRecords(client, getLocalValue(ledger, SYNC_CURSOR), signal);
   let recordCount = 0;
-  let hasMore = true;
-  while (hasMore) {
-    const page = await pullRecords(client, getLocalValue(ledger, SYNC_CURSOR), signal);
+  while (page.hasMore) {
+    // The next page downloads while this one is stored. Its failure surfaces at the `await` below.
+    const nextPage = pullRecords(client, page.nextCursor, signal);
+    nextPage.catch(() => undefined);
+    await yieldToEventLoop();
+
     applyPulledPage(ledger, page);
     recordCount += page.records.length;
-    hasMore = page.hasMore;
     onProgress?.(recordCount);
+    page = await nextPage;
+  }
+  applyPulledPage(ledger, page);
+}
+
+async function refreshDeferredAggregates(ledger: Ledger): Promise<void> {
+  while (hasQueuedAggregates(ledger.database)) {
+    await yieldToEventLoop();
+    runWrite(ledger, () => refreshQueuedAggregates(ledger.database), 'remote');
+  }
+}
+
+/** Downloads every change after the stored cursor. Balances match the stored records afterwards, even on failure. */
+export async function pullChanges(context: SyncContext, onProgress?: ProgressListener): Promise<void> {
+  try {
+    await downloadPages(context, onProgress);
+  } finally {
+    await refreshDeferredAggregates(context.ledger);
   }
 }

@@ -15,7 +15,7 @@ export interface SyncStatus {
   /** Why the last run did not finish; `null` if it did. */
   failure: SyncFailure | null;
   lastSyncedAt: string | null;
-  /** The records that the current run has downloaded so far. */
+  /** The records that the current run has downloaded so far. It stays 0 for a single page. */
   downloadedCount: number;
 }
 

@@ -442,6 +442,12 @@ CREATE TABLE `local_values` (
 	`json` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `stale_aggregates` (
+	`kind` text NOT NULL,
+	`key` text NOT NULL,
+	PRIMARY KEY(`kind`, `key`)
+);
+--> statement-breakpoint
 CREATE TABLE `sync_issues` (
 	`record_id` text PRIMARY KEY NOT NULL,
 	`entity_type` text NOT NULL,

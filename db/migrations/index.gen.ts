@@ -84,6 +84,7 @@ export const MIGRATIONS: string[][] = [
     'CREATE INDEX `fuel_intervals_alert` ON `fuel_intervals` (`is_alert`,`to_date`,`to_created_at`,`to_fill_id`);',
     'CREATE INDEX `fuel_intervals_status` ON `fuel_intervals` (`status`,`to_date`,`is_alert`);',
     'CREATE TABLE `local_values` (\n\t`key` text PRIMARY KEY NOT NULL,\n\t`json` text NOT NULL\n);',
+    'CREATE TABLE `stale_aggregates` (\n\t`kind` text NOT NULL,\n\t`key` text NOT NULL,\n\tPRIMARY KEY(`kind`, `key`)\n);',
     'CREATE TABLE `sync_issues` (\n\t`record_id` text PRIMARY KEY NOT NULL,\n\t`entity_type` text NOT NULL,\n\t`server_record` text,\n\t`error` text\n);',
     'CREATE TABLE `opening_due_portions` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`farmer_id` text NOT NULL,\n\t`paid_date` text,\n\t`amount_paise` integer NOT NULL\n);',
     'CREATE INDEX `opening_due_portions_farmer` ON `opening_due_portions` (`farmer_id`);',

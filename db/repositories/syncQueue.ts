@@ -1,8 +1,9 @@
-import { and, count, eq, gt, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, ne, or, sql } from 'drizzle-orm';
 
 import { ENTITY_TABLES } from '@/db/entityTables';
 import type { Ledger } from '@/db/ledger';
 import { syncIssues } from '@/db/schema';
+import { IS_PENDING } from '@/db/schema/metadata';
 import { memoizePerDatabase } from '@/db/statements';
 import { ENTITY_TYPES, type EntityType, type LedgerRecord, type RecordMetadata } from '@/domain/entities';
 
@@ -11,11 +12,6 @@ export interface Acknowledgement {
   id: string;
   updatedAt: string;
   version: number;
-}
-
-/** The state is a literal, because SQLite does not match a bound parameter to a partial index. */
-function isPending(entityType: EntityType): SQL {
-  return sql`${ENTITY_TABLES[entityType].syncState} = 'pending'`;
 }
 
 /** Returns up to `limit` pending records whose id is greater than `afterId`, ordered by id. */
@@ -28,7 +24,7 @@ export function listPendingRecords<Type extends EntityType>(
   const rows: RecordMetadata[] = ledger.database
     .select()
     .from(table)
-    .where(and(isPending(entityType), gt(table.id, afterId)))
+    .where(and(IS_PENDING, gt(table.id, afterId)))
     .orderBy(table.id)
     .limit(limit)
     .all();
@@ -36,11 +32,7 @@ export function listPendingRecords<Type extends EntityType>(
 }
 
 const getCountStatement = memoizePerDatabase((database, entityType: EntityType) =>
-  database
-    .select({ rowCount: count() })
-    .from(ENTITY_TABLES[entityType])
-    .where(isPending(entityType))
-    .prepare(),
+  database.select({ rowCount: count() }).from(ENTITY_TABLES[entityType]).where(IS_PENDING).prepare(),
 );
 
 export function countPendingRecords(ledger: Ledger): number {

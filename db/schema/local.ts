@@ -1,4 +1,4 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { VersionedSyncRecord } from '@/db/syncRecords';
 import type { EntityType } from '@/domain/entities';
@@ -16,3 +16,13 @@ export const syncIssues = sqliteTable('sync_issues', {
   serverRecord: text('server_record', { mode: 'json' }).$type<VersionedSyncRecord>(),
   error: text('error'),
 });
+
+/** The aggregates that a download has yet to refresh; `key` is an id or a date. See `db/caches/aggregates.ts`. */
+export const staleAggregates = sqliteTable(
+  'stale_aggregates',
+  {
+    kind: text('kind', { enum: ['farmer', 'driver', 'fuelFill', 'date'] }).notNull(),
+    key: text('key').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kind, table.key] })],
+);
