@@ -19,7 +19,7 @@ const (
 )
 
 var (
-	receiptCount = flag.Int("receipts", 40, "number of generated receipts")
+	receiptCount = flag.Int("receipts", 10, "number of generated receipts; each takes several seconds with -race")
 	receiptSeed  = flag.Uint64("seed", 2027, "seed of the generated receipts; the scanner was tuned on seed 1 only")
 )
 

@@ -9,6 +9,9 @@ import (
 	"halbahi/server/internal/assistant/ocr"
 )
 
+// minLegibleConfidence is the word confidence below which a reading is noise.
+const minLegibleConfidence = 30
+
 // readJobSlip parses the slip twice. A field is confident if it survives without the doubtful words.
 func (scanner *Scanner) readJobSlip(ctx context.Context, page *image.Gray, language string) (Reading, error) {
 	reading, err := scanner.recognizeUpright(ctx, page, language)
@@ -30,9 +33,6 @@ func (scanner *Scanner) readJobSlip(ctx context.Context, page *image.Gray, langu
 	reading.Result = assistant.ScanResult{Session: &session, LowConfidenceFields: session.ListUnconfirmedFields(crossCheckAmount(session, confirmed))}
 	return reading, nil
 }
-
-// minLegibleConfidence is the word confidence below which a reading is noise.
-const minLegibleConfidence = 30
 
 func (scanner *Scanner) parseSession(ctx context.Context, lines []ocr.Line, language string, minConfidence float64) (assistant.Session, error) {
 	var texts []string

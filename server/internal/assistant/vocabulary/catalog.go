@@ -51,7 +51,7 @@ func (catalog *Catalog) SelectLexicon(language, text string) (*Lexicon, error) {
 	}
 	for _, character := range text {
 		block, offset := splitIndicRune(character)
-		if consonants[offset] == "" {
+		if consonants[offset] == "" || languagesByBlock[block] == "" {
 			continue
 		}
 		if block == blockDevanagari && language == "mr" {
@@ -91,6 +91,7 @@ func (catalog *Catalog) addLanguage(language string) error {
 	lexicon.indexEntries(entries)
 	lexicon.indexSuffixes(file.Suffixes)
 	lexicon.indexFuzzyKeys()
+	lexicon.indexPhraseStarts()
 	lexicon.indexKeywords(file.Keywords)
 	catalog.lexicons[language] = lexicon
 	return nil

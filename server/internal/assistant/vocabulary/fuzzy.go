@@ -9,6 +9,8 @@ import (
 // minFuzzyKeyLengths limits approximate matching to words too long to be confused with a name.
 var minFuzzyKeyLengths = map[Kind]int{Implement: 6, Unit: 7, Currency: 7, Number: 9}
 
+const maxEditDistance = 2
+
 // minTwoEditLength is the length from which an implement's name tolerates a second edit.
 const minTwoEditLength = 8
 
@@ -25,13 +27,13 @@ func (lexicon *Lexicon) indexFuzzyKeys() {
 func (lexicon *Lexicon) findMisspelled(key string) []Entry {
 	var matches []Entry
 	for _, candidate := range lexicon.fuzzyKeys {
-		if key == "" || candidate[0] != key[0] {
+		if max(len(key)-len(candidate), len(candidate)-len(key)) > maxEditDistance || candidate[0] != key[0] {
 			continue
 		}
 		entry := lexicon.folded[candidate]
 		maxDistance := 1
 		if entry.Kind == Implement && len(candidate) >= minTwoEditLength && len(key) >= minTwoEditLength {
-			maxDistance = 2
+			maxDistance = maxEditDistance
 		}
 		if levenshtein.ComputeDistance(key, candidate) <= maxDistance && !slices.Contains(matches, entry) {
 			matches = append(matches, entry)

@@ -16,33 +16,21 @@ const maxWordLength = 40
 
 // Lexicon looks up the words of one language.
 type Lexicon struct {
-	base        *Lexicon
-	fallback    *Lexicon
-	soundFolder *strings.Replacer
-	exact       wordIndex
-	phonetic    wordIndex
-	folded      wordIndex
-	suffixKeys  []string
-	verbStems   []string
-	fuzzyKeys   []string
-	keywords    map[Keyword][]string
-	nameRules   nameRules
+	base            *Lexicon
+	fallback        *Lexicon
+	soundFolder     *strings.Replacer
+	exact           wordIndex
+	phonetic        wordIndex
+	folded          wordIndex
+	suffixKeys      []string
+	phraseStartKeys map[string]bool
+	verbStems       []string
+	fuzzyKeys       []string
+	keywords        map[Keyword][]string
+	nameRules       nameRules
 
 	fallbackLanguage    string
 	groupsDigitsWithDot bool
-}
-
-// lookUpPhrase returns the meaning of normalised words that are listed together, such as "and a half".
-func (lexicon *Lexicon) lookUpPhrase(words []string) (Entry, bool) {
-	phrase := strings.Join(words, " ")
-	if utf8.RuneCountInString(phrase) > maxWordLength {
-		return Entry{}, false
-	}
-	entry, isFound := lexicon.findListedWord(phrase)
-	if !isFound && lexicon.fallback != nil {
-		return lexicon.fallback.findListedWord(phrase)
-	}
-	return entry, isFound
 }
 
 // lookUpWord returns the meaning of a normalised word: one entry, several for a compound such as

@@ -2,6 +2,7 @@ package vocabulary
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -11,14 +12,14 @@ import (
 	"halbahi/server/internal/assistant/decimal"
 )
 
-const maxPhraseWordCount = 4
-
 var (
 	// A number, a word, or a symbol that carries meaning. Other characters only separate tokens.
 	tokenPattern        = regexp.MustCompile(`\d/\d\b|\d+(?:[.,]\d+)*|[\pL\pM]+|/-|[₹$€@/=½¼¾,;।\n]`)
 	groupedByDotPattern = regexp.MustCompile(`^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$`)
 	decimalCommaPattern = regexp.MustCompile(`^\d+,\d{1,2}$`)
 )
+
+var punctuationMarks = []string{",", ";", "।", "\n"}
 
 // Token is a word, a phrase, a number or a punctuation mark with its meaning.
 type Token struct {
@@ -52,16 +53,18 @@ func (lexicon *Lexicon) Tokenize(text string) []Token {
 
 // matchLongest returns the meaning of the longest phrase or word at the start of words.
 func (lexicon *Lexicon) matchLongest(words []string) (entries []Entry, wordCount int) {
-	if strings.Contains(",;।\n", words[0]) {
+	if slices.Contains(punctuationMarks, words[0]) {
 		return []Entry{{Kind: Punctuation}}, 1
 	}
 	if _, isListed := lexicon.exact[words[0]]; !isListed && startsWithDigit(words[0]) {
 		return []Entry{lexicon.parseDigits(words[0])}, 1
 	}
-	for wordCount := min(maxPhraseWordCount, len(words)); wordCount > 1; wordCount-- {
-		if entry, isFound := lexicon.lookUpPhrase(words[:wordCount]); isFound {
-			return []Entry{entry}, wordCount
-		}
+	entry, wordCount := lexicon.matchPhrase(words)
+	if wordCount == 0 && lexicon.fallback != nil {
+		entry, wordCount = lexicon.fallback.matchPhrase(words)
+	}
+	if wordCount > 0 {
+		return []Entry{entry}, wordCount
 	}
 	if entries := lexicon.lookUpWord(words[0]); entries != nil {
 		return entries, 1

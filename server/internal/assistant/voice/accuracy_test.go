@@ -43,6 +43,13 @@ func TestEveryUtteranceSetReachesTheFieldAccuracy(t *testing.T) {
 	}
 }
 
+func TestEveryDevelopmentUtteranceIsParsedExactly(t *testing.T) {
+	for _, language := range vocabulary.Languages {
+		correctCount, fieldCount := scoreLanguage(t, "testdata/development", language)
+		assert.Equal(t, fieldCount, correctCount, language)
+	}
+}
+
 // scoreLanguage counts every field that is expected or returned, so an invented field is an error too.
 func scoreLanguage(t *testing.T, directory, language string) (correctCount, fieldCount int) {
 	t.Helper()

@@ -92,6 +92,10 @@ func TestTheScriptOverridesTheAppLanguage(t *testing.T) {
 	assert.Equal(t, "3", parseText(t, "en", "ಮೂರು ಎಕರೆ").Quantity)
 }
 
+func TestANameInAScriptWithoutAVocabularyIsKept(t *testing.T) {
+	assert.Equal(t, "ରମେଶ", parseText(t, "en", "ରମେଶ rotavator 3 acre").FarmerName)
+}
+
 func TestAMobileNumberIsNotAPrice(t *testing.T) {
 	assert.Equal(t, int64(120_000), parseText(t, "en", "Ramesh 98760 43210 rotavator 3 acre 1200").RatePaise)
 }
