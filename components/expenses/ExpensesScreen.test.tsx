@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Ledger } from '@/db/ledger';
+import { listCostEntries } from '@/db/reports/entries';
 import { addExpense, addFuelFill, addSettlement, addTractor } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { chooseOption, fillField, pressButton, pressDialogButton } from '@/test/userActions';
@@ -100,4 +101,28 @@ it('opens the settlement behind a cost that a driver paid', async () => {
   await pressButton(/Paid by Mohan/);
 
   expect(getCurrentRoute()?.name).toBe('SettlementForm');
+});
+
+it('counts diesel once when its fill is entered after the settlement', async () => {
+  const {
+    ledger,
+    seeded: tractor,
+    openRoute,
+  } = await renderApp({
+    seedLedger: (emptyLedger) => {
+      addDieselLine(emptyLedger);
+      return addTractor(emptyLedger);
+    },
+  });
+  await openRoute('FuelFillForm', {
+    tractorId: tractor.id,
+    prefill: { litres: '10', pricePerLitrePaise: 8_000, totalPaise: 80_000 },
+  });
+  await fillField('Hour meter', '10');
+
+  await pressButton('Save');
+  await pressDialogButton('Yes, it is this ₹800');
+
+  await screen.findByText('Saved');
+  expect(listCostEntries(ledger).items).toMatchObject([{ sourceType: 'fuelFill', costPaise: 80_000 }]);
 });

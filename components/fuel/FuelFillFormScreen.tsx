@@ -14,6 +14,7 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useServices } from '@/components/common/hooks/useServices';
 import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
+import { useCostLinkOffer } from '@/components/expenses/useCostLinkOffer';
 import { TractorField } from '@/components/fleet/TractorField';
 import { deleteFuelFill, restoreFuelFill } from '@/db/repositories/fuelFills';
 import type { FuelFill } from '@/domain/entities';
@@ -35,6 +36,7 @@ function FuelFillEditor({
   const ledger = useLedger();
   const services = useServices();
   const today = useToday();
+  const offerCostLink = useCostLinkOffer();
   const form = useAppForm(
     (fields, localizer) => createFuelFillSchema(fields, localizer, ledger, editedFill),
     defaultValues,
@@ -43,7 +45,8 @@ function FuelFillEditor({
   const uncertainFields = prefill?.uncertainFields?.filter((field) => !formState.dirtyFields[field]) ?? [];
 
   async function saveForm(output: FuelFillOutput): Promise<SaveResult> {
-    await saveFillWithPhoto(ledger, services, output, editedFill);
+    const fill = await saveFillWithPhoto(ledger, services, output, editedFill);
+    if (!editedFill) await offerCostLink(fill);
     return {};
   }
 

@@ -11,7 +11,7 @@ export async function saveFillWithPhoto(
   { photos, crashReporter }: Pick<Services, 'photos' | 'crashReporter'>,
   { newPhoto, ...input }: FuelFillOutput,
   editedFill: FuelFill | null,
-): Promise<void> {
+): Promise<FuelFill> {
   const previousPhotoId = editedFill?.photoId ?? null;
   let photoId = input.photoId ?? null;
   if (newPhoto) {
@@ -21,8 +21,9 @@ export async function saveFillWithPhoto(
 
   let unusedPhotoId = photoId;
   try {
-    saveFuelFill(ledger, { ...input, photoId }, editedFill?.id);
+    const fill = saveFuelFill(ledger, { ...input, photoId }, editedFill?.id);
     unusedPhotoId = previousPhotoId;
+    return fill;
   } finally {
     if (unusedPhotoId !== null && photoId !== previousPhotoId) {
       // A failed cleanup must not report a committed fill as unsaved.

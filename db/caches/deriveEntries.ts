@@ -37,7 +37,7 @@ function buildHeader(
 }
 
 /** The padded `index` keeps a record's lines in their order when entries sort by id. */
-function buildLineId(sourceId: string, listName: string, index: number): string {
+export function buildLineId(sourceId: string, listName: string, index: number): string {
   return `${sourceId}:${listName}:${String(index).padStart(2, '0')}`;
 }
 
