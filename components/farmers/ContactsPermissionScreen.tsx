@@ -14,6 +14,13 @@ export function ContactsPermissionScreen(): ReactElement {
       illustration="contacts"
       title={t('farmers.contacts.title')}
       message={t('farmers.contacts.message')}
+      benefits={[
+        {
+          icon: 'shield-check-outline',
+          title: t('farmers.contacts.privacyTitle'),
+          description: t('farmers.contacts.privacyDescription'),
+        },
+      ]}
       declineLabel={t('farmers.contacts.typeInstead')}
     />
   );

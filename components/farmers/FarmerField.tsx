@@ -6,11 +6,10 @@ import { Avatar } from '@/components/common/Avatar';
 import type { FieldBinding } from '@/components/common/form/fieldProps';
 import { SelectBox } from '@/components/common/form/SelectBox';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { BottomSheet } from '@/components/common/overlay/BottomSheet';
 import { PickerSheet } from '@/components/common/overlay/PickerSheet';
 import { SearchBox } from '@/components/common/SearchBox';
 import { describeFarmer } from '@/components/farmers/describeFarmer';
-import { InlineFarmerForm } from '@/components/farmers/InlineFarmerForm';
+import { NewFarmerSheet } from '@/components/farmers/NewFarmerSheet';
 import { useFarmerBalance, useFarmerOptions } from '@/components/farmers/queries';
 
 interface FarmerFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
@@ -38,15 +37,21 @@ export function FarmerField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [openSheet, setOpenSheet] = useState<'picker' | 'form' | null>(null);
   const [search, setSearch] = useState('');
+  const [newFarmerText, setNewFarmerText] = useState('');
   const { data: selectedFarmer } = useFarmerBalance(field.value);
   const { data: matchingFarmers = [] } = useFarmerOptions(search);
   const fieldLabel = label ?? t('common.farmer');
-  const newFarmerName = search || (suggestedName ?? '');
+  const unmatchedText = search || (suggestedName ?? '');
   const closeSheet = (): void => setOpenSheet(null);
 
   function openPicker(): void {
     setSearch('');
     setOpenSheet('picker');
+  }
+
+  function openForm(): void {
+    if (unmatchedText) setNewFarmerText(unmatchedText);
+    setOpenSheet('form');
   }
 
   function selectFarmer(farmerId: string): void {
@@ -85,13 +90,17 @@ export function FarmerField<Values extends FieldValues, Output>({
         value={field.value}
         onSelect={selectFarmer}
         addAction={{
-          label: newFarmerName ? t('farmers.addNamed', { name: newFarmerName }) : t('farmers.add'),
-          onPress: () => setOpenSheet('form'),
+          label: unmatchedText ? t('farmers.addNamed', { name: unmatchedText }) : t('farmers.add'),
+          onPress: openForm,
         }}
       />
-      <BottomSheet title={t('farmers.add')} isOpen={openSheet === 'form'} onClose={closeSheet}>
-        <InlineFarmerForm initialName={newFarmerName} onCreated={(farmer) => selectFarmer(farmer.id)} />
-      </BottomSheet>
+      <NewFarmerSheet
+        key={newFarmerText}
+        initialText={newFarmerText}
+        isOpen={openSheet === 'form'}
+        onClose={closeSheet}
+        onCreated={selectFarmer}
+      />
     </>
   );
 }

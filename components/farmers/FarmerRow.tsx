@@ -8,7 +8,7 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { ListRow } from '@/components/common/ListRow';
 import { BALANCE_TONES } from '@/components/farmers/balanceTone';
-import { describeDueAge, describeFarmer } from '@/components/farmers/describeFarmer';
+import { describeDueAge, describeFather } from '@/components/farmers/describeFarmer';
 import type { FarmerBalance } from '@/db/repositories/farmerBalances';
 import { getBalanceStatus } from '@/domain/balanceStatus';
 
@@ -18,15 +18,12 @@ export function FarmerRow({ farmer }: { farmer: FarmerBalance }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const status = getBalanceStatus(farmer.balancePaise);
-  const details = [
-    describeFarmer(farmer, t),
-    describeDueAge(farmer, today, t),
-    farmer.archived && t('common.archived'),
-  ];
+  const details = [farmer.village, describeDueAge(farmer, today, t), farmer.archived && t('common.archived')];
+  const lines = [describeFather(farmer, t), details.filter(Boolean).join(' · ')];
   return (
     <ListRow
       title={farmer.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={lines.filter(Boolean).join('\n')}
       leading={<Avatar name={farmer.name} />}
       trailing={
         <>

@@ -92,4 +92,18 @@ describe('new farmer', () => {
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Farmer' })).toHaveTextContent(/Geeta/));
   });
+
+  it('keeps the typed text when the inline sheet is closed and reopened', async () => {
+    const { openRoute } = await renderApp();
+    await openRoute('PaymentForm');
+    await pressButton('Farmer');
+    await pressButton('Add farmer');
+    await fillField('Village', 'Rampur');
+
+    await pressButton('Close');
+    await pressButton('Farmer');
+    await pressButton('Add farmer');
+
+    expect(await screen.findByDisplayValue('Rampur')).toBeOnTheScreen();
+  });
 });

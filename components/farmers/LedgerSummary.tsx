@@ -12,9 +12,25 @@ import { BALANCE_TONES } from '@/components/farmers/balanceTone';
 import { useFarmerContact } from '@/components/farmers/useFarmerContact';
 import type { FarmerBalance } from '@/db/repositories/farmerBalances';
 import { getBalanceStatus } from '@/domain/balanceStatus';
+import type { Localizer } from '@/i18n/localizer';
+
+function describeTotals(
+  { chargedPaise, receivedPaise, balancePaise }: FarmerBalance,
+  { t, format }: Localizer,
+): string {
+  const totals = t('farmers.ledger.totals', {
+    billed: format.rupees(chargedPaise),
+    received: format.rupees(receivedPaise),
+  });
+  const waivedPaise = chargedPaise - receivedPaise - balancePaise;
+  return waivedPaise === 0
+    ? totals
+    : `${totals}\n${t('farmers.ledger.waived', { amount: format.rupees(waivedPaise) })}`;
+}
 
 export function LedgerSummary({ farmer }: { farmer: FarmerBalance }): ReactElement {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const navigation = useNavigation();
   const { callFarmer } = useFarmerContact();
   const status = getBalanceStatus(farmer.balancePaise);
@@ -43,10 +59,7 @@ export function LedgerSummary({ farmer }: { farmer: FarmerBalance }): ReactEleme
         tone={BALANCE_TONES[status]}
         label={t(`farmers.balance.${status}`)}
         amount={format.rupees(Math.abs(farmer.balancePaise))}
-        caption={t('farmers.ledger.totals', {
-          billed: format.rupees(farmer.chargedPaise),
-          received: format.rupees(farmer.receivedPaise),
-        })}
+        caption={describeTotals(farmer, localizer)}
       />
       {farmer.archived && <Banner icon="archive-outline" message={t('farmers.archivedMessage')} />}
       <View className="flex-row">

@@ -4,12 +4,13 @@ import type { AccountSummary } from '@/domain/allocation';
 import { type BusinessDate, countDaysBetween } from '@/domain/dates';
 import type { Farmer } from '@/domain/entities';
 
+export function describeFather({ fatherName }: Pick<Farmer, 'fatherName'>, t: TFunction): string | null {
+  return fatherName && t('farmers.childOf', { name: fatherName });
+}
+
 /** Returns the details that tell namesakes apart, or an empty string. */
-export function describeFarmer(
-  { fatherName, village }: Pick<Farmer, 'fatherName' | 'village'>,
-  t: TFunction,
-): string {
-  return [fatherName && t('farmers.childOf', { name: fatherName }), village].filter(Boolean).join(' · ');
+export function describeFarmer(farmer: Pick<Farmer, 'fatherName' | 'village'>, t: TFunction): string {
+  return [describeFather(farmer, t), farmer.village].filter(Boolean).join(' · ');
 }
 
 /** Returns the age of the oldest unpaid charge, or `null` when nothing is due. */

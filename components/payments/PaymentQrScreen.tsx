@@ -25,6 +25,8 @@ import { buildUpiLink, getUpiPayee, MAX_UPI_AMOUNT_PAISE, type UpiPayee } from '
 const MAX_QR_SIZE = 320;
 /** The screen's gutters plus the white margin that scanners need around the code, in dp. */
 const QR_HORIZONTAL_MARGIN = 88;
+/** The longest UPI ID, in characters, that fits one line at heading size. */
+const MAX_HEADING_LENGTH = 20;
 
 interface PaymentQrProps {
   farmer: FarmerBalance;
@@ -70,7 +72,12 @@ function PaymentQr({ farmer, payee }: PaymentQrProps): ReactElement {
             size={Math.min(width - QR_HORIZONTAL_MARGIN, MAX_QR_SIZE)}
           />
         </View>
-        <AppText variant="heading" tone="primary" selectable className="self-stretch text-center">
+        <AppText
+          variant={payee.upiId.length > MAX_HEADING_LENGTH ? 'title' : 'heading'}
+          tone="primary"
+          selectable
+          className="self-stretch text-center"
+        >
           {payee.upiId}
         </AppText>
       </Card>

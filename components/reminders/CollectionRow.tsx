@@ -7,7 +7,7 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { describeDueAge } from '@/components/farmers/describeFarmer';
+import { describeDueAge, describeFather } from '@/components/farmers/describeFarmer';
 import { useFarmerContact } from '@/components/farmers/useFarmerContact';
 import { describePromise } from '@/components/reminders/describePromise';
 import type { FarmerBalance } from '@/db/repositories/farmerBalances';
@@ -18,10 +18,7 @@ export function CollectionRow({ farmer }: { farmer: FarmerBalance }): ReactEleme
   const navigation = useNavigation();
   const today = useToday();
   const { callFarmer, sendReminder } = useFarmerContact();
-  const detailLines = [
-    describeDueAge(farmer, today, t),
-    farmer.fatherName && t('farmers.childOf', { name: farmer.fatherName }),
-  ];
+  const detailLines = [describeDueAge(farmer, today, t), describeFather(farmer, t)];
   const promise = describePromise(farmer, today, localizer);
   const actions: IconAction[] = [
     {

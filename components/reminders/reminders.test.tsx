@@ -71,11 +71,10 @@ describe('set reminder', () => {
 });
 
 describe('due reminders', () => {
-  it('lists an overdue farmer while the permission is denied', async () => {
+  it('lists an overdue farmer on Home while the permission is denied', async () => {
     const services = createFakeServices();
     services.notifier.setPermission('denied');
-    const { openRoute } = await renderApp({ services, seedLedger: seedOverdueFarmer });
-    await openRoute('Reminders');
+    await renderApp({ services, seedLedger: seedOverdueFarmer });
 
     expect(await screen.findByText(/due for 44 days/)).toBeOnTheScreen();
   });

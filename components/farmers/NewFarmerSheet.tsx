@@ -3,31 +3,39 @@ import { ScrollView, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { useAppForm } from '@/components/common/form/useAppForm';
+import { type AppForm, useAppForm } from '@/components/common/form/useAppForm';
 import { type SaveResult, useFormSubmission } from '@/components/common/form/useFormSubmission';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
+import { BottomSheet, type SheetProps } from '@/components/common/overlay/BottomSheet';
 import { FarmerIdentityFields } from '@/components/farmers/FarmerIdentityFields';
 import {
   buildFarmerFormValues,
   createFarmerSchema,
+  type FarmerFormOutput,
+  type FarmerFormValues,
   type FarmerIdentity,
 } from '@/components/farmers/farmerSchema';
 import { findDuplicateWarning } from '@/components/farmers/findDuplicateWarning';
 import { saveFarmer } from '@/db/repositories/farmers';
-import type { Farmer } from '@/domain/entities';
+import { parsePhone } from '@/domain/phone';
 
-interface InlineFarmerFormProps {
-  initialName: string;
-  onCreated: (farmer: Farmer) => void;
+interface NewFarmerFormProps {
+  form: AppForm<FarmerFormValues, FarmerFormOutput>;
+  onCreated: (farmerId: string) => void;
 }
 
-/** Creates a farmer inside a sheet. Warnings and failures appear inline, because a sheet covers dialogs and toasts. */
-export function InlineFarmerForm({ initialName, onCreated }: InlineFarmerFormProps): ReactElement {
+interface NewFarmerSheetProps extends Omit<SheetProps, 'title'>, Pick<NewFarmerFormProps, 'onCreated'> {
+  /** A name or a phone number, read on mount. */
+  initialText: string;
+}
+
+/** Warnings and failures appear inline, because a sheet covers dialogs and toasts. */
+function NewFarmerForm({ form, onCreated }: NewFarmerFormProps): ReactElement {
   const { t } = useLocalizer();
   const ledger = useLedger();
-  const form = useAppForm(createFarmerSchema, buildFarmerFormValues({ name: initialName }, useToday()));
+  const today = useToday();
   const { submitForm, failureMessage } = useFormSubmission(form);
   const [warning, setWarning] = useState<ReturnType<typeof findDuplicateWarning>>(null);
 
@@ -38,7 +46,8 @@ export function InlineFarmerForm({ initialName, onCreated }: InlineFarmerFormPro
       return null;
     }
     const farmer = saveFarmer(ledger, { ...identity, archived: false });
-    return { message: null, leaveScreen: () => onCreated(farmer) };
+    form.reset(buildFarmerFormValues({}, today));
+    return { message: null, leaveScreen: () => onCreated(farmer.id) };
   }
 
   return (
@@ -55,5 +64,20 @@ export function InlineFarmerForm({ initialName, onCreated }: InlineFarmerFormPro
         onPress={() => submitForm(createFarmer)}
       />
     </>
+  );
+}
+
+/** The form state is held outside the modal, so typed text survives a tap on the backdrop. */
+export function NewFarmerSheet({ initialText, onCreated, ...sheetProps }: NewFarmerSheetProps): ReactElement {
+  const { t } = useLocalizer();
+  const phone = parsePhone(initialText);
+  const form = useAppForm(
+    createFarmerSchema,
+    buildFarmerFormValues(phone ? { phone } : { name: initialText }, useToday()),
+  );
+  return (
+    <BottomSheet {...sheetProps} title={t('farmers.add')}>
+      <NewFarmerForm form={form} onCreated={onCreated} />
+    </BottomSheet>
   );
 }
