@@ -1,7 +1,7 @@
 import { REGULAR_FARMER_IDS } from '@/dev/demo/farmers';
 import { DEMO_FARMER_IDS, DEMO_SESSION_ID, deriveDemoId } from '@/dev/demo/ids';
 import type { ScreenState } from '@/e2e/catalogue';
-import { AppDriver } from '@/e2e/driver/AppDriver';
+import type { AppDriver } from '@/e2e/driver/AppDriver';
 
 const { ramesh, geeta, gurpreet, anil, murugan } = DEMO_FARMER_IDS;
 

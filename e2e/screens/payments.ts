@@ -1,7 +1,7 @@
 import { DEMO_FARMER_IDS } from '@/dev/demo/ids';
 import { PROFILE_ID } from '@/domain/ids';
 import type { ScreenState } from '@/e2e/catalogue';
-import { AppDriver } from '@/e2e/driver/AppDriver';
+import type { AppDriver } from '@/e2e/driver/AppDriver';
 
 const params = { farmerId: DEMO_FARMER_IDS.ramesh };
 
