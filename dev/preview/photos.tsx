@@ -71,6 +71,7 @@ export const previewPhotos: Photos = {
     return { uri: URL.createObjectURL(file), width, height };
   },
   compressPhoto,
+  createFormPart: (image) => readBlob(image.uri),
   savePhoto: async (photoId, image) => storePhoto(photoId, await fetch(image.uri)),
   findPhotoUri: async (photoId) => {
     const response = await caches.match(`/${photoId}`, { cacheName: PHOTO_CACHE_NAME });

@@ -17,6 +17,8 @@ export interface Photos {
   pickPhoto: () => Promise<CapturedImage | null>;
   /** Returns a JPEG in the cache directory whose longer side is at most `maxSidePixels`. */
   compressPhoto: (image: CapturedImage, maxSidePixels: number) => Promise<CapturedImage>;
+  /** Returns a compressed `image` as a file part for `FormData`. */
+  createFormPart: (image: CapturedImage) => Promise<Blob>;
   /** Copies `image` to the documents directory, where it outlives the cache. */
   savePhoto: (photoId: string, image: CapturedImage) => Promise<void>;
   /** Returns the URI of a saved photo, or `null` when it is not on this phone. */

@@ -46,6 +46,8 @@ export const expoPhotos: Photos = {
     return toCapturedImage(await launchImageLibraryAsync({ mediaTypes: ['images'] }));
   },
   compressPhoto,
+  // React Native's FormData reads a file part from its `uri`; the DOM types only know Blob.
+  createFormPart: async ({ uri }) => ({ uri, name: 'image.jpg', type: 'image/jpeg' }) as unknown as Blob,
   savePhoto: async (photoId, image) => {
     await new File(image.uri).copy(getPhotoFile(photoId), { overwrite: true });
   },

@@ -12,6 +12,7 @@ export function createFakePhotos() {
     takePhoto: async () => nextImage,
     pickPhoto: async () => nextImage,
     compressPhoto: async (image: CapturedImage) => image,
+    createFormPart: async (image: CapturedImage) => new Blob([image.uri]),
     savePhoto: async (photoId: string, image: CapturedImage) => {
       savedUris.set(photoId, image.uri);
     },
