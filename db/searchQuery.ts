@@ -1,5 +1,6 @@
-import { and, getTableName, sql, type SQL } from 'drizzle-orm';
+import { and, getTableName, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import type { Database } from '@/db/database';
 import { farmerNameKeys, type farmerSearchKeys, type sessionSearchKeys } from '@/db/schema';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { buildSearchKeys } from '@/domain/searchKey';
@@ -7,6 +8,7 @@ import { buildSearchKeys } from '@/domain/searchKey';
 type SearchTable = typeof farmerSearchKeys | typeof sessionSearchKeys;
 
 const TRIGRAM_LENGTH = 3;
+const COMMON_MATCH_COUNT = 40;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
 /** Returns one key per spelling of `query`, or none if it is blank. FTS5 would end a string at a NUL. */
@@ -15,13 +17,17 @@ export function parseSearchQuery(query: string | undefined): string[] {
   return buildSearchKeys(text).filter((key) => key !== '');
 }
 
+function containsWord(table: SearchTable, word: string): SQL {
+  return sql`instr(${table.keys}, ${word}) > 0`;
+}
+
 /** The trigram index serves words of three or more characters; `instr` tests shorter ones. */
 function selectKeyMatches(table: SearchTable, queryKey: string): SQL {
   const words = queryKey.split(' ');
   const indexedWords = words.filter((word) => [...word].length >= TRIGRAM_LENGTH);
   const conditions = words
     .filter((word) => !indexedWords.includes(word))
-    .map((word) => sql`instr(${table.keys}, ${word}) > 0`);
+    .map((word) => containsWord(table, word));
   if (indexedWords.length === 0) {
     return sql`select record_id, row_id from ${table} where ${and(...conditions)}`;
   }
@@ -37,6 +43,22 @@ function selectKeyMatches(table: SearchTable, queryKey: string): SQL {
 export function selectMatchingIds(table: SearchTable, queryKeys: readonly string[], limit = -1): SQL {
   const matches = queryKeys.map((queryKey) => selectKeyMatches(table, queryKey));
   return sql`select record_id from (${sql.join(matches, sql` union `)} order by row_id desc limit ${limit})`;
+}
+
+export function hasManyMatches(
+  database: Database,
+  table: SearchTable,
+  queryKeys: readonly string[],
+): boolean {
+  return (
+    database.values(selectMatchingIds(table, queryKeys, COMMON_MATCH_COUNT)).length === COMMON_MATCH_COUNT
+  );
+}
+
+/** Tests the keys of one record against `queryKeys`, without the FTS5 index. */
+export function matchesRecord(table: SearchTable, recordId: SQLWrapper, queryKeys: readonly string[]): SQL {
+  const conditions = queryKeys.map((key) => and(...key.split(' ').map((word) => containsWord(table, word))));
+  return sql`exists (select 1 from ${table} where ${table.recordId} = ${recordId} and ${or(...conditions)})`;
 }
 
 /** Selects `record_id` of the farmers whose name starts with one of `queryKeys`, in key order. Ids can repeat. */

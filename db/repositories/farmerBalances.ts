@@ -120,11 +120,12 @@ export function listFarmerBalances(
   const { sort = 'balance', search } = request;
   const sortColumns = listSortColumns(sort, search);
   const keyset = buildKeyset(sortColumns, SORT_KEYS[sort].direction, request);
+  // CROSS JOIN keeps `farmerBalances` as the outer table, so that its index supplies the order.
   const rows = ledger.database
     .select({ ...BALANCE_COLUMNS, cursorJson: sql<string>`json_array${sortColumns}` })
     .from(farmerBalances)
-    .innerJoin(farmers, eq(farmers.id, farmerId))
-    .where(and(buildFilterCondition(ledger, request), keyset.condition))
+    .crossJoin(farmers)
+    .where(and(eq(farmers.id, farmerId), buildFilterCondition(ledger, request), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.rowLimit)
     .all();

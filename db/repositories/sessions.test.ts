@@ -73,3 +73,17 @@ describe('listSessions', () => {
     expect(sessions.map((session) => session.note)).toEqual(expected);
   });
 });
+
+it('lists exactly the matching sessions when a query matches many farmers', () => {
+  const ledger = createTestLedger();
+  runWrite(ledger, () => Array.from({ length: 60 }, () => addFarmer(ledger, { name: 'Ramesh' })));
+  const farmerId = addFarmer(ledger, { name: 'Gopal' }).id;
+  addSession(ledger, { note: 'by name' });
+  addSession(ledger, { note: 'no match', farmerId });
+  addSession(ledger, { note: 'Ram temple', farmerId });
+
+  expect(listSessions(ledger, { search: 'राम' }).items).toMatchObject([
+    { note: 'Ram temple' },
+    { note: 'by name' },
+  ]);
+});

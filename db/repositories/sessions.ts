@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 
 import { InvalidRecordError } from '@/db/errors';
 import type { Ledger } from '@/db/ledger';
@@ -22,7 +22,7 @@ import {
   tractors,
   workSessions,
 } from '@/db/schema';
-import { parseSearchQuery, selectMatchingIds } from '@/db/searchQuery';
+import { hasManyMatches, matchesRecord, parseSearchQuery, selectMatchingIds } from '@/db/searchQuery';
 import { isInJsonArray } from '@/db/statements';
 import { getPaidStatus, type PaidStatus } from '@/domain/allocation';
 import type { DateRange } from '@/domain/dates';
@@ -110,11 +110,22 @@ function selectSessions(
   return buildPage(sessions, keyset, getEntryKey);
 }
 
-function filterBySearch(search: string | undefined): SQL | undefined {
+const SEARCH_TARGETS = [
+  { table: farmerSearchKeys, recordId: workSessions.farmerId },
+  { table: sessionSearchKeys, recordId: workSessions.id },
+];
+
+/** A common query fills a page soonest by testing sessions in date order; a rare one, by looking up its matches. */
+function filterBySearch({ database }: Ledger, search: string | undefined): SQL | undefined {
   const queryKeys = parseSearchQuery(search);
   if (queryKeys.length === 0) return undefined;
-  return sql`(${workSessions.farmerId} in (${selectMatchingIds(farmerSearchKeys, queryKeys)})
-    or ${workSessions.id} in (${selectMatchingIds(sessionSearchKeys, queryKeys)}))`;
+  const isCommon = SEARCH_TARGETS.some(({ table }) => hasManyMatches(database, table, queryKeys));
+  const conditions = SEARCH_TARGETS.map(({ table, recordId }) =>
+    isCommon
+      ? matchesRecord(table, recordId, queryKeys)
+      : sql`${recordId} in (${selectMatchingIds(table, queryKeys)})`,
+  );
+  return or(...conditions);
 }
 
 /** Lists sessions, newest first. */
@@ -129,7 +140,7 @@ export function listSessions(
     filterByValue(workSessions.contractId, request.contractId),
     filterByRange(workSessions.date, request.range),
     request.paidStatus ? PAID_STATUS_CONDITIONS[request.paidStatus] : undefined,
-    filterBySearch(request.search),
+    filterBySearch(ledger, request.search),
   );
   return selectSessions(ledger, condition, request);
 }
