@@ -1,5 +1,5 @@
 import { InvalidRecordError } from '@/db/errors';
-import { deleteRecord, findRecord, updateRecord } from '@/db/records';
+import { deleteRecord, findRecord, runWrite, updateRecord } from '@/db/records';
 import { listSessions, saveSession } from '@/db/repositories/sessions';
 import { deriveImplementId } from '@/domain/ids';
 import { addContract, addFarmer, addPayment, addSession, addTractor } from '@/test/builders';
