@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import { ACCOUNT_SCREENS, type AccountRoutes } from '@/components/account/routes';
+import { ASSISTANT_SCREENS, type AssistantRoutes } from '@/components/assistant/routes';
 import { CONTRACT_SCREENS, type ContractRoutes } from '@/components/contracts/routes';
 import { CREDIT_SCREENS, type CreditRoutes } from '@/components/credit/routes';
 import { DRIVER_SCREENS, type DriverRoutes } from '@/components/drivers/routes';
@@ -44,7 +45,8 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   ExpenseRoutes &
   ContractRoutes &
   CreditRoutes &
-  ReportRoutes;
+  ReportRoutes &
+  AssistantRoutes;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from this namespace.
@@ -73,4 +75,5 @@ export const STACK_SCREENS = {
   ...CONTRACT_SCREENS,
   ...CREDIT_SCREENS,
   ...REPORT_SCREENS,
+  ...ASSISTANT_SCREENS,
 };

@@ -11,3 +11,5 @@ export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2_000;
 /** Milestones per contract, and expense or collection lines per settlement. */
 export const MAX_LINE_COUNT = 50;
+/** The longer side of a stored or scanned photo; small print on a bill stays legible. */
+export const MAX_PHOTO_SIDE_PIXELS = 1_600;

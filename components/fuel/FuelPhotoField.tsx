@@ -9,13 +9,11 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useServices } from '@/components/common/hooks/useServices';
 import { useConfirmation } from '@/components/common/overlay/DialogProvider';
 import { TextButton } from '@/components/common/TextButton';
+import { MAX_PHOTO_SIDE_PIXELS } from '@/domain/limits';
 import type { CapturedImage } from '@/services/photos/Photos';
 
 import { BillPhoto, SavedBillPhoto } from './BillPhoto';
 import type { FuelFillForm } from './fuelFillSchema';
-
-/** Large enough to keep the print on a pump's bill legible. */
-const MAX_PHOTO_SIDE_PIXELS = 1600;
 
 export function FuelPhotoField({ form }: { form: FuelFillForm }): ReactElement {
   const { t } = useLocalizer();

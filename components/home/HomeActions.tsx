@@ -10,6 +10,7 @@ const ACTIONS = [
   { labelKey: 'home.actions.session', illustration: 'tractor', route: 'SessionForm' },
   { labelKey: 'home.actions.payment', illustration: 'money', route: 'PaymentForm' },
   { labelKey: 'home.actions.fuelFill', illustration: 'fuel', route: 'FuelFillForm' },
+  { labelKey: 'voice.title', illustration: 'microphone', route: 'VoiceLog' },
 ] as const;
 
 export function HomeActions(): ReactElement {

@@ -11,6 +11,7 @@ import { MonthFigures } from '@/components/home/MonthFigures';
 import { useHomeSummary } from '@/components/home/queries';
 import { TodayReminders } from '@/components/reminders/TodayReminders';
 import { RunningTimerBanner } from '@/components/timer/RunningTimerBanner';
+import { KeptTranscriptsBanner } from '@/components/voice/KeptTranscriptsBanner';
 
 export function HomeScreen(): ReactElement {
   const summaryQuery = useHomeSummary();
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
           <ScrollBody>
             <DuesCard dues={summary.dues} fleetScore={summary.fleetScore} />
             <RunningTimerBanner />
+            <KeptTranscriptsBanner />
             <HomeActions />
             <MonthFigures range={summary.monthRange} totals={summary.monthTotals} />
             {!summary.hasFarmers && <FirstSessionCard />}

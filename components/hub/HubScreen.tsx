@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsOnline } from '@/components/common/hooks/useIsOnline';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { Screen } from '@/components/common/Screen';
 import { ScrollBody } from '@/components/common/ScrollBody';
@@ -13,12 +14,13 @@ import { useHubSummary } from '@/components/hub/queries';
 
 export function HubScreen(): ReactElement {
   const localizer = useLocalizer();
+  const isOnline = useIsOnline();
   return (
     <Screen title={localizer.t('common.tabs.hub')} hasBackButton={false}>
       <QueryView query={useHubSummary()} skeleton="cards">
         {(summary) => (
           <ScrollBody>
-            {buildHubGroups(summary, localizer).map(({ title, tiles }) => (
+            {buildHubGroups(summary, isOnline, localizer).map(({ title, tiles }) => (
               <View key={title} className="gap-2">
                 <SectionHeader title={title} />
                 <TileGrid>

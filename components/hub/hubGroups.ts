@@ -12,7 +12,11 @@ type HubRoute =
   | 'CreditDossier'
   | 'Reports'
   | 'CollectionList'
-  | 'WorkTimer';
+  | 'WorkTimer'
+  | 'Scanner'
+  | 'VoiceLog'
+  | 'Advisor'
+  | 'Audit';
 
 export interface HubTileContent {
   route: HubRoute;
@@ -112,9 +116,10 @@ function buildFinanceTiles(summary: HubSummary, { t, format }: Localizer): HubTi
   ];
 }
 
-function buildToolTiles(summary: HubSummary, localizer: Localizer): HubTileContent[] {
+function buildToolTiles(summary: HubSummary, isOnline: boolean, localizer: Localizer): HubTileContent[] {
   const { t, format } = localizer;
-  const { outstandingPaise, timer } = summary;
+  const { outstandingPaise, timer, fleetScore } = summary;
+  const offlineStatus = isOnline ? null : t('assistant.offline.title');
   return [
     {
       route: 'CollectionList',
@@ -132,14 +137,34 @@ function buildToolTiles(summary: HubSummary, localizer: Localizer): HubTileConte
       status: describeTimerStatus(summary, localizer),
       needsAttention: timer !== null,
     },
+    {
+      route: 'Scanner',
+      illustration: 'camera',
+      title: t('scanner.title'),
+      status: offlineStatus ?? t('scanner.status'),
+    },
+    { route: 'VoiceLog', illustration: 'microphone', title: t('voice.title'), status: t('voice.status') },
+    {
+      route: 'Advisor',
+      illustration: 'bulb',
+      title: t('advisor.title'),
+      status: offlineStatus ?? t('advisor.status'),
+    },
+    {
+      route: 'Audit',
+      illustration: 'clipboard',
+      title: t('audit.title'),
+      status:
+        offlineStatus ?? (fleetScore === null ? t('audit.status') : t('hub.score', { score: fleetScore })),
+    },
   ];
 }
 
-export function buildHubGroups(summary: HubSummary, localizer: Localizer): HubGroup[] {
+export function buildHubGroups(summary: HubSummary, isOnline: boolean, localizer: Localizer): HubGroup[] {
   const { t } = localizer;
   return [
     { title: t('hub.groups.fleet'), tiles: buildFleetTiles(summary, localizer) },
     { title: t('hub.groups.finance'), tiles: buildFinanceTiles(summary, localizer) },
-    { title: t('hub.groups.tools'), tiles: buildToolTiles(summary, localizer) },
+    { title: t('hub.groups.tools'), tiles: buildToolTiles(summary, isOnline, localizer) },
   ];
 }

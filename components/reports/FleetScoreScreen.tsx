@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
 import { Screen } from '@/components/common/Screen';
@@ -14,7 +15,16 @@ import { useFleetScore } from '@/components/reports/queries';
 export function FleetScoreScreen({ navigation }: ScreenProps<'FleetScore'>): ReactElement {
   const { t } = useLocalizer();
   return (
-    <Screen title={t('reports.fleetScore.title')}>
+    <Screen
+      title={t('reports.fleetScore.title')}
+      footer={
+        <Button
+          icon="lightbulb-on-outline"
+          label={t('audit.open')}
+          onPress={() => navigation.replace('Audit')}
+        />
+      }
+    >
       <QueryView query={useFleetScore()} skeleton="cards">
         {({ fleetScore }) =>
           fleetScore ? (

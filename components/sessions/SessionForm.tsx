@@ -20,9 +20,10 @@ interface SessionFormProps {
   onSaved: (saved: SavedSession) => void;
   /** Called after "Save and next". */
   onNext: (previous: WorkSession) => void;
+  onVoiceLog: (farmerId: string | null) => void;
 }
 
-export function SessionForm({ draft, onSaved, onNext }: SessionFormProps): ReactElement {
+export function SessionForm({ draft, onSaved, onNext, onVoiceLog }: SessionFormProps): ReactElement {
   const { t } = useLocalizer();
   const ledger = useLedger();
   const { session, prefill } = draft;
@@ -57,6 +58,15 @@ export function SessionForm({ draft, onSaved, onNext }: SessionFormProps): React
         session ? undefined : { label: t('sessions.form.saveAndNext'), onSave: saveAndStartNext }
       }
       deletion={deletion ?? undefined}
+      headerAction={
+        prefill
+          ? undefined
+          : {
+              icon: 'microphone',
+              label: t('voice.title'),
+              onPress: () => onVoiceLog(form.getValues('farmerId')),
+            }
+      }
       summary={<SessionTotal form={form} />}
       hasUnsavedPrefill={needsReview}
     >

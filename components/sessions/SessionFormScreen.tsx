@@ -28,7 +28,14 @@ export function SessionFormScreen({
         previous ? buildNextDraft(ledger, previous, language) : loadSessionDraft(ledger, params, language)
       }
     >
-      {(draft) => <SessionForm draft={draft} onSaved={leaveScreen} onNext={setPrevious} />}
+      {(draft) => (
+        <SessionForm
+          draft={draft}
+          onSaved={leaveScreen}
+          onVoiceLog={(farmerId) => navigation.replace('VoiceLog', { farmerId })}
+          onNext={setPrevious}
+        />
+      )}
     </FormLoader>
   );
 }

@@ -1,7 +1,7 @@
-import { and, between, count, countDistinct, gt, sql } from 'drizzle-orm';
+import { and, between, count, countDistinct, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { accountEntries, dailyTotals, farmerBalances } from '@/db/schema';
+import { accountEntries, dailyTotals, farmerBalances, farmers } from '@/db/schema';
 import { memoizePerDatabase, sumIntegers } from '@/db/statements';
 import { AGING_BUCKETS, ALL_TIME, getAgingRange, type AgingBucket } from '@/domain/aging';
 import { toBusinessDate, type DateRange } from '@/domain/dates';
@@ -61,4 +61,15 @@ export function loadAgingBuckets(ledger: Ledger): AgingBucketDues[] {
       farmerCount: getStatements(ledger.database).countOwingInRange.get({ ...range })?.count ?? 0,
     };
   });
+}
+
+/** Sums the positive balances of farmers who cannot be called or messaged. */
+export function sumDuesWithoutPhone({ database }: Ledger): number {
+  const row = database
+    .select({ paise: sumIntegers(farmerBalances.balancePaise) })
+    .from(farmerBalances)
+    .innerJoin(farmers, eq(farmers.id, farmerBalances.farmerId))
+    .where(and(gt(farmerBalances.balancePaise, 0), isNull(farmers.phone)))
+    .get();
+  return row?.paise ?? 0;
 }

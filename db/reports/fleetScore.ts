@@ -8,14 +8,14 @@ import { ALL_TIME, getAgingRange } from '@/domain/aging';
 import { getCreditWindow } from '@/domain/creditHistory';
 import { calculateRecoveryRate } from '@/domain/creditScore';
 import { toBusinessDate } from '@/domain/dates';
-import { calculateFleetScore, type FleetScore } from '@/domain/fleetScore';
+import { calculateFleetScore, type FleetScore, type FleetScoreInput } from '@/domain/fleetScore';
 
 /** Recovery, profit and fuel cover the credit window; dues and tasks are those of today. */
-export function loadFleetScore(ledger: Ledger): FleetScore | null {
+export function loadFleetScoreInput(ledger: Ledger): FleetScoreInput {
   const today = toBusinessDate(ledger.getNow());
   const creditWindow = getCreditWindow(today);
   const totals = loadTotals(ledger, creditWindow);
-  return calculateFleetScore({
+  return {
     hasSessions: findFirstSessionDate(ledger, today) !== null,
     recoveryRate: calculateRecoveryRate(loadRecoveryInput(ledger, creditWindow, totals)),
     outstandingPaise: sumUnpaidPaise(ledger, ALL_TIME),
@@ -24,5 +24,9 @@ export function loadFleetScore(ledger: Ledger): FleetScore | null {
     netProfitPaise: totals.netProfitPaise,
     ...countFuelIntervals(ledger, creditWindow.from),
     ...countMaintenanceTasks(ledger),
-  });
+  };
+}
+
+export function loadFleetScore(ledger: Ledger): FleetScore | null {
+  return calculateFleetScore(loadFleetScoreInput(ledger));
 }

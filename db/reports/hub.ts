@@ -1,6 +1,7 @@
 import type { Ledger } from '@/db/ledger';
 import { loadCreditAssessment } from '@/db/reports/credit';
 import { loadOutstandingDues } from '@/db/reports/dues';
+import { loadFleetScore } from '@/db/reports/fleetScore';
 import { loadTotals } from '@/db/reports/totals';
 import { countActiveContracts } from '@/db/repositories/contractSummaries';
 import { listDrivers } from '@/db/repositories/drivers';
@@ -25,6 +26,7 @@ export interface HubSummary {
   activeContractCount: number;
   /** `null` without enough history. */
   creditScore: number | null;
+  fleetScore: number | null;
   timer: WorkTimer | null;
 }
 
@@ -40,6 +42,7 @@ export function loadHubSummary(ledger: Ledger, today: BusinessDate): HubSummary 
     outstandingPaise: loadOutstandingDues(ledger).outstandingPaise,
     activeContractCount: countActiveContracts(ledger),
     creditScore: loadCreditAssessment(ledger)?.score ?? null,
+    fleetScore: loadFleetScore(ledger)?.score ?? null,
     timer: findWorkTimer(ledger),
   };
 }

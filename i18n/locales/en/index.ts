@@ -1,6 +1,7 @@
 export { default as account } from './account.json';
 export { default as advisor } from './advisor.json';
 export { default as agreement } from './agreement.json';
+export { default as assistant } from './assistant.json';
 export { default as audit } from './audit.json';
 export { default as backup } from './backup.json';
 export { default as common } from './common.json';

@@ -1,0 +1,26 @@
+import type { Ledger } from '@/db/ledger';
+import { searchLedger } from '@/db/repositories/search';
+import type { Farmer } from '@/domain/entities';
+import { buildSearchKeys } from '@/domain/searchKey';
+
+export interface FarmerMatch {
+  candidates: Farmer[];
+  /** True for a sole candidate whose name contains every given word whole: "Ram" is not certainly Sitaram. */
+  isCertain: boolean;
+}
+
+const splitWords = (text: string): string[] => text.trim().split(/\s+/);
+
+function hasEveryWord(farmerName: string, givenName: string): boolean {
+  const nameKeys = new Set(splitWords(farmerName).flatMap(buildSearchKeys));
+  return splitWords(givenName).every((word) => buildSearchKeys(word).some((key) => nameKeys.has(key)));
+}
+
+/** Finds the farmers that a spoken or scanned `name` may mean, in any script. */
+export function matchFarmer(ledger: Ledger, name: string): FarmerMatch {
+  const candidates = searchLedger(ledger, name).farmers;
+  const isCertain =
+    candidates.length === 1 &&
+    candidates.every((farmer) => !farmer.archived && hasEveryWord(farmer.name, name));
+  return { candidates, isCertain };
+}

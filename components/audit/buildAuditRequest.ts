@@ -1,0 +1,47 @@
+import type { AuditRequest } from '@/api/assistant';
+import type { Ledger } from '@/db/ledger';
+import { sumDuesWithoutPhone } from '@/db/reports/dues';
+import { loadFleetScoreInput } from '@/db/reports/fleetScore';
+import { loadTotals } from '@/db/reports/totals';
+import { listDrivers } from '@/db/repositories/drivers';
+import { listFarmerBalances } from '@/db/repositories/farmerBalances';
+import { listOpenFuelAlerts } from '@/db/repositories/fuelAlerts';
+import { getProfile } from '@/db/repositories/profile';
+import { getCreditWindow } from '@/domain/creditHistory';
+import { toBusinessDate } from '@/domain/dates';
+import { calculateFleetScore } from '@/domain/fleetScore';
+import type { Language } from '@/domain/language';
+import { sumPaise } from '@/domain/money';
+
+/** The limit of `AuditRequest.fuelAlerts` in server/openapi.yaml. */
+const MAX_FUEL_ALERT_COUNT = 50;
+
+/** The request holds sums, and the names of one farmer and of tractors. It holds no phone number. */
+export function buildAuditRequest(ledger: Ledger, language: Language): AuditRequest {
+  const scoreInput = loadFleetScoreInput(ledger);
+  const totals = loadTotals(ledger, getCreditWindow(toBusinessDate(ledger.getNow())));
+  const [debtor] = listFarmerBalances(ledger, { owesOnly: true, archived: null, limit: 1 }).items;
+  return {
+    language,
+    scoreParts: calculateFleetScore(scoreInput)?.parts ?? [],
+    revenuePaise: totals.revenuePaise,
+    costsPaise: totals.costsPaise,
+    dieselCostPaise: totals.costsByCategory.diesel,
+    writeOffsPaise: totals.writeOffsPaise,
+    outstandingPaise: scoreInput.outstandingPaise,
+    outstandingOver60DaysPaise: scoreInput.outstandingOver60DaysPaise,
+    outstandingWithoutPhonePaise: sumDuesWithoutPhone(ledger),
+    cashWithDriversPaise: sumPaise(
+      listDrivers(ledger, { includeArchived: true }).map((driver) => Math.max(-driver.balancePaise, 0)),
+    ),
+    hasUpiId: getProfile(ledger).upiId !== null,
+    fuelIntervalCount: scoreInput.fuelIntervalCount,
+    overdueTaskCount: scoreInput.overdueTaskCount,
+    largestDebtor: debtor && { id: debtor.id, name: debtor.name, amountPaise: debtor.balancePaise },
+    fuelAlerts: listOpenFuelAlerts(ledger, { limit: MAX_FUEL_ALERT_COUNT }).map((alert) => ({
+      id: alert.tractorId,
+      name: alert.tractorName,
+      amountPaise: alert.extraPaise,
+    })),
+  };
+}
