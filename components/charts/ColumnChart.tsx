@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/common/AppText';
 import { COLORS, type ColorToken } from '@/components/common/theme';
@@ -12,6 +12,8 @@ const MAX_BAR_WIDTH = 36;
 const MIN_BAR_GAP = 12;
 /** The share of the plot's height that the tallest bar fills; its value stands above it. */
 const TALLEST_BAR_FRACTION = 0.88;
+/** The shortest bar, as a share of the tallest, that has room for its value inside. */
+const MIN_LABELLED_BAR_FRACTION = 0.25;
 
 export interface Column extends ChartPoint {
   color: ColorToken;
@@ -26,6 +28,40 @@ interface ColumnChartProps {
 export function ColumnChart({ columns, threshold = null }: ColumnChartProps): ReactElement {
   const greatestValue = Math.max(threshold ?? 0, ...columns.map((column) => column.value)) || 1;
 
+  /** A threshold line would cross the values above the bars. */
+  function hasInnerValue({ value }: Column): boolean {
+    return threshold !== null && value >= greatestValue * MIN_LABELLED_BAR_FRACTION;
+  }
+
+  function renderInnerValue(_bar: unknown, index = 0): ReactElement | null {
+    const column = columns[index];
+    if (!column || !hasInnerValue(column)) return null;
+    return (
+      <AppText
+        variant="tab"
+        tone="inverse"
+        numberOfLines={1}
+        className="mt-1.5 text-center"
+        style={{ backgroundColor: COLORS[column.color] }}
+      >
+        {column.valueText}
+      </AppText>
+    );
+  }
+
+  function buildBar(column: Column): barDataItem {
+    return {
+      value: Math.max(column.value, 0),
+      frontColor: COLORS[column.color],
+      topLabelComponent: () =>
+        !hasInnerValue(column) && (
+          <AppText variant="tab" numberOfLines={1} className="rounded bg-background px-0.5">
+            {column.valueText}
+          </AppText>
+        ),
+    };
+  }
+
   function renderPlot(columnWidth: number): ReactElement {
     const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth - MIN_BAR_GAP);
     const barGap = columnWidth - barWidth;
@@ -33,15 +69,8 @@ export function ColumnChart({ columns, threshold = null }: ColumnChartProps): Re
       <View style={{ marginLeft: barGap / 2 }}>
         <BarChart
           {...BARE_PLOT_PROPS}
-          data={columns.map(({ value, valueText, color }) => ({
-            value: Math.max(value, 0),
-            frontColor: COLORS[color],
-            topLabelComponent: () => (
-              <AppText variant="tab" numberOfLines={1} className="rounded bg-background px-0.5">
-                {valueText}
-              </AppText>
-            ),
-          }))}
+          data={columns.map(buildBar)}
+          barInnerComponent={renderInnerValue}
           topLabelContainerStyle={{ width: columnWidth, left: -barGap / 2 }}
           width={columnWidth * columns.length}
           height={PLOT_HEIGHT}

@@ -14,6 +14,7 @@ export function ImplementRow({ implement }: { implement: Implement }): ReactElem
   const { t, format } = useLocalizer();
   const navigation = useNavigation();
   const { id, kind, size, defaultUnit, defaultRatePaise, syncState } = implement;
+  const unitName = t(`terms.units.${defaultUnit}`);
   return (
     <ListRow
       leading={<ImplementDisc kind={kind} size={52} />}
@@ -26,7 +27,12 @@ export function ImplementRow({ implement }: { implement: Implement }): ReactElem
             {t('fleet.setRate')}
           </AppText>
         ) : (
-          <RowValue value={format.rupees(defaultRatePaise)} caption={format.quantity('1', defaultUnit)} />
+          <RowValue
+            value={format.rupees(defaultRatePaise)}
+            caption={
+              defaultUnit === 'fixed' ? unitName : t('fleet.perUnit', { unit: unitName.toLowerCase() })
+            }
+          />
         )
       }
       hasChevron

@@ -2,12 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChipGroup } from '@/components/common/ChipGroup';
-import { useLedger } from '@/components/common/hooks/useLedger';
 import { Icon } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { QueryView } from '@/components/common/states/QueryView';
-import { listTractorOverviews, type TractorOverview } from '@/db/reports/fleet';
+import type { TractorOverview } from '@/db/reports/fleet';
 
 import { NoTractorState } from './NoTractorState';
 import { useTractorOverviews } from './queries';
@@ -30,16 +29,16 @@ export function PerTractorScreen({
   hasWarning,
   children,
 }: PerTractorScreenProps): ReactElement {
-  const ledger = useLedger();
   const tractorsQuery = useTractorOverviews();
-  // Read once, so that clearing a warning does not switch to another tractor.
-  const [initialTractorId] = useState(() => listTractorOverviews(ledger).find(hasWarning)?.id);
-
   const tractors = tractorsQuery.data ?? [];
-  const selectedTractor =
-    tractors.find(({ id }) => id === (tractorId ?? initialTractorId)) ??
-    tractors.find(({ archived }) => !archived);
   const warningIds = tractors.filter(hasWarning).map(({ id }) => id);
+  // Set once, so that clearing a warning does not switch to another tractor.
+  const [defaultTractorId, setDefaultTractorId] = useState<string>();
+  if (defaultTractorId === undefined && warningIds.length > 0) setDefaultTractorId(warningIds[0]);
+
+  const selectedTractor =
+    tractors.find(({ id }) => id === (tractorId ?? defaultTractorId)) ??
+    tractors.find(({ archived }) => !archived);
   const options = buildTractorOptions(tractors, selectedTractor?.id ?? null).map((option) => ({
     ...option,
     leading: warningIds.includes(option.value) && <Icon name="alert" size={18} tone="warning" />,

@@ -72,7 +72,7 @@ function TractorForm({ tractor, newTractorId }: TractorFormProps): ReactElement 
         control={control}
         name="name"
         label={t('common.name')}
-        hint={t('fleet.tractorNameHint')}
+        hint={tractor ? null : t('fleet.tractorNameHint')}
         autoCapitalize="words"
       />
       <NumberField control={control} name="hp" label={t('fleet.horsepower')} inputMode="numeric" />

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { toLocalDate } from '@/domain/dates';
 import { calculateAlertThreshold, type AssessedFuelInterval } from '@/domain/fuelAlerts';
 
 import { formatConsumption } from './formatConsumption';
@@ -24,7 +25,7 @@ export function ConsumptionChart({ intervals }: { intervals: AssessedFuelInterva
     const value = litresPerHour ?? 0;
     return {
       key: toFillId,
-      label: format.dayMonth(toDate),
+      label: `${toLocalDate(toDate).getDate()}\n${format.shortMonth(toDate)}`,
       value,
       valueText: format.number(value, 1),
       spokenText: formatConsumption(value, localizer),

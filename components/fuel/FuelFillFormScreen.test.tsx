@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { findLatestFill } from '@/db/repositories/fuelFills';
@@ -7,7 +7,7 @@ import { addFuelFill, addSession } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { chooseOption, fillField, pressButton, pressDialogButton } from '@/test/userActions';
 
-const MORE_DETAILS = 'Photo, meter problem, farmer’s diesel';
+const MORE_DETAILS = 'Photo, meter problem and more';
 
 /** The ledger holds one fill at 2,340 h and ₹90 a litre, and one session of ₹2,400. */
 async function openFillForm(getParams = () => undefined) {
@@ -122,7 +122,7 @@ describe('photo', () => {
     await pressButton('Camera');
     await pressDialogButton('Open settings');
 
-    expect(services.links.settingsOpenCount).toBe(1);
+    await waitFor(() => expect(services.links.settingsOpenCount).toBe(1));
   });
 });
 

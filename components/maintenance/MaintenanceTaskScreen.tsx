@@ -21,13 +21,14 @@ function TaskSummary({ status }: { status: TaskStatus }): ReactElement {
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const { date, engineHours } = status.lastService;
+  const hoursText = status.dueHours && format.hours(engineHours);
   return (
     <Card className="my-1 gap-2">
       <TaskProgress status={status} />
       <View>
         <DetailRow
           label={t('maintenance.lastDone')}
-          value={`${format.hours(engineHours)} · ${format.date(date)}`}
+          value={[hoursText, format.date(date)].filter(Boolean).join(' · ')}
         />
         <DetailRow label={t('maintenance.nextDue')} value={describeNextDue(status, localizer)} />
       </View>

@@ -25,8 +25,8 @@ const DECISIVE_EVENTS = sql`(
     select tractor_id, date, created_at from replacements
     union all select id, '9999', '' from tractors
   ),
-  last_services as (
-    select service.*, task.tractor_id
+  last_services as materialized (
+    select service.id, task.tractor_id, service.task_id, service.date, service.created_at, service.hour_meter
     from meter_ends
     join maintenance_tasks task on task.tractor_id = meter_ends.tractor_id and task.deleted = 0
     join service_records service on service.id = (

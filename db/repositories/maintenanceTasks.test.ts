@@ -95,3 +95,9 @@ it('moves a task with a correction of the starting value that it counts from', (
 
   expect(findTaskStatus(ledger, taskId)).toMatchObject({ state: 'ok', dueHours: '1250' });
 });
+
+it('keeps counting from the starting point when an older service is entered', () => {
+  addServiceRecord(ledger, { taskId, date: '2026-01-10', hourMeter: '20' });
+
+  expect(findTaskStatus(ledger, taskId).dueHours).toBe('350');
+});

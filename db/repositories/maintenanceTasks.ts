@@ -42,7 +42,7 @@ function buildTaskStatus(
 ): TaskStatus {
   const startingPoint = { id: task.id, date: task.lastDoneAt, engineHours: task.lastDoneHours };
 
-  const latestService = events.findLast((event) => event.taskId === task.id);
+  const latestService = events.findLast((event) => event.taskId === task.id && event.date >= task.lastDoneAt);
   const { id, date, engineHours } = latestService ?? startingPoint;
   const lastService = { date, engineHours };
   const status = calculateMaintenanceStatus(task, lastService, { date: today, engineHours: currentHours });

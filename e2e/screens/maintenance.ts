@@ -13,10 +13,10 @@ export const SCREEN_STATES: ScreenState[] = [
     name: 'maintenance-overdue',
     arrange: async (app) => {
       const interval = {
-        intervalHours: 100,
+        intervalHours: 300,
         intervalDays: 30,
         lastDoneAt: '2026-10-07',
-        lastDoneHours: '9000',
+        lastDoneHours: '2600',
       };
       await app.saveRecords([
         { type: 'maintenanceTask', payload: { ...interval, tractorId, type: 'custom', label: 'Air filter' } },
