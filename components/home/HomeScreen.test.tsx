@@ -16,15 +16,15 @@ function seedLedger(ledger) {
 }
 
 it.each([
-  /To collect\s*₹1,800\s*from 1 farmer/,
-  /Work billed\s*₹2,300/,
-  /Received\s*₹1,000/,
-  /Fuel spend\s*₹3,000/,
-  /Net loss\s*−₹700/,
-])('shows the figure %s', async (name) => {
+  ['To collect', '₹1,800'],
+  ['Work billed', '₹2,300'],
+  ['Received', '₹1,000'],
+  ['Fuel spend', '₹3,000'],
+  ['Net loss', '−₹700'],
+])('shows "%s" as %s', async (name, expected) => {
   await renderApp({ seedLedger });
 
-  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name })).toHaveTextContent(expected, { exact: false });
 });
 
 it("opens the entries that sum to this month's revenue", async () => {

@@ -27,7 +27,7 @@ async function openReports() {
 it('starts with the last six months', async () => {
   await openReports();
 
-  expect(await screen.findByRole('button', { name: /Work billed\s*₹4,000/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Work billed' })).toHaveTextContent(/₹4,000/);
 });
 
 it('counts the year from 1 April', async () => {
@@ -35,7 +35,7 @@ it('counts the year from 1 April', async () => {
 
   await openTab('This year');
 
-  expect(await screen.findByRole('button', { name: /Work billed\s*₹6,000/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Work billed' })).toHaveTextContent(/₹6,000/);
 });
 
 it('counts a custom period from its first day', async () => {
@@ -44,7 +44,7 @@ it('counts a custom period from its first day', async () => {
   await openTab('Custom');
   await pickDate('From', '2026-03-31');
 
-  expect(await screen.findByRole('button', { name: /Work billed\s*₹7,000/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Work billed' })).toHaveTextContent(/₹7,000/);
 });
 
 it('opens only the farmers of an aging bucket', async () => {

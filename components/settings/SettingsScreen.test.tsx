@@ -45,5 +45,5 @@ it("shows a region's bigha size after it is saved", async () => {
   await chooseOption(/Gujarat/);
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: /Bigha size\s*17,424 sq ft/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Bigha size' })).toHaveTextContent(/17,424 sq ft/);
 });
