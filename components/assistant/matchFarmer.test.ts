@@ -32,6 +32,13 @@ it.each([
   expect(matchAmong([farmer], 'Ram')).toEqual({ candidateCount: 1, isCertain: false });
 });
 
+it('leaves out village matches when a name matches', () => {
+  expect(matchAmong([{ name: 'Ram' }, { name: 'Sunil', village: 'Rampur' }], 'Ram')).toEqual({
+    candidateCount: 1,
+    isCertain: true,
+  });
+});
+
 it('finds no candidate for an unknown name', () => {
   expect(matchAmong([{ name: 'Sunil' }], 'Ramesh')).toEqual({ candidateCount: 0, isCertain: false });
 });

@@ -1,7 +1,7 @@
 import type { Ledger } from '@/db/ledger';
 import { searchLedger } from '@/db/repositories/search';
 import type { Farmer } from '@/domain/entities';
-import { buildSearchKeys } from '@/domain/searchKey';
+import { buildSearchKeys, matchesSearchQuery } from '@/domain/searchKey';
 
 export interface FarmerMatch {
   candidates: Farmer[];
@@ -18,7 +18,9 @@ function hasEveryWord(farmerName: string, givenName: string): boolean {
 
 /** Finds the farmers that a spoken or scanned `name` may mean, in any script. */
 export function matchFarmer(ledger: Ledger, name: string): FarmerMatch {
-  const candidates = searchLedger(ledger, name).farmers;
+  const matches = searchLedger(ledger, name).farmers;
+  const nameMatches = matches.filter((farmer) => matchesSearchQuery(farmer.name, name));
+  const candidates = nameMatches.length > 0 ? nameMatches : matches;
   const isCertain =
     candidates.length === 1 &&
     candidates.every((farmer) => !farmer.archived && hasEveryWord(farmer.name, name));

@@ -6,10 +6,12 @@ import type { Action } from '@/components/common/action';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { Footer } from '@/components/common/Footer';
 import { useFeedback } from '@/components/common/hooks/useFeedback';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
+import { Illustration } from '@/components/common/Illustration';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { MicrophoneButton } from '@/components/voice/MicrophoneButton';
 import { useKeptTranscripts } from '@/components/voice/queries';
@@ -59,6 +61,11 @@ export function VoiceRecorder({ defaultFarmerId, typeAction }: VoiceRecorderProp
             aria-live="polite"
             className={`grow justify-center gap-2 rounded-3xl p-5 ${isListening ? 'bg-success-background' : 'bg-surface'}`}
           >
+            {!isListening && (
+              <View className="items-center pb-2">
+                <Illustration name="farmer" size={88} />
+              </View>
+            )}
             <AppText tone="secondary" className="text-center">
               {t(isListening ? 'voice.listening' : 'voice.prompt')}
             </AppText>
@@ -79,10 +86,10 @@ export function VoiceRecorder({ defaultFarmerId, typeAction }: VoiceRecorderProp
           ))
         )}
       </ScrollBody>
-      <View className="gap-3 px-4 pb-3">
+      <Footer>
         <MicrophoneButton isListening={isListening} onStart={startListening} onStop={stopListening} />
         <Button variant="outline" {...typeAction} />
-      </View>
+      </Footer>
     </>
   );
 }
