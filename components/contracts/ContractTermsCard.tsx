@@ -9,6 +9,7 @@ import type { Contract } from '@/domain/entities';
 export function ContractTermsCard({ contract }: { contract: Contract }): ReactElement {
   const { t, format } = useLocalizer();
   const terms = [
+    { label: t('contracts.fields.title'), text: contract.title },
     { label: t('contracts.fields.date'), text: format.date(contract.date) },
     {
       label: t('contracts.fields.dieselSupplier'),
