@@ -1,7 +1,13 @@
+import { groupItems } from './collections';
 import { toLocalDate } from './dates';
 import type { MaintenanceStatus } from './maintenance';
 import { sumPaise } from './money';
-import { getNextReminderTime, REMINDER_HOUR, type ReminderSchedule } from './reminders';
+import {
+  getNextReminderTime,
+  getPendingReminderTime,
+  REMINDER_HOUR,
+  type ReminderSchedule,
+} from './reminders';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MAX_SCHEDULED_NOTIFICATIONS = 60;
@@ -42,44 +48,59 @@ export interface NotificationPlan {
 }
 
 interface Occurrence {
-  debtor: Debtor;
+  time: number;
+  debtors: Debtor[];
   repeatIndex: number;
 }
 
-function groupOccurrencesByTime(debtors: Debtor[], now: Date): Map<number, Occurrence[]> {
-  const occurrencesByTime = new Map<number, Occurrence[]>();
-  for (const debtor of debtors) {
-    let triggerAt = getNextReminderTime(debtor, now);
-    for (let repeatIndex = 0; triggerAt && repeatIndex < OCCURRENCES_PER_FARMER; repeatIndex++) {
-      const occurrences = occurrencesByTime.get(triggerAt.getTime()) ?? [];
-      occurrences.push({ debtor, repeatIndex });
-      occurrencesByTime.set(triggerAt.getTime(), occurrences);
-      triggerAt = getNextReminderTime(debtor, triggerAt);
-    }
+/** Debtors with equal keys have the same reminder times, so their repeats are calculated once. */
+function getScheduleKey(debtor: Debtor, now: Date): string {
+  const nextTime = getNextReminderTime(debtor, now)?.getTime();
+  return getPendingReminderTime(debtor.reminderAt, now)
+    ? `${nextTime}:${debtor.oldestUnpaidDate}`
+    : `${nextTime}`;
+}
+
+/** `debtors` must share one schedule key. */
+function listOccurrences(debtors: Debtor[], now: Date): Occurrence[] {
+  const [schedule] = debtors;
+  const occurrences: Occurrence[] = [];
+  let previousTime = now;
+  for (let repeatIndex = 0; schedule && repeatIndex < OCCURRENCES_PER_FARMER; repeatIndex++) {
+    const nextTime = getNextReminderTime(schedule, previousTime);
+    if (!nextTime) break;
+    occurrences.push({ time: nextTime.getTime(), debtors, repeatIndex });
+    previousTime = nextTime;
   }
-  return occurrencesByTime;
+  return occurrences;
 }
 
 function buildFarmerReminders(time: number, occurrences: Occurrence[]): ScheduledReminder[] {
-  const triggerAt = new Date(time);
-  if (occurrences.length <= MAX_SIMULTANEOUS_FARMER_NOTIFICATIONS) {
-    return occurrences.map((occurrence) => ({
-      ...occurrence,
-      id: `farmer:${occurrence.debtor.id}:${time}`,
+  const debtors = occurrences.flatMap((occurrence) => occurrence.debtors);
+  const timing = {
+    triggerAt: new Date(time),
+    repeatIndex: Math.min(...occurrences.map(({ repeatIndex }) => repeatIndex)),
+  };
+  if (debtors.length <= MAX_SIMULTANEOUS_FARMER_NOTIFICATIONS) {
+    return debtors.map((debtor) => ({
+      ...timing,
+      id: `farmer:${debtor.id}:${time}`,
       kind: 'farmer',
-      triggerAt,
+      debtor,
     }));
   }
+  const totalPaise = sumPaise(debtors.map(({ balancePaise }) => balancePaise));
   return [
-    {
-      id: `collection:${time}`,
-      kind: 'collection',
-      farmerCount: occurrences.length,
-      totalPaise: sumPaise(occurrences.map(({ debtor }) => debtor.balancePaise)),
-      triggerAt,
-      repeatIndex: occurrences.reduce((lowest, { repeatIndex }) => Math.min(lowest, repeatIndex), Infinity),
-    },
+    { ...timing, id: `collection:${time}`, kind: 'collection', farmerCount: debtors.length, totalPaise },
   ];
+}
+
+function listFarmerReminders(debtors: Debtor[], now: Date): ScheduledReminder[] {
+  const debtorGroups = [...groupItems(debtors, (debtor) => getScheduleKey(debtor, now)).values()];
+  const occurrences = debtorGroups.flatMap((group) => listOccurrences(group, now));
+  return [...groupItems(occurrences, ({ time }) => time)].flatMap(([time, group]) =>
+    buildFarmerReminders(time, group),
+  );
 }
 
 function buildMaintenanceReminder(cycle: ServiceCycle, state: (typeof NOTIFIED_STATES)[number]): Reminder {
@@ -106,14 +127,11 @@ export function buildNotificationPlan(
   cycles: ServiceCycle[],
   now: Date,
 ): NotificationPlan {
-  const farmerReminders = [...groupOccurrencesByTime(debtors, now)].flatMap(([time, occurrences]) =>
-    buildFarmerReminders(time, occurrences),
-  );
   return {
     due: cycles.flatMap((cycle) =>
       cycle.state === 'ok' ? [] : buildMaintenanceReminder(cycle, cycle.state),
     ),
-    scheduled: [...farmerReminders, ...cycles.flatMap(listFutureMaintenanceReminders)]
+    scheduled: [...listFarmerReminders(debtors, now), ...cycles.flatMap(listFutureMaintenanceReminders)]
       .sort(
         (left, right) =>
           left.repeatIndex - right.repeatIndex || left.triggerAt.getTime() - right.triggerAt.getTime(),
