@@ -10,11 +10,12 @@ interface LedgerTracker {
   getOpenLedger: () => Ledger;
 }
 
-/** Lets development tools write to the database that the app has open. `onOpen` runs before the app reads it. */
-export function trackOpenLedger(
-  { databaseFiles, clock, ids }: Pick<Services, 'databaseFiles' | 'clock' | 'ids'>,
-  onOpen?: () => void,
-): LedgerTracker {
+/** Lets development tools write to the database that the app has open. */
+export function trackOpenLedger({
+  databaseFiles,
+  clock,
+  ids,
+}: Pick<Services, 'databaseFiles' | 'clock' | 'ids'>): LedgerTracker {
   const openDatabases = new Set<Database>();
   return {
     databaseFiles: {
@@ -22,7 +23,6 @@ export function trackOpenLedger(
       open: async (fileName) => {
         const connection = await databaseFiles.open(fileName);
         openDatabases.add(connection.database);
-        onOpen?.();
         return {
           database: connection.database,
           close: () => {

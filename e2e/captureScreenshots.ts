@@ -42,5 +42,6 @@ runCommand('playwright', [
   '--config=e2e',
   '--project=screenshots',
   '--reporter=dot',
+  '--max-failures=5',
   `--workers=${values.workers}`,
 ]);

@@ -29,8 +29,6 @@ const states = listScreenStates().filter(
     filters.length === 0 || filters.some((filter) => filter === feature || name.startsWith(filter)),
 );
 
-if (width) test.use({ viewport: { width, height: 780 } });
-
 for (const language of languages) {
   const directoryName = [language, width && `${width}dp`, textPercent && `text${textPercent}`]
     .filter(Boolean)
@@ -39,6 +37,7 @@ for (const language of languages) {
     const filePath = path.join('screenshots', directoryName, `${state.name}.png`);
 
     test(filePath, async ({ app, page }) => {
+      if (width) await page.setViewportSize({ width, height: 780 });
       try {
         await showScreenState(app, state, language);
         if (textPercent) {

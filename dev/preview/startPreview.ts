@@ -2,6 +2,7 @@ import { CommonActions, type NavigationContainerRef } from '@react-navigation/na
 import { sql } from 'drizzle-orm';
 
 import type { RootRoutes } from '@/app/routes';
+import { openLedger } from '@/db/ledger';
 import { runWrite, saveRecord } from '@/db/records';
 import { addDemoLedger } from '@/dev/demo';
 import type { LaunchOptions } from '@/dev/preview/bridge';
@@ -12,6 +13,7 @@ import { previewStorage } from '@/dev/preview/phone';
 import { updatePreviewState } from '@/dev/preview/state';
 import { createWasmDatabaseFiles } from '@/dev/preview/wasmDatabaseFiles';
 import { trackOpenLedger } from '@/dev/trackOpenLedger';
+import { toBusinessDate } from '@/domain/dates';
 import type { Services } from '@/services/Services';
 import { savePreferences } from '@/store/preferencesStorage';
 
@@ -40,11 +42,13 @@ export async function startPreview(navigation: NavigationContainerRef<RootRoutes
 
   const wasmDatabaseFiles = await createWasmDatabaseFiles();
   const services = createPreviewServices(options, wasmDatabaseFiles);
-  let isDemoPending = options.ledger === 'demo';
-  const { databaseFiles, getOpenLedger } = trackOpenLedger(services, () => {
-    if (isDemoPending) addDemoLedger(getOpenLedger());
-    isDemoPending = false;
-  });
+  const { databaseFiles, getOpenLedger } = trackOpenLedger(services);
+  if (options.ledger === 'demo') {
+    wasmDatabaseFiles.seedNextDatabase({
+      templateKey: toBusinessDate(services.clock.getNow()),
+      writeRecords: (database) => addDemoLedger(openLedger({ database, ...services.clock, ...services.ids })),
+    });
+  }
 
   window.preview = {
     outputs: [],

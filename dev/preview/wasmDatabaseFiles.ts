@@ -2,7 +2,7 @@ import type { Database as WasmDatabase, Sqlite3Static } from '@sqlite.org/sqlite
 import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
 import debounce from 'lodash.debounce';
 
-import type { DatabaseConnection } from '@/db/database';
+import type { Database, DatabaseConnection } from '@/db/database';
 import { createElement } from '@/dev/preview/dom';
 import { previewState } from '@/dev/preview/state';
 import { createWasmClient } from '@/dev/preview/wasmClient';
@@ -10,7 +10,16 @@ import type { DatabaseFiles } from '@/services/databaseFiles/DatabaseFiles';
 
 declare const sqlite3InitModule: () => Promise<Sqlite3Static>;
 
+interface DatabaseSeed {
+  /** A new database that was seeded under this key is kept as a template for the next launch. */
+  templateKey: string;
+  /** Must do nothing when `database` already holds its records. */
+  writeRecords: (database: Database) => void;
+}
+
 interface WasmDatabaseFiles extends DatabaseFiles {
+  /** Applies `seed` to the next database that is opened, before its caller reads it. */
+  seedNextDatabase: (seed: DatabaseSeed) => void;
   /** Resolves when every commit so far would survive a reload. */
   waitUntilPersisted: () => Promise<unknown>;
 }
@@ -34,27 +43,43 @@ function openConnection({ oo1, capi, wasm }: Sqlite3Static, image?: ArrayBuffer)
   return connection;
 }
 
+function exportImage({ capi }: Sqlite3Static, connection: WasmDatabase): Response {
+  return new Response(new Uint8Array(capi.sqlite3_js_db_export(connection)));
+}
+
 /** Runs SQLite in memory, and copies a database's image to Cache Storage after each burst of writes. */
 export async function createWasmDatabaseFiles(): Promise<WasmDatabaseFiles> {
-  const [sqlite3, images] = await Promise.all([loadSqlite(), caches.open('databases')]);
+  const [sqlite3, images, templates] = await Promise.all([
+    loadSqlite(),
+    caches.open('databases'),
+    caches.open('templates'),
+  ]);
+  let nextSeed: DatabaseSeed | undefined;
   let persisted: Promise<unknown> = Promise.resolve();
 
   async function openDatabase(fileName: string): Promise<DatabaseConnection> {
     if (previewState.hasOpenFault) throw new Error(`SQLITE_CANTOPEN: unable to open ${fileName}`);
     await persisted;
     const storedImage = await images.match(`/${fileName}`);
-    const connection = openConnection(sqlite3, await storedImage?.arrayBuffer());
+    const seed = nextSeed;
+    nextSeed = undefined;
+    const initialImage = storedImage ?? (seed && (await templates.match(`/${seed.templateKey}`)));
+    const connection = openConnection(sqlite3, await initialImage?.arrayBuffer());
 
-    let persistedChangeCount = 0;
+    let persistedChangeCount = storedImage ? 0 : null;
     const persistImage = debounce(() => {
       if (connection.changes(true) === persistedChangeCount) return;
       persistedChangeCount = connection.changes(true);
-      const image = new Uint8Array(sqlite3.capi.sqlite3_js_db_export(connection));
-      persisted = persisted.then(() => images.put(`/${fileName}`, new Response(image)));
+      const image = exportImage(sqlite3, connection);
+      persisted = persisted.then(() => images.put(`/${fileName}`, image));
     });
 
+    const database = drizzle(createWasmClient(connection, persistImage));
+    seed?.writeRecords(database);
+    if (seed && !initialImage) await templates.put(`/${seed.templateKey}`, exportImage(sqlite3, connection));
+
     return {
-      database: drizzle(createWasmClient(connection, persistImage)),
+      database,
       close: () => {
         persistImage.flush();
         connection.close();
@@ -71,6 +96,9 @@ export async function createWasmDatabaseFiles(): Promise<WasmDatabaseFiles> {
     delete: async (fileName) => {
       await persisted;
       await images.delete(`/${fileName}`);
+    },
+    seedNextDatabase: (seed) => {
+      nextSeed = seed;
     },
     waitUntilPersisted: () => persisted,
   };

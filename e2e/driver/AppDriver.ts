@@ -1,9 +1,10 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { RootRoutes, TabRoutes } from '@/app/routes';
 import type { LaunchOptions, RecordInput } from '@/dev/preview/bridge';
 import type { PreviewOutput } from '@/dev/preview/outputs';
 import type { PreviewState } from '@/dev/preview/state';
+import { apiStubs, type ApiStub } from '@/e2e/driver/previewServer';
 import { waitUntilIdle } from '@/e2e/driver/waitUntilIdle';
 import { getLocalizer } from '@/i18n/localizer';
 
@@ -12,9 +13,6 @@ export const TODAY = '2026-11-18';
 const NOW = `${TODAY}T10:00:00+05:30`;
 
 export const CONTROL_SELECTOR = `button, a[href], input, textarea, ${['button', 'checkbox', 'combobox', 'link', 'menuitem', 'option', 'radio', 'switch', 'tab'].map((role) => `[role=${role}]`).join(', ')}`;
-
-/** `pending` never answers. */
-export type ApiStub = { status?: number; json?: unknown } | 'pending';
 
 export interface OpenOptions extends LaunchOptions {
   /** Responses by API path. Without `apiBaseUrl`, any other request fails as a network error. */
@@ -42,9 +40,8 @@ export class AppDriver {
     apiBaseUrl = `${this.previewUrl}/api`,
   }: OpenOptions = {}) {
     ({ t: this.t, format: this.format } = getLocalizer(language));
-    await this.page.route(`${this.previewUrl}/api/**`, (route) => route.abort());
     await this.page.routeWebSocket('**/api/sync/changes', () => undefined);
-    for (const [apiPath, stub] of Object.entries(api)) await this.stubApi(apiPath, stub);
+    for (const [apiPath, stub] of Object.entries(api)) this.stubApi(apiPath, stub);
     this.launchOptions = { language, apiBaseUrl, phone: { now: NOW, ...phone } };
     await this.launch({ ...this.launchOptions, ledger, storage });
   }
@@ -56,10 +53,8 @@ export class AppDriver {
     await this.launch(this.launchOptions);
   }
 
-  async stubApi(apiPath: string, stub: ApiStub) {
-    await this.page.route(`${this.previewUrl}/api${apiPath}*`, async (route) => {
-      if (stub !== 'pending') await route.fulfill(stub);
-    });
+  stubApi(apiPath: string, stub: ApiStub) {
+    apiStubs.set(apiPath, stub);
   }
 
   async navigate<Name extends keyof RootRoutes>(name: Name, params?: RootRoutes[Name]) {
@@ -129,6 +124,8 @@ export class AppDriver {
 
   private async launch(options: LaunchOptions) {
     await this.page.goto(`${this.previewUrl}/?launch=${encodeURIComponent(JSON.stringify(options))}`);
-    await expect(this.page.locator('#root')).toContainText(/\S/, { timeout: 60_000 });
+    await this.page.waitForFunction(() => document.getElementById('root')?.textContent, null, {
+      timeout: 45_000,
+    });
   }
 }

@@ -1,31 +1,50 @@
-import { once } from 'node:events';
-import { existsSync } from 'node:fs';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import path from 'node:path';
-
-import { test as baseTest } from '@playwright/test';
-import sirv from 'sirv';
+import { test as baseTest, type Page } from '@playwright/test';
 
 import { AppDriver } from '@/e2e/driver/AppDriver';
-
-const EXPORT_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
+import { apiStubs, startPreviewServer } from '@/e2e/driver/previewServer';
 
 export { expect } from '@playwright/test';
 
-export const test = baseTest.extend<{ app: AppDriver }, { previewUrl: string }>({
+/** Stops the app, and erases everything that the previous test left. */
+async function resetPreview(page: Page, previewUrl: string) {
+  await page.goto(`${previewUrl}/blank`);
+  await page.evaluate(async () => {
+    localStorage.clear();
+    await Promise.all([caches.delete('databases'), caches.delete('photos')]);
+  });
+  await Promise.all([
+    page.mouse.up(),
+    page.unrouteAll(),
+    page.clearConsoleMessages(),
+    page.clearPageErrors(),
+  ]);
+  apiStubs.clear();
+}
+
+export const test = baseTest.extend<{ app: AppDriver }, { previewUrl: string; previewPage: Page }>({
   previewUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
-      if (!existsSync(EXPORT_DIRECTORY)) {
-        throw new Error(`${EXPORT_DIRECTORY} does not exist. Run "npm run export:preview".`);
-      }
-      const server = createServer(sirv(EXPORT_DIRECTORY, { maxAge: 3_600 })).listen(0, '127.0.0.1');
-      await once(server, 'listening');
-      await provide(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+      const server = await startPreviewServer();
+      await provide(server.url);
       server.close();
     },
     { scope: 'worker' },
   ],
+  // A worker's tests share one page, because Chromium compiles the bundle again for each new one.
+  previewPage: [
+    async ({ browser }, provide, { project }) => {
+      const { actionTimeout = 0, contextOptions, timezoneId, viewport } = project.use;
+      const page = await browser.newPage({ ...contextOptions, timezoneId, viewport });
+      page.setDefaultTimeout(actionTimeout);
+      page.setDefaultNavigationTimeout(project.timeout);
+      await provide(page);
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+  page: async ({ previewPage, previewUrl }, provide) => {
+    await resetPreview(previewPage, previewUrl);
+    await provide(previewPage);
+  },
   app: async ({ page, previewUrl }, provide) => provide(new AppDriver(page, previewUrl)),
 });

@@ -24,7 +24,7 @@ export async function signIn(app: AppDriver, phone?: string) {
 
 /** Restarts the open app as signed in and fully backed up, with no server. */
 export async function restartSignedIn(app: AppDriver) {
-  await app.stubApi('/sync/pull', SIGN_IN_STUBS['/sync/pull']);
+  app.stubApi('/sync/pull', SIGN_IN_STUBS['/sync/pull']);
   await app.page.route('**/api/sync/push', (route) =>
     route.fulfill(acceptAllRecords({ body: route.request().postData() ?? '' })),
   );
