@@ -27,6 +27,13 @@ type recordRow struct {
 
 func (recordRow) TableName() string { return "records" }
 
+// selectRecordsByIDSQL forces one primary key lookup per id. For id = ANY(...) with many ids, the planner assumes an
+// average owner and scans the whole ledger.
+const selectRecordsByIDSQL = `
+SELECT stored.*
+FROM unnest(?::uuid[]) AS requested (id),
+    LATERAL (SELECT * FROM records WHERE owner_id = ? AND id = requested.id LIMIT 1) AS stored`
+
 // upsertRecordsSQL takes the rows as one JSON array, so that one prepared statement serves every batch size.
 const upsertRecordsSQL = `
 WITH updated_owner AS (
@@ -84,7 +91,7 @@ func loadOwnerState(tx *gorm.DB, ownerID string) (recordsync.OwnerState, error) 
 
 func loadRecordsByID(tx *gorm.DB, ownerID string, recordIDs []string) (map[string]recordsync.Record, error) {
 	var rows []recordRow
-	if err := tx.Where("owner_id = ? AND id = ANY(?::uuid[])", ownerID, newArray(recordIDs)).Find(&rows).Error; err != nil {
+	if err := tx.Raw(selectRecordsByIDSQL, newArray(recordIDs), ownerID).Scan(&rows).Error; err != nil {
 		return nil, err
 	}
 	records := make(map[string]recordsync.Record, len(rows))

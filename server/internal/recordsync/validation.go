@@ -1,10 +1,12 @@
 package recordsync
 
 import (
-	"encoding/json"
 	"fmt"
 	"strings"
 	"time"
+
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 
 	"halbahi/server/internal/api"
 )
@@ -56,12 +58,12 @@ func parseTimestamp(field, text string) (time.Time, *api.APIError) {
 
 // normalizePayload validates rawPayload and encodes it again. The round trip removes what jsonb refuses: a lone
 // surrogate or invalid UTF-8 becomes U+FFFD, and every number becomes a float64.
-func normalizePayload(entityType string, rawPayload json.RawMessage) (json.RawMessage, *api.APIError) {
+func normalizePayload(entityType string, rawPayload []byte) ([]byte, *api.APIError) {
 	if len(rawPayload) > maxPayloadBytes {
 		return nil, newRejection("payload", fmt.Sprintf("exceeds %d bytes", maxPayloadBytes))
 	}
 	var payload map[string]any
-	if err := json.Unmarshal(rawPayload, &payload); err != nil {
+	if err := json.Unmarshal(rawPayload, &payload, jsontext.AllowInvalidUTF8(true)); err != nil {
 		return nil, newRejection("payload", "contains a number outside the float64 range")
 	}
 	if rejection := validatePayload(entityType, payload); rejection != nil {

@@ -126,3 +126,11 @@ func TestUnknownPayloadFieldIsKept(t *testing.T) {
 
 	assert.JSONEq(t, string(session.Payload), string(client.PullAllRecords()[0].Payload))
 }
+
+func TestHalfOfAnEmojiIsStoredAsAReplacementCharacter(t *testing.T) {
+	client := testserver.Start(t).SignIn(testserver.OwnerPhone)
+
+	client.PushRecord(apiclient.NewRecord(api.EntityTypeFarmer, `{"name":"Ram\ud83d","archived":false}`))
+
+	requireOnlyFarmer(t, "Ram\ufffd", client)
+}
