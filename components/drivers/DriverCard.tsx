@@ -37,7 +37,7 @@ export function DriverCard({ driver }: { driver: DriverBalance }): ReactElement 
                 tone={BALANCE_TONES[state]}
                 label={format.rupees(Math.abs(balancePaise))}
               />
-              <AppText variant="caption" className="px-2.5 text-right">
+              <AppText variant="caption" className="text-right">
                 {t(`drivers.balance.${state}`)}
               </AppText>
             </>
