@@ -2,10 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import { ACCOUNT_SCREENS, type AccountRoutes } from '@/components/account/routes';
 import { ASSISTANT_SCREENS, type AssistantRoutes } from '@/components/assistant/routes';
+import { BACKUP_SCREENS, type BackupRoutes } from '@/components/backup/routes';
 import { CONTRACT_SCREENS, type ContractRoutes } from '@/components/contracts/routes';
 import { CREDIT_SCREENS, type CreditRoutes } from '@/components/credit/routes';
 import { DRIVER_SCREENS, type DriverRoutes } from '@/components/drivers/routes';
 import { EXPENSE_SCREENS, type ExpenseRoutes } from '@/components/expenses/routes';
+import { FARMER_IMPORT_SCREENS, type FarmerImportRoutes } from '@/components/farmerImport/routes';
 import { FARMER_SCREENS, type FarmerRoutes } from '@/components/farmers/routes';
 import { FLEET_SCREENS, type FleetRoutes } from '@/components/fleet/routes';
 import { FUEL_SCREENS, type FuelRoutes } from '@/components/fuel/routes';
@@ -31,7 +33,9 @@ export type TabRoutes = {
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & OnboardingRoutes &
   SettingsRoutes &
   AccountRoutes &
+  BackupRoutes &
   FarmerRoutes &
+  FarmerImportRoutes &
   PaymentRoutes &
   StatementRoutes &
   ReminderRoutes &
@@ -60,7 +64,9 @@ declare global {
 export const STACK_SCREENS = {
   ...SETTINGS_SCREENS,
   ...ACCOUNT_SCREENS,
+  ...BACKUP_SCREENS,
   ...FARMER_SCREENS,
+  ...FARMER_IMPORT_SCREENS,
   ...PAYMENT_SCREENS,
   ...STATEMENT_SCREENS,
   ...REMINDER_SCREENS,

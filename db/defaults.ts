@@ -15,16 +15,21 @@ const DEFAULT_UNITS: Record<(typeof BUILT_IN_IMPLEMENT_KINDS)[number], Unit> = {
   baler: 'bale',
 };
 
-const EPOCH = new Date(0).toISOString();
+/** A default record keeps this `createdAt` for ever, and this `updatedAt` until its first edit. */
+export const DEFAULT_TIMESTAMP = new Date(0).toISOString();
 
 /** `synced` at version 0: a default is never pushed, and a pull replaces it with the account's edited copy. */
 const DEFAULT_METADATA: Omit<RecordMetadata, 'id'> = {
-  createdAt: EPOCH,
-  updatedAt: EPOCH,
+  createdAt: DEFAULT_TIMESTAMP,
+  updatedAt: DEFAULT_TIMESTAMP,
   deleted: false,
   syncState: 'synced',
   version: 0,
 };
+
+export function isUntouchedDefault({ syncState, version }: RecordMetadata): boolean {
+  return syncState === 'synced' && version === 0;
+}
 
 /** Inserts the profile and the built-in implements where they are missing. */
 export function insertDefaultRecords(database: Database): void {

@@ -8,6 +8,7 @@ import {
   type SyncRecord,
   type VersionedSyncRecord,
 } from '@/db/syncRecords';
+import { isRepeatedImport } from '@/sync/repeatedImport';
 
 /** Two versions of one record, edited without knowledge of each other. */
 export interface Conflict {
@@ -75,6 +76,10 @@ export function storeConflict(ledger: Ledger, serverRecord: VersionedSyncRecord)
   const conflict = mergeFirstProfile({ local: localRecord, server: serverRecord });
   if (serializeContent(conflict.local) === serializeContent(conflict.server)) {
     resolveConflict(ledger, conflict, 'local');
+    return;
+  }
+  if (isRepeatedImport(localRecord, serverRecord)) {
+    resolveConflict(ledger, conflict, 'server');
     return;
   }
   const { id, entityType } = serverRecord;

@@ -12,7 +12,6 @@ import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
-import { useConfirmation } from '@/components/common/overlay/DialogProvider';
 import { TextButton } from '@/components/common/TextButton';
 import { FarmerIdentityFields } from '@/components/farmers/FarmerIdentityFields';
 import {
@@ -21,33 +20,13 @@ import {
   type FarmerFormOutput,
   type FarmerIdentity,
 } from '@/components/farmers/farmerSchema';
-import { findDuplicateWarning } from '@/components/farmers/findDuplicateWarning';
+import { saveNewFarmer } from '@/components/farmers/saveNewFarmer';
 import { useContactPicker } from '@/components/farmers/useContactPicker';
+import { useDuplicateConfirmation } from '@/components/farmers/useDuplicateConfirmation';
 import { updateRecord } from '@/db/records';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
-import { saveFarmer } from '@/db/repositories/farmers';
-import { saveAdjustment } from '@/db/repositories/payments';
-import { runWrite } from '@/db/write';
 import type { Farmer } from '@/domain/entities';
 import { parsePhone } from '@/domain/phone';
-
-/** Returns a function that resolves with whether to save `identity`, asking first when it resembles another farmer. */
-function useDuplicateConfirmation(): (identity: FarmerIdentity, farmerId?: string) => Promise<boolean> {
-  const { t } = useLocalizer();
-  const ledger = useLedger();
-  const requestConfirmation = useConfirmation();
-  return async (identity, farmerId) => {
-    const warning = findDuplicateWarning(ledger, identity, t, farmerId);
-    return (
-      !warning ||
-      requestConfirmation({
-        ...warning,
-        icon: 'account-multiple-outline',
-        confirmLabel: t('farmers.duplicate.confirm'),
-      })
-    );
-  };
-}
 
 function NewFarmerForm(): ReactElement {
   const { t } = useLocalizer();
@@ -65,23 +44,9 @@ function NewFarmerForm(): ReactElement {
     });
   });
 
-  async function createFarmer({
-    openingDuePaise,
-    openingDueDate,
-    ...identity
-  }: FarmerFormOutput): Promise<SaveResult | null> {
-    if (!(await confirmIdentity(identity))) return null;
-    const farmerId = runWrite(ledger, () => {
-      const { id } = saveFarmer(ledger, { ...identity, archived: false });
-      if (openingDuePaise)
-        saveAdjustment(ledger, {
-          farmerId: id,
-          kind: 'opening_due',
-          amountPaise: openingDuePaise,
-          date: openingDueDate,
-        });
-      return id;
-    });
+  async function createFarmer(output: FarmerFormOutput): Promise<SaveResult | null> {
+    if (!(await confirmIdentity(output))) return null;
+    const farmerId = saveNewFarmer(ledger, output);
     return { leaveScreen: () => navigation.dispatch(StackActions.replace('FarmerLedger', { farmerId })) };
   }
 

@@ -17,7 +17,7 @@ interface FarmerIdentityFieldsProps {
 }
 
 /** Offers the known villages, so that each keeps one spelling in filters and the collection list. */
-function VillageSuggestions({ form }: FarmerIdentityFieldsProps): ReactElement | null {
+export function VillageSuggestions({ form }: FarmerIdentityFieldsProps): ReactElement | null {
   const { data: villages = [] } = useVillages();
   const typedVillage = useWatch({ control: form.control, name: 'village' });
   const suggestions = villages

@@ -14,6 +14,7 @@ import { SearchBox } from '@/components/common/SearchBox';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { NoResultsState } from '@/components/common/states/NoResultsState';
+import { ImportButtons } from '@/components/farmerImport/ImportButtons';
 import { FarmerRow } from '@/components/farmers/FarmerRow';
 import { useFarmerCounts, useFarmerList } from '@/components/farmers/queries';
 import { VillageFilter } from '@/components/farmers/VillageFilter';
@@ -72,7 +73,9 @@ export function FarmersScreen(): ReactElement {
             title={t('farmers.empty.title')}
             message={t('farmers.empty.message')}
             action={addAction}
-          />
+          >
+            <ImportButtons />
+          </EmptyState>
         </ScrollBody>
       </Screen>
     );

@@ -1,9 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useAccountManager } from '@/components/account/useAccountManager';
 import { useServices } from '@/components/common/hooks/useServices';
+import { loadPhotoUri } from '@/sync/photos/transferPhoto';
 
-/** The data is `null` while the photo is not on this phone. */
+/** The data is `null` when the photo is not on this phone and cannot be downloaded. */
 export function usePhotoUri(photoId: string): UseQueryResult<string | null> {
-  const { photos } = useServices();
-  return useQuery({ queryKey: ['photoUri', photoId], queryFn: () => photos.findPhotoUri(photoId) });
+  const services = useServices();
+  const accountManager = useAccountManager();
+  return useQuery({
+    queryKey: ['photoUri', photoId],
+    queryFn: () => loadPhotoUri(services, accountManager.getToken(), photoId),
+  });
 }

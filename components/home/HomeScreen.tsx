@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { SafeScreen } from '@/components/common/SafeScreen';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { QueryView } from '@/components/common/states/QueryView';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactElement {
             <RunningTimerBanner />
             <KeptTranscriptsBanner />
             <HomeActions />
+            <BackupPrompt />
             <MonthFigures range={summary.monthRange} totals={summary.monthTotals} />
             {!summary.hasFarmers && <FirstSessionCard />}
             <TodayReminders />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AccountSettingsSection } from '@/components/account/AccountSettingsSection';
+import { DataSettingsSection } from '@/components/backup/DataSettingsSection';
 import { AppText } from '@/components/common/AppText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useServices } from '@/components/common/hooks/useServices';
@@ -55,6 +56,7 @@ export function SettingsScreen(): ReactElement {
                 onPress={() => navigate('LanguageSettings')}
               />
             </View>
+            <DataSettingsSection />
             <AccountSettingsSection />
             <AppText variant="caption" className="mt-2 text-center">
               {t('settings.version', { version: device.appVersion })}

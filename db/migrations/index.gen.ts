@@ -107,4 +107,16 @@ export const MIGRATIONS: string[][] = [
     'CREATE TRIGGER session_search_keys_insert AFTER INSERT ON session_search_keys BEGIN\n  INSERT INTO session_search_keys_fts (rowid, keys) VALUES (new.row_id, new.keys);\nEND;',
     "CREATE TRIGGER session_search_keys_delete AFTER DELETE ON session_search_keys BEGIN\n  INSERT INTO session_search_keys_fts (session_search_keys_fts, rowid, keys) VALUES ('delete', old.row_id, old.keys);\nEND;",
   ],
+  [
+    'CREATE TABLE `synced_photos` (\n\t`photo_id` text PRIMARY KEY NOT NULL\n);',
+    'CREATE INDEX `driver_entries_deleted` ON `driver_entries` (`updated_at`,`id`) WHERE deleted = 1;',
+    'CREATE INDEX `expenses_deleted` ON `expenses` (`updated_at`,`id`) WHERE deleted = 1;',
+    'CREATE INDEX `shift_settlements_deleted` ON `shift_settlements` (`updated_at`,`id`) WHERE deleted = 1;',
+    'CREATE INDEX `farmer_adjustments_deleted` ON `farmer_adjustments` (`updated_at`,`id`) WHERE deleted = 1;',
+    'CREATE INDEX `farmers_deleted` ON `farmers` (`updated_at`,`id`) WHERE deleted = 1;',
+    'CREATE INDEX `payments_deleted` ON `payments` (`updated_at`,`id`) WHERE deleted = 1;',
+    'CREATE INDEX `work_sessions_deleted` ON `work_sessions` (`updated_at`,`id`) WHERE deleted = 1;',
+    'CREATE INDEX `fuel_fills_deleted` ON `fuel_fills` (`updated_at`,`id`) WHERE deleted = 1;',
+    'CREATE INDEX `fuel_fills_photo` ON `fuel_fills` (`date`,`photo_id`) WHERE photo_id is not null;',
+  ],
 ];

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, notInArray, or, type SQL } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
 import {
@@ -67,6 +67,18 @@ export function listWriteOffEntries(
 ): Page<AccountEntryDetails> {
   const condition = and(
     eq(accountEntries.kind, 'write_off'),
+    filterByRange(accountEntries.date, request.range),
+  );
+  return listAccountEntries(ledger, condition, request);
+}
+
+/** Lists the entries of `range` that are neither sessions nor receipts: contract bills and adjustments. */
+export function listOtherAccountEntries(
+  ledger: Ledger,
+  request: PageRequest & { range: DateRange },
+): Page<AccountEntryDetails> {
+  const condition = and(
+    notInArray(accountEntries.kind, ['session', ...RECEIPT_KINDS]),
     filterByRange(accountEntries.date, request.range),
   );
   return listAccountEntries(ledger, condition, request);

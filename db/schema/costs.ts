@@ -7,7 +7,7 @@ import {
   type ExpenseLine,
 } from '@/domain/entities';
 
-import { IS_PENDING, metadataColumns } from './metadata';
+import { IS_DELETED, IS_PENDING, metadataColumns } from './metadata';
 
 export const drivers = sqliteTable(
   'drivers',
@@ -35,6 +35,7 @@ export const expenses = sqliteTable(
   },
   (table) => [
     index('expenses_pending').on(table.id).where(IS_PENDING),
+    index('expenses_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('expenses_date').on(table.date),
   ],
 );
@@ -53,6 +54,7 @@ export const shiftSettlements = sqliteTable(
   },
   (table) => [
     index('shift_settlements_pending').on(table.id).where(IS_PENDING),
+    index('shift_settlements_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('shift_settlements_driver').on(table.driverId, table.date),
   ],
 );
@@ -70,6 +72,7 @@ export const driverEntries = sqliteTable(
   },
   (table) => [
     index('driver_entries_pending').on(table.id).where(IS_PENDING),
+    index('driver_entries_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('driver_entries_driver').on(table.driverId, table.date),
   ],
 );

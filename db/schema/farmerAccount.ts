@@ -2,7 +2,7 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { ADJUSTMENT_KINDS, PAYMENT_MODES, SESSION_SOURCES, UNITS } from '@/domain/entities';
 
-import { IS_PENDING, metadataColumns } from './metadata';
+import { IS_DELETED, IS_PENDING, metadataColumns } from './metadata';
 
 export const farmers = sqliteTable(
   'farmers',
@@ -17,6 +17,7 @@ export const farmers = sqliteTable(
   },
   (table) => [
     index('farmers_pending').on(table.id).where(IS_PENDING),
+    index('farmers_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('farmers_village').on(table.village),
     index('farmers_phone').on(table.phone),
   ],
@@ -42,6 +43,7 @@ export const workSessions = sqliteTable(
   },
   (table) => [
     index('work_sessions_pending').on(table.id).where(IS_PENDING),
+    index('work_sessions_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('work_sessions_order').on(table.date, table.createdAt, table.id),
     index('work_sessions_farmer').on(table.farmerId, table.date),
     index('work_sessions_tractor').on(table.tractorId, table.date),
@@ -65,6 +67,7 @@ export const payments = sqliteTable(
   },
   (table) => [
     index('payments_pending').on(table.id).where(IS_PENDING),
+    index('payments_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('payments_farmer').on(table.farmerId, table.date),
     index('payments_date').on(table.date),
     index('payments_contract').on(table.contractId),
@@ -83,6 +86,7 @@ export const farmerAdjustments = sqliteTable(
   },
   (table) => [
     index('farmer_adjustments_pending').on(table.id).where(IS_PENDING),
+    index('farmer_adjustments_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('farmer_adjustments_farmer').on(table.farmerId, table.date),
   ],
 );

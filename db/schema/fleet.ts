@@ -1,8 +1,9 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { IMPLEMENT_KINDS, MAINTENANCE_TYPES, UNITS } from '@/domain/entities';
 
-import { IS_PENDING, metadataColumns } from './metadata';
+import { IS_DELETED, IS_PENDING, metadataColumns } from './metadata';
 
 export const tractors = sqliteTable(
   'tractors',
@@ -50,8 +51,12 @@ export const fuelFills = sqliteTable(
   },
   (table) => [
     index('fuel_fills_pending').on(table.id).where(IS_PENDING),
+    index('fuel_fills_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('fuel_fills_order').on(table.date, table.createdAt, table.id),
     index('fuel_fills_tractor').on(table.tractorId, table.date, table.createdAt, table.id),
+    index('fuel_fills_photo')
+      .on(table.date, table.photoId)
+      .where(sql`photo_id is not null`),
     index('fuel_fills_payment').on(table.paymentId),
     index('fuel_fills_new_meter').on(table.isNewMeter),
   ],

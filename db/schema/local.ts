@@ -26,3 +26,8 @@ export const staleAggregates = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.kind, table.key] })],
 );
+
+/** The photos that need no further background transfer. See `sync/photos/photoSync.ts`. */
+export const syncedPhotos = sqliteTable('synced_photos', {
+  photoId: text('photo_id').primaryKey(),
+});

@@ -15,3 +15,6 @@ export const metadataColumns = {
 
 /** The condition of each table's partial index, which is its push queue. */
 export const IS_PENDING = sql`sync_state = 'pending'`;
+
+/** The condition of the partial index through which "Recently deleted" reads each large table. */
+export const IS_DELETED = sql`deleted = 1`;

@@ -83,11 +83,10 @@ export const previewPhotos: Photos = {
   },
   uploadPhoto: async ({ photoId, url, headers }) => {
     const photo = await caches.match(`/${photoId}`, { cacheName: PHOTO_CACHE_NAME });
-    const response = await fetch(url, {
-      method: 'PUT',
-      headers: { ...headers, 'Content-Type': 'image/jpeg' },
-      body: await photo?.blob(),
-    });
+    if (!photo) throw new Error(`Photo ${photoId} is not stored`);
+    const body = new FormData();
+    body.append('image', await photo.blob(), `${photoId}.jpg`);
+    const response = await fetch(url, { method: 'PUT', headers, body });
     return response.status;
   },
   downloadPhoto: async ({ photoId, url, headers }) => storePhoto(photoId, await fetch(url, { headers })),

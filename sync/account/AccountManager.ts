@@ -27,6 +27,7 @@ import {
   selectUnownedFile,
 } from '@/sync/account/selectLedgerFile';
 import { startSyncEngine, type SyncEngine, type SyncServices } from '@/sync/engine';
+import { startPhotoSync } from '@/sync/photos/photoSync';
 import { INITIAL_SYNC_STATUS, type SyncStatus } from '@/sync/status';
 
 export type AccountServices = LedgerFileServices &
@@ -49,6 +50,7 @@ export class AccountManager {
   private readonly unsubscribeFromForeground: Unsubscribe;
   private credentials: Credentials | null = null;
   private engine: SyncEngine | null = null;
+  private stopPhotoSync: Unsubscribe | null = null;
 
   private constructor(
     private readonly services: AccountServices,
@@ -148,17 +150,20 @@ export class AccountManager {
 
   private startSync(credentials: Credentials): void {
     this.credentials = credentials;
-    this.engine = startSyncEngine({
+    const options = {
       services: this.services,
       ledger: this.file.ledger,
       client: this.client,
       getToken: () => this.getToken(),
-      onStatusChange: this.listeners.onSyncStatusChange,
-    });
+    };
+    this.engine = startSyncEngine({ ...options, onStatusChange: this.listeners.onSyncStatusChange });
+    this.stopPhotoSync = startPhotoSync(options);
   }
 
   private async stopSync(): Promise<void> {
     this.credentials = null;
+    this.stopPhotoSync?.();
+    this.stopPhotoSync = null;
     await this.engine?.stop();
     this.engine = null;
   }

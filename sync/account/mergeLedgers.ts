@@ -1,15 +1,12 @@
+import { isUntouchedDefault } from '@/db/defaults';
 import type { Ledger } from '@/db/ledger';
 import { findStoredRecords, runWrite, upsertRecords } from '@/db/records';
 import { localValues } from '@/db/schema';
 import { convertToLedgerRecord, convertToSyncRecord, type SyncRecord } from '@/db/syncRecords';
-import type { EntityType, RecordMetadata } from '@/domain/entities';
+import type { EntityType } from '@/domain/entities';
 import { storeConflict } from '@/sync/conflicts';
 import { readPendingBatches } from '@/sync/pendingBatches';
 import { groupByEntityType } from '@/sync/serverRecords';
-
-function isUntouchedDefault({ syncState, version }: RecordMetadata): boolean {
-  return syncState === 'synced' && version === 0;
-}
 
 function copyRecords(target: Ledger, entityType: EntityType, records: readonly SyncRecord[]): void {
   const replacedRecords = findStoredRecords(

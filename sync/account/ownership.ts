@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Ledger } from '@/db/ledger';
 import { defineLocalValue, getLocalValue, OWNER_ID, setLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { runWrite } from '@/db/records';
+import { resetSyncedPhotos } from '@/db/repositories/photos';
 import { resetRecordVersions } from '@/db/repositories/syncQueue';
 import { LAST_SYNCED_AT } from '@/sync/status';
 
@@ -31,6 +32,7 @@ export function assignOwner(ledger: Ledger, { ownerId, phone }: Owner): void {
 export function detachLedger(ledger: Ledger): void {
   runWrite(ledger, () => {
     resetRecordVersions(ledger);
+    resetSyncedPhotos(ledger);
     for (const localValue of [OWNER_ID, OWNER_PHONE, SYNC_CURSOR, LAST_SYNCED_AT]) {
       setLocalValue(ledger, localValue, null);
     }

@@ -1,0 +1,88 @@
+import { type FarmerCsvError, parseRow, type RowOptions } from '@/documents/farmerTable/parseRow';
+import { type FarmerTable, readFarmerTable } from '@/documents/farmerTable/readFarmerTable';
+import { mapInBatches, type ProgressListener } from '@/domain/batches';
+import { removeDuplicates } from '@/domain/collections';
+import { buildIdentityKey, type ImportedFarmer } from '@/domain/importedFarmer';
+import type { Language } from '@/domain/language';
+
+/** A file may be imported only if `errors` is empty. */
+export interface FarmerCsvResult {
+  farmers: ImportedFarmer[];
+  errors: FarmerCsvError[];
+}
+
+type RowOutcome = ImportedFarmer | FarmerCsvError;
+
+function listColumnErrors({ columnIndexes, ambiguousFields, rows }: FarmerTable): FarmerCsvError[] {
+  const missingFields = rows.length > 0 && columnIndexes.name === undefined ? (['name'] as const) : [];
+  return removeDuplicates([...missingFields, ...ambiguousFields]).map((field) => ({
+    reason: 'columnNotChosen',
+    rowNumber: null,
+    field,
+  }));
+}
+
+function listDataRowIndexes({ rows, firstRowIndex, hasHeader }: FarmerTable): number[] {
+  return [...rows.keys()].slice(hasHeader ? firstRowIndex + 1 : firstRowIndex);
+}
+
+/** Returns a function that must receive the rows in order: it compares each one with those before it. */
+function createRowReader(table: FarmerTable, options: RowOptions): (rowIndex: number) => RowOutcome[] {
+  const rowNumbersByIdentity = new Map<string, number>();
+  let totalPaise = 0;
+
+  function checkFarmer(farmer: ImportedFarmer, rowNumber: number): RowOutcome {
+    totalPaise += farmer.openingDuePaise;
+    const identityKey = buildIdentityKey(farmer);
+    const otherRowNumber = rowNumbersByIdentity.get(identityKey);
+    if (otherRowNumber !== undefined)
+      return { reason: 'duplicate', rowNumber, value: farmer.name, otherRowNumber };
+    rowNumbersByIdentity.set(identityKey, rowNumber);
+    return farmer;
+  }
+
+  return function readRow(rowIndex) {
+    const row = parseRow(table, rowIndex, options);
+    switch (row.kind) {
+      case 'skipped':
+        return [];
+      case 'invalid':
+        return row.errors;
+      case 'amountOnly':
+        // The sum of the rows above is a total without a label.
+        return row.amountPaise === totalPaise ? [] : [{ reason: 'missingName', rowNumber: rowIndex + 1 }];
+      case 'farmer':
+        return [checkFarmer(row.farmer, rowIndex + 1)];
+    }
+  };
+}
+
+function buildResult(outcomes: RowOutcome[]): FarmerCsvResult {
+  if (outcomes.length === 0) return { farmers: [], errors: [{ reason: 'noFarmers', rowNumber: null }] };
+  return {
+    farmers: outcomes.filter((outcome) => 'name' in outcome),
+    errors: outcomes.filter((outcome) => 'reason' in outcome),
+  };
+}
+
+/** Parses a farmer list with the columns that its headings name. `language` decides the decimal separator. */
+export function parseFarmerCsv(text: string, language: Language): FarmerCsvResult {
+  const table = readFarmerTable(text);
+  const columnErrors = listColumnErrors(table);
+  if (columnErrors.length > 0) return buildResult(columnErrors);
+  return buildResult(listDataRowIndexes(table).flatMap(createRowReader(table, { language })));
+}
+
+/** Like `parseFarmerCsv`, for a table whose columns the user can change, and without blocking the event loop. */
+export async function parseFarmerTable(
+  table: FarmerTable,
+  options: RowOptions,
+  onProgress?: ProgressListener,
+): Promise<FarmerCsvResult> {
+  const columnErrors = listColumnErrors(table);
+  if (columnErrors.length > 0) return buildResult(columnErrors);
+  const readRow = createRowReader(table, options);
+  return buildResult(
+    await mapInBatches(listDataRowIndexes(table), (batch) => batch.flatMap(readRow), onProgress),
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  type CellErrorReason,
+  type CellResult,
+  cleanCell,
+  parseAmountCell,
+  parseDateCell,
+  parsePhoneCell,
+  parseTextCell,
+} from '@/documents/farmerTable/parseCells';
+import type { FarmerTable } from '@/documents/farmerTable/readFarmerTable';
+import { type FarmerField, isTotalLabel } from '@/documents/farmerTable/vocabulary';
+import type { BusinessDate } from '@/domain/dates';
+import type { ImportedFarmer } from '@/domain/importedFarmer';
+import type { Language } from '@/domain/language';
+
+export interface FarmerCsvError {
+  reason:
+    | CellErrorReason
+    | 'noFarmers'
+    | 'columnNotChosen'
+    | 'missingName'
+    | 'duplicate'
+    | 'extraCells'
+    | 'invalidQuote';
+  /** One-based, as a spreadsheet shows it. `null` for an error of the whole file. */
+  rowNumber: number | null;
+  field?: FarmerField;
+  value?: string;
+  /** The earlier row of a `duplicate`. */
+  otherRowNumber?: number;
+}
+
+export interface RowOptions {
+  /** Decides the decimal separator. */
+  language: Language;
+  maximumDate?: BusinessDate;
+}
+
+export type ParsedRow =
+  | { kind: 'skipped' }
+  | { kind: 'invalid'; errors: FarmerCsvError[] }
+  | { kind: 'amountOnly'; amountPaise: number }
+  | { kind: 'farmer'; farmer: ImportedFarmer };
+
+function getCell({ columnIndexes }: FarmerTable, cells: string[], field: FarmerField): string {
+  const columnIndex = columnIndexes[field];
+  return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
+}
+
+/** Matches an empty row, a labelled total, and a header that a printed list repeats on each page. */
+function isLayoutRow(table: FarmerTable, cells: string[]): boolean {
+  const name = getCell(table, cells, 'name');
+  if (name === '') return cells.every((cell) => cell === '') || cells.some(isTotalLabel);
+  const nameHeading = cleanCell(getCell(table, table.rows[table.firstRowIndex] ?? [], 'name'));
+  return isTotalLabel(name) || (table.hasHeader && name === nameHeading);
+}
+
+function parseFields(table: FarmerTable, cells: string[], rowNumber: number, options: RowOptions): ParsedRow {
+  const errors: FarmerCsvError[] = [];
+  function parseField<Value>(
+    field: FarmerField,
+    parseCell: (text: string) => CellResult<Value>,
+  ): Value | null {
+    const text = getCell(table, cells, field);
+    if (text === '') return null;
+    const result = parseCell(text);
+    if ('value' in result) return result.value;
+    errors.push({ reason: result.reason, rowNumber, field, value: text });
+    return null;
+  }
+
+  const name = parseField('name', parseTextCell);
+  const fatherName = parseField('fatherName', parseTextCell);
+  const village = parseField('village', parseTextCell);
+  const phone = parseField('phone', parsePhoneCell);
+  const openingDuePaise = parseField('openingDue', (text) => parseAmountCell(text, options.language)) ?? 0;
+  const dueDate = parseField('dueDate', (text) => parseDateCell(text, options.maximumDate));
+
+  if (errors.length > 0) return { kind: 'invalid', errors };
+  if (name !== null) {
+    const optionalFields = { ...(fatherName && { fatherName }), ...(dueDate && { dueDate }) };
+    return { kind: 'farmer', farmer: { name, village, phone, openingDuePaise, ...optionalFields } };
+  }
+  if (fatherName ?? village ?? phone ?? dueDate)
+    return { kind: 'invalid', errors: [{ reason: 'missingName', rowNumber }] };
+  // Without an amount, the row holds only something that is not imported, such as a serial number.
+  return openingDuePaise > 0 ? { kind: 'amountOnly', amountPaise: openingDuePaise } : { kind: 'skipped' };
+}
+
+export function parseRow(table: FarmerTable, rowIndex: number, options: RowOptions): ParsedRow {
+  const rowNumber = rowIndex + 1;
+  if (table.invalidQuoteRowIndexes.has(rowIndex))
+    return { kind: 'invalid', errors: [{ reason: 'invalidQuote', rowNumber }] };
+
+  const cells = (table.rows[rowIndex] ?? []).map(cleanCell);
+  if (isLayoutRow(table, cells)) return { kind: 'skipped' };
+
+  // An unquoted 1,25,000 would otherwise be read as 1.
+  const extraText = cells.slice(table.rows[table.firstRowIndex]?.length).filter(Boolean).join(',');
+  if (extraText !== '')
+    return { kind: 'invalid', errors: [{ reason: 'extraCells', rowNumber, value: extraText }] };
+  return parseFields(table, cells, rowNumber, options);
+}
