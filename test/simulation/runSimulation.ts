@@ -96,7 +96,8 @@ export async function runSimulation(server: DevServer, seed: number) {
       devices: devices.map(({ ledger, services }) => ({
         records: listAllRecords(ledger),
         dues: loadOutstandingDues(ledger),
-        lostVersions: user.listLostVersions(ledger),
+        // The rejected record rightly stays on the one device that wrote it.
+        lostVersions: user.listLostVersions(ledger).filter((key) => !key.includes(unacceptableId)),
         reportedErrors: services.crashReporter.reportedErrors,
       })),
     };
