@@ -3,23 +3,31 @@ import { existsSync } from 'node:fs';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { text as readText } from 'node:stream/consumers';
 
 import sirv from 'sirv';
 
 const EXPORT_DIRECTORY = path.resolve(__dirname, '../../dev/dist');
 
+interface StubResponse {
+  status?: number;
+  json?: unknown;
+}
+
 /** `pending` never answers. */
-export type ApiStub = { status?: number; json?: unknown } | 'pending';
+export type ApiStub = StubResponse | ((request: { body: string }) => StubResponse) | 'pending';
 
 /** Responses by path below `/api`. A request for any other path there fails as a network error. */
 export const apiStubs = new Map<string, ApiStub>();
 
-function sendStub(response: ServerResponse, stub: ApiStub | undefined) {
+async function sendStub(response: ServerResponse, stub: ApiStub | undefined) {
   if (stub === undefined) {
     response.destroy();
   } else if (stub !== 'pending') {
-    response.writeHead(stub.status ?? 200, { 'Content-Type': 'application/json' });
-    response.end(JSON.stringify(stub.json));
+    const { status = 200, json } =
+      typeof stub === 'function' ? stub({ body: await readText(response.req) }) : stub;
+    response.writeHead(status, { 'Content-Type': 'application/json' });
+    response.end(JSON.stringify(json));
   }
 }
 
@@ -31,7 +39,7 @@ export async function startPreviewServer() {
   const serveExport = sirv(EXPORT_DIRECTORY, { maxAge: 3_600 });
   const server = createServer((request, response) => {
     const apiPath = /^\/api(\/[^?]*)/.exec(request.url ?? '')?.[1];
-    if (apiPath) sendStub(response, apiStubs.get(apiPath));
+    if (apiPath) void sendStub(response, apiStubs.get(apiPath));
     else if (request.url === '/blank') response.writeHead(200, { 'Content-Type': 'text/html' }).end();
     else serveExport(request, response);
   });

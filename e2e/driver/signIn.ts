@@ -25,9 +25,7 @@ export async function signIn(app: AppDriver, phone?: string) {
 /** Restarts the open app as signed in and fully backed up, with no server. */
 export async function restartSignedIn(app: AppDriver) {
   app.stubApi('/sync/pull', SIGN_IN_STUBS['/sync/pull']);
-  await app.page.route('**/api/sync/push', (route) =>
-    route.fulfill(acceptAllRecords({ body: route.request().postData() ?? '' })),
-  );
+  app.stubApi('/sync/push', acceptAllRecords);
   await app.executeSql(
     `insert into local_values values ('ownerId', '"${STUB_OWNER.ownerId}"'), ('ownerPhone', '"${STUB_OWNER.phone}"')`,
   );

@@ -5,7 +5,7 @@ import type { ScreenState } from '@/e2e/catalogue';
 import { type ApiStub, type AppDriver, TODAY } from '@/e2e/driver/AppDriver';
 import { restartSignedIn, SIGN_IN_STUBS, signIn } from '@/e2e/driver/signIn';
 import type { BackupState } from '@/sync/backupState';
-import { buildErrorResponse } from '@/test/server/stubApi';
+import { buildErrorResponse, parsePushedRecords } from '@/test/server/stubApi';
 
 const SESSION = {
   farmerId: DEMO_FARMER_IDS.ramesh,
@@ -47,7 +47,7 @@ async function saveSessionUntil(app: AppDriver, state: BackupState) {
 }
 
 async function showPushOutcome(app: AppDriver, stub: ApiStub, state: BackupState) {
-  await app.stubApi('/sync/push', stub);
+  app.stubApi('/sync/push', stub);
   await saveSessionUntil(app, state);
 }
 
@@ -56,10 +56,11 @@ async function showPushResult(
   state: BackupState,
   buildResult: (record: ApiSchemas['PushRecord']) => object,
 ) {
-  await app.page.route('**/api/sync/push', (route) => {
-    const [record] = route.request().postDataJSON().records;
-    return route.fulfill({ json: { results: [{ id: record.id, ...buildResult(record) }] } });
-  });
+  app.stubApi('/sync/push', (request) => ({
+    json: {
+      results: parsePushedRecords(request).map((record) => ({ id: record.id, ...buildResult(record) })),
+    },
+  }));
   await saveSessionUntil(app, state);
 }
 
@@ -79,7 +80,7 @@ async function openConflict(app: AppDriver, deleted = false) {
 }
 
 async function openDevices(app: AppDriver, stub: ApiStub = { json: { devices: DEVICES } }) {
-  await app.stubApi('/devices', stub);
+  app.stubApi('/devices', stub);
   await app.navigate('Devices');
 }
 
@@ -89,7 +90,7 @@ async function saveSessionOffline(app: AppDriver) {
 }
 
 async function deleteAccount(app: AppDriver, stub: ApiStub = { status: 204 }) {
-  await app.stubApi('/account', stub);
+  app.stubApi('/account', stub);
   await app.navigate('DeleteAccount');
   await app.press(app.t('account.deletion.title'));
   await app.press(app.t('common.delete'));
@@ -136,7 +137,7 @@ export const SCREEN_STATES: ScreenState[] = [
     await deleteAccount(app);
     await app.press(app.t('account.deletion.keep'));
     await app.getText(app.t('account.states.neverBackedUp.title')).waitFor();
-    for (const [apiPath, stub] of Object.entries(SIGN_IN_STUBS)) await app.stubApi(apiPath, stub);
+    for (const [apiPath, stub] of Object.entries(SIGN_IN_STUBS)) app.stubApi(apiPath, stub);
     await app.navigate('SignIn');
     await signIn(app);
   }),
