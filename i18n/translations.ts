@@ -6,6 +6,9 @@ export type Translations = typeof import('./locales/en');
 const TRANSLATION_LOADERS: Partial<Record<Language, () => Translations>> = {
   hi: () => require('./locales/hi'),
   en: () => require('./locales/en'),
+  ta: () => require('./locales/ta'),
+  te: () => require('./locales/te'),
+  kn: () => require('./locales/kn'),
 };
 
 export const TRANSLATED_LANGUAGES = Object.keys(TRANSLATION_LOADERS) as Language[];
