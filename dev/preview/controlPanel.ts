@@ -2,6 +2,14 @@ import { createButton, createElement } from '@/dev/preview/dom';
 import { notificationTaps, presentedNotifications } from '@/dev/preview/notifier';
 import { previewState, updatePreviewState, type PreviewState } from '@/dev/preview/state';
 
+// Fields draw their own focus ring. The transform confines modals, whose position is fixed, to the body.
+const PAGE_CSS = `
+  input, textarea { outline: none }
+  @media (min-width: 768px) {
+    html { display: flex; justify-content: center; overflow: hidden; background: gainsboro }
+    body { width: 390px; transform: translateX(0) }
+  }`;
+
 function createSwitch(label: string, getChanges: (isChecked: boolean) => Partial<PreviewState>): HTMLElement {
   const input = createElement('input', { type: 'checkbox' });
   input.onchange = () => updatePreviewState(getChanges(input.checked));
@@ -42,9 +50,6 @@ export function showControlPanel(onLoadDemo: () => void): void {
       createElement('button', { className, onclick: () => notificationTaps.emit(data) }, `${title}: ${body}`),
     );
   });
-  // Fields draw their own focus ring.
-  document.head.append(createElement('style', {}, 'input, textarea { outline: none }'));
-  document.body.className = 'flex justify-center bg-border';
-  document.getElementById('root')?.classList.add('min-w-0', 'overflow-hidden', 'md:max-w-[390px]');
-  document.body.append(panel);
+  document.head.append(createElement('style', {}, PAGE_CSS));
+  document.body.after(panel);
 }
