@@ -23,6 +23,7 @@ async function resetPreview(page: Page, previewUrl: string) {
 
 export const test = baseTest.extend<{ app: AppDriver }, { previewUrl: string; previewPage: Page }>({
   previewUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const server = await startPreviewServer();
       await provide(server.url);

@@ -1,5 +1,5 @@
 import type { ScreenState } from '@/e2e/catalogue';
-import { AppDriver } from '@/e2e/driver/AppDriver';
+import type { AppDriver } from '@/e2e/driver/AppDriver';
 
 async function typeUpiId(app: AppDriver, upiId: string, buttonLabel: string) {
   await app.navigate('UpiIdForm');
