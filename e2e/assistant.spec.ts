@@ -37,7 +37,7 @@ test('Tesseract reads a photographed bill into the fuel form', async ({ app }) =
   await app.press('Take photo');
 
   await expect(app.getControl('Litres')).toHaveValue('40');
-  await expect(app.getText('₹3,700')).toBeVisible();
+  await expect(app.getControl('Total')).toHaveValue('3700');
 });
 
 test('the advisor answers a typed question, and keeps the answer after a restart', async ({ app }) => {
