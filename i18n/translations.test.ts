@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { listPlaceholders, listTexts, removePluralSuffix } from '@/test/translationTexts';
 
 import { TRANSLATED_LANGUAGES } from './translations';
@@ -17,11 +20,19 @@ const SCRIPTS = {
 };
 /** Names and abbreviations that owners read in Latin letters in every language. */
 const LATIN_TERMS = /\S+@\S+|\b(UPI|ID|QR|PDF|SMS|OTP|HP|CSV|UTF|MB|DSCR|EMI|AI|AM|PM|WhatsApp|Excel)\b/g;
+/** Words, unit symbols and names that Spanish spells as English does. */
+const SHARED_SPANISH_TERMS =
+  /\b(no|total|tractor|acre|bigha|guntha|kanal|quintal|h|min|L|Halbahi|Madhya Pradesh)\b/gi;
 
 const removeFixedParts = (text: string) => text.replace(/\{\{.*?\}\}/g, '').replace(LATIN_TERMS, '');
 
 function findKeys(texts: Record<string, string>, isDefective: (text: string, key: string) => boolean) {
   return Object.keys(texts).filter((key) => isDefective(texts[key], key));
+}
+
+function listPermissionPromptKeys(language: string) {
+  const filePath = path.join(__dirname, 'permissionPrompts', `${language}.json`);
+  return Object.keys(JSON.parse(readFileSync(filePath, 'utf8')).ios).sort();
 }
 
 describe.each(TRANSLATED_LANGUAGES)('%s', (language) => {
@@ -63,4 +74,17 @@ describe.each(TRANSLATED_LANGUAGES)('%s', (language) => {
 
     expect(findKeys(texts, (text) => foreignLetter.test(removeFixedParts(text)))).toEqual([]);
   });
+
+  it('has exactly the English permission prompt keys', () => {
+    expect(listPermissionPromptKeys(language)).toEqual(listPermissionPromptKeys('en'));
+  });
+});
+
+it('leaves no Spanish text in English', () => {
+  const hasTranslatableWord = (text: string) =>
+    /\p{L}/u.test(removeFixedParts(text).replace(SHARED_SPANISH_TERMS, ''));
+  const isUntranslated = (text: string, key: string) =>
+    text === ENGLISH_TEXTS[key] && hasTranslatableWord(text);
+
+  expect(findKeys(listTexts('es'), isUntranslated)).toEqual([]);
 });

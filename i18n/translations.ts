@@ -6,9 +6,11 @@ export type Translations = typeof import('./locales/en');
 const TRANSLATION_LOADERS: Partial<Record<Language, () => Translations>> = {
   hi: () => require('./locales/hi'),
   en: () => require('./locales/en'),
+  bn: () => require('./locales/bn'),
   ta: () => require('./locales/ta'),
   te: () => require('./locales/te'),
   kn: () => require('./locales/kn'),
+  es: () => require('./locales/es'),
 };
 
 export const TRANSLATED_LANGUAGES = Object.keys(TRANSLATION_LOADERS) as Language[];

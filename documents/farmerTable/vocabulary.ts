@@ -46,7 +46,7 @@ export const HEADING_KEYWORDS: [FarmerField, string[]][] = [
   [
     'name',
     splitWords(`name naam नाम नाव નામ ਨਾਮ ਨਾਂ নাম பெயர் పేరు ಹೆಸರು nombre
-      farmer customer party kisan किसान ग्राहक शेतकरी ખેડૂત ਕਿਸਾਨ কৃষক விவசாயி రైతు ರೈತ agricultor cliente`),
+      farmer customer party kisan किसान ग्राहक शेतकरी ખેડૂત ਕਿਸਾਨ কৃষক চাষি চাষী விவசாயி రైతు ರೈತ agricultor cliente`),
   ],
 ];
 
