@@ -23,7 +23,9 @@ function listColumnErrors({ columnIndexes, ambiguousFields, rows }: FarmerTable)
 }
 
 function listDataRowIndexes({ rows, firstRowIndex, hasHeader }: FarmerTable): number[] {
-  return [...rows.keys()].slice(hasHeader ? firstRowIndex + 1 : firstRowIndex);
+  const firstDataIndex = hasHeader ? firstRowIndex + 1 : firstRowIndex;
+  // Excel can append a million empty rows, which must not each take a share of a batch.
+  return [...rows.keys()].filter((rowIndex) => rowIndex >= firstDataIndex && rows[rowIndex]?.some(Boolean));
 }
 
 /** Returns a function that must receive the rows in order: it compares each one with those before it. */

@@ -17,7 +17,7 @@ export function decodeCsvBytes(bytes: Uint8Array): { text: string } | { rejectio
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     // UTF-16 without a byte order mark can be valid UTF-8, with a NUL beside every Latin letter.
-    return text.includes('\0') ? { rejection: 'utf16' } : { text };
+    return text.slice(0, 2).includes('\0') ? { rejection: 'utf16' } : { text };
   } catch {
     return { rejection: 'notUtf8' };
   }

@@ -21,7 +21,7 @@ export type CellErrorReason =
 
 export type CellResult<Value> = { value: Value } | { reason: CellErrorReason };
 
-const BLANK_MARKER = /^(₹? ?[-–—]+|n\/?a|nil|null|none)$/i;
+const BLANK_MARKER = /^(₹? ?[-–—]+|[=*_`.]{3,}|n\/?a|nil|null|none)$/i;
 const TIME_SUFFIX = /[ T]\d{1,2}:\d{2}.*$/;
 /** A numeric month never comes first. */
 const DATE_FORMATS = [
@@ -36,7 +36,7 @@ const DATE_FORMATS = [
 ];
 const EARLIEST_DATE = '1970-01-01';
 
-/** Collapses white space, removes a spreadsheet's text markers (`'98765`, `="98765"`), and blanks `-` and `N/A`. */
+/** Collapses white space, removes a spreadsheet's text markers (`'98765`, `="98765"`), and blanks `-`, `===` and `N/A`. */
 export function cleanCell(cell: string): string {
   const text = cell
     .normalize('NFC')
