@@ -6,6 +6,9 @@ export type Translations = typeof import('./locales/en');
 const TRANSLATION_LOADERS: Partial<Record<Language, () => Translations>> = {
   hi: () => require('./locales/hi'),
   en: () => require('./locales/en'),
+  mr: () => require('./locales/mr'),
+  gu: () => require('./locales/gu'),
+  pa: () => require('./locales/pa'),
   bn: () => require('./locales/bn'),
   ta: () => require('./locales/ta'),
   te: () => require('./locales/te'),
