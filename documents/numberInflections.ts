@@ -2,6 +2,19 @@ import type { Language } from '@/domain/language';
 
 type InflectionRule = readonly [pattern: RegExp, replacement: string];
 
+const GUJARATI_RULES: InflectionRule[] = [
+  // 200 is irregular.
+  [/બે સો /g, 'બસો '],
+];
+
+const PUNJABI_RULES: InflectionRule[] = [
+  // `to-words` has non-standard words for 19, 35, 37 and 59.
+  [/ਉਨੀ/g, 'ਉੱਨੀ'],
+  [/ਪੰਜੱਤੀ/g, 'ਪੈਂਤੀ'],
+  [/ਸੰਤੀ/g, 'ਸੈਂਤੀ'],
+  [/ਉਣੱਠ/g, 'ਉਣਾਹਠ'],
+];
+
 const TAMIL_RULES: InflectionRule[] = [
   // Each multiple of 100 is one word.
   [/ஒன்று நூறு/g, 'நூறு'],
@@ -42,6 +55,8 @@ const SPANISH_RULES: InflectionRule[] = [
 
 /** `to-words` joins uninflected number words in these languages. The rules apply in order. */
 export const INFLECTION_RULES: Partial<Record<Language, InflectionRule[]>> = {
+  gu: GUJARATI_RULES,
+  pa: PUNJABI_RULES,
   ta: TAMIL_RULES,
   te: TELUGU_RULES,
   es: SPANISH_RULES,
