@@ -32,6 +32,27 @@ describe('farmer reminders', () => {
     expect(scheduled[0]).toMatchObject({ kind: 'collection', farmerCount: 4, totalPaise: 400_000 });
   });
 
+  it('merges four reminders of one day at the earliest of their times', () => {
+    const debtors = buildDebtors(4, { daysApart: 0 }).map((debtor, index) => ({
+      ...debtor,
+      reminderAt: toLocalDate('2026-11-20', 11 + index).toISOString(),
+    }));
+    expect(buildNotificationPlan(debtors, [], NOW).scheduled[0]).toMatchObject({
+      kind: 'collection',
+      farmerCount: 4,
+      triggerAt: toLocalDate('2026-11-20', 11),
+    });
+  });
+
+  it('counts a farmer once when a promised time precedes the weekly reminder of that day', () => {
+    const reminderAt = toLocalDate('2026-11-19', 7).toISOString();
+    const debtors = buildDebtors(4, { daysApart: 0 }).map((debtor) => ({ ...debtor, reminderAt }));
+    expect(buildNotificationPlan(debtors, [], NOW).scheduled[0]).toMatchObject({
+      farmerCount: 4,
+      totalPaise: 400_000,
+    });
+  });
+
   it.each([21, 300])('stays within the platform limit for %i overdue farmers', (farmerCount) => {
     const { scheduled } = buildNotificationPlan(buildDebtors(farmerCount, { daysApart: 1 }), [], NOW);
     expect(scheduled.length).toBeLessThanOrEqual(MAX_SCHEDULED_NOTIFICATIONS);

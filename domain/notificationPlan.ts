@@ -1,5 +1,5 @@
-import { groupItems } from './collections';
-import { toLocalDate } from './dates';
+import { groupItems, removeDuplicates } from './collections';
+import { toBusinessDate, toLocalDate } from './dates';
 import type { MaintenanceStatus } from './maintenance';
 import { sumPaise } from './money';
 import {
@@ -11,7 +11,7 @@ import {
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MAX_SCHEDULED_NOTIFICATIONS = 60;
-const MAX_SIMULTANEOUS_FARMER_NOTIFICATIONS = 3;
+const MAX_DAILY_FARMER_NOTIFICATIONS = 3;
 const OCCURRENCES_PER_FARMER = 8;
 const NOTIFIED_STATES = ['due', 'overdue'] as const;
 
@@ -75,32 +75,40 @@ function listOccurrences(debtors: Debtor[], now: Date): Occurrence[] {
   return occurrences;
 }
 
-function buildFarmerReminders(time: number, occurrences: Occurrence[]): ScheduledReminder[] {
-  const debtors = occurrences.flatMap((occurrence) => occurrence.debtors);
-  const timing = {
+function buildFarmerReminders({ time, debtors, repeatIndex }: Occurrence): ScheduledReminder[] {
+  return debtors.map((debtor) => ({
+    id: `farmer:${debtor.id}:${time}`,
+    kind: 'farmer',
+    debtor,
     triggerAt: new Date(time),
-    repeatIndex: Math.min(...occurrences.map(({ repeatIndex }) => repeatIndex)),
-  };
-  if (debtors.length <= MAX_SIMULTANEOUS_FARMER_NOTIFICATIONS) {
-    return debtors.map((debtor) => ({
-      ...timing,
-      id: `farmer:${debtor.id}:${time}`,
-      kind: 'farmer',
-      debtor,
-    }));
-  }
-  const totalPaise = sumPaise(debtors.map(({ balancePaise }) => balancePaise));
+    repeatIndex,
+  }));
+}
+
+/** `occurrences` must share one date. A merged reminder takes the earliest of their times. */
+function buildDailyReminders(occurrences: Occurrence[]): ScheduledReminder[] {
+  // A `reminderAt` before `REMINDER_HOUR` can give one group two occurrences on a date.
+  const debtors = removeDuplicates(occurrences.map((occurrence) => occurrence.debtors)).flat();
+  if (debtors.length <= MAX_DAILY_FARMER_NOTIFICATIONS) return occurrences.flatMap(buildFarmerReminders);
+
+  const earliestTime = Math.min(...occurrences.map(({ time }) => time));
   return [
-    { ...timing, id: `collection:${time}`, kind: 'collection', farmerCount: debtors.length, totalPaise },
+    {
+      id: `collection:${earliestTime}`,
+      kind: 'collection',
+      farmerCount: debtors.length,
+      totalPaise: sumPaise(debtors.map(({ balancePaise }) => balancePaise)),
+      triggerAt: new Date(earliestTime),
+      repeatIndex: Math.min(...occurrences.map(({ repeatIndex }) => repeatIndex)),
+    },
   ];
 }
 
 function listFarmerReminders(debtors: Debtor[], now: Date): ScheduledReminder[] {
   const debtorGroups = [...groupItems(debtors, (debtor) => getScheduleKey(debtor, now)).values()];
   const occurrences = debtorGroups.flatMap((group) => listOccurrences(group, now));
-  return [...groupItems(occurrences, ({ time }) => time)].flatMap(([time, group]) =>
-    buildFarmerReminders(time, group),
-  );
+  const occurrencesByDate = groupItems(occurrences, ({ time }) => toBusinessDate(new Date(time)));
+  return [...occurrencesByDate.values()].flatMap(buildDailyReminders);
 }
 
 function buildMaintenanceReminder(cycle: ServiceCycle, state: (typeof NOTIFIED_STATES)[number]): Reminder {
