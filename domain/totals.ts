@@ -21,7 +21,6 @@ export interface MoneyTotals extends PeriodSums {
   costsPaise: number;
   /** Before loan instalments. */
   netProfitPaise: number;
-  cashFlowPaise: number;
 }
 
 export const EMPTY_SUMS: PeriodSums = {
@@ -46,6 +45,5 @@ export function calculateTotals(sums: PeriodSums): MoneyTotals {
     receivedPaise,
     costsPaise,
     netProfitPaise: revenuePaise - sums.writeOffsPaise - costsPaise,
-    cashFlowPaise: receivedPaise - sums.refundsPaise - costsPaise,
   };
 }

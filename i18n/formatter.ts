@@ -13,6 +13,8 @@ type WorkMeasure = Pick<WorkSession, 'unit' | 'quantity' | 'durationMinutes'>;
 export interface Formatter extends DateFormatter {
   /** `₹1,84,350` */
   rupees: (paise: number) => string;
+  /** `+ ₹2,400`, `− ₹1,000` or `₹0` */
+  signedRupees: (paise: number) => string;
   /** `₹1.8L` */
   compactRupees: (paise: number) => string;
   /** A canonical decimal, grouped: `1,250.5` */
@@ -39,6 +41,10 @@ export function createFormatter(language: Language, t: TFunction): Formatter {
   const format: Formatter = {
     ...createDateFormatter(t),
     rupees: (paise) => formatRupees(paise, language),
+    signedRupees(paise) {
+      const amount = format.rupees(Math.abs(paise));
+      return paise === 0 ? amount : `${paise > 0 ? '+' : '−'} ${amount}`;
+    },
     compactRupees: (paise) => formatCompactRupees(paise, language),
     decimal: (decimal) => formatDecimal(decimal, language),
     number: (value, decimalPlaces = 0) => format.decimal(value.toFixed(decimalPlaces)),

@@ -4,22 +4,30 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import type { MoneyTotals } from '@/domain/totals';
+import { calculateCashFlowPaise, type CashFlowTerms } from '@/domain/cashFlow';
 
-export function CashFlowCard({ totals }: { totals: MoneyTotals }): ReactElement {
+export function CashFlowCard({ terms }: { terms: CashFlowTerms }): ReactElement {
   const { t, format } = useLocalizer();
-  const { cashFlowPaise, receivedPaise, refundsPaise, costsPaise } = totals;
+  const cashFlowPaise = calculateCashFlowPaise(terms);
+  const rows = [
+    { label: t('reports.received'), paise: terms.receivedPaise },
+    { label: t('terms.paymentModes.in_kind'), paise: -terms.goodsPaise },
+    { label: t('terms.adjustmentKinds.refund'), paise: -terms.refundsPaise },
+    { label: t('reports.costs'), paise: -terms.costsPaise },
+    {
+      label: t(terms.driverBalanceChangePaise > 0 ? 'drivers.statement.credit' : 'drivers.statement.debit'),
+      paise: terms.driverBalanceChangePaise,
+    },
+  ].filter(({ paise }) => paise !== 0);
   return (
     <Card>
       <AppText variant="caption">{t('reports.cashFlow')}</AppText>
       <AppText variant="heading" tone={cashFlowPaise < 0 ? 'danger' : 'success'}>
         {format.rupees(cashFlowPaise)}
       </AppText>
-      <DetailRow label={t('reports.received')} value={`+ ${format.rupees(receivedPaise)}`} />
-      {refundsPaise > 0 && (
-        <DetailRow label={t('terms.adjustmentKinds.refund')} value={`− ${format.rupees(refundsPaise)}`} />
-      )}
-      <DetailRow label={t('reports.costs')} value={`− ${format.rupees(costsPaise)}`} />
+      {rows.map(({ label, paise }) => (
+        <DetailRow key={label} label={label} value={format.signedRupees(paise)} />
+      ))}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { ScrollBody } from '@/components/common/ScrollBody';
 import { QueryView } from '@/components/common/states/QueryView';
 import { CashFlowCard } from '@/components/reports/CashFlowCard';
 import { describeProfit } from '@/components/reports/describeProfit';
-import { useTotals } from '@/components/reports/queries';
+import { useCashFlowTerms, useTotals } from '@/components/reports/queries';
 import type { MoneyTotals } from '@/domain/totals';
 
 /** Net profit as a sum; each term opens its entries. */
@@ -20,6 +20,7 @@ export function NetProfitScreen({ route, navigation }: ScreenProps<'NetProfit'>)
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const { range } = route.params;
+  const { data: cashFlowTerms } = useCashFlowTerms(range);
 
   function renderTotals(totals: MoneyTotals): ReactElement {
     const { label, value, tone } = describeProfit(totals.netProfitPaise, localizer);
@@ -47,7 +48,7 @@ export function NetProfitScreen({ route, navigation }: ScreenProps<'NetProfit'>)
           />
         </View>
         <Banner message={t('reports.profitNote')} />
-        <CashFlowCard totals={totals} />
+        {cashFlowTerms && <CashFlowCard terms={cashFlowTerms} />}
       </ScrollBody>
     );
   }

@@ -14,9 +14,9 @@ import type { BusinessReport } from '@/db/reports/businessReport';
 export function ReportCards({ report }: { report: BusinessReport }): ReactElement {
   const { t } = useLocalizer();
   const { navigate } = useNavigation();
-  const { billedPaise, receivedPaise, refundsPaise, costsPaise, netProfitPaise } = report.totals;
+  const { billedPaise, netProfitPaise } = report.totals;
 
-  if ([billedPaise, receivedPaise, refundsPaise, costsPaise, netProfitPaise].every((paise) => paise === 0)) {
+  if ([billedPaise, netProfitPaise, ...Object.values(report.cashFlowTerms)].every((paise) => paise === 0)) {
     return (
       <>
         <NoEntriesState
@@ -31,7 +31,7 @@ export function ReportCards({ report }: { report: BusinessReport }): ReactElemen
       <MonthlyCards report={report} />
       <AgingCard buckets={report.agingBuckets} />
       <CostsCard report={report} />
-      <CashFlowCard totals={report.totals} />
+      <CashFlowCard terms={report.cashFlowTerms} />
       <TractorProfitCard rows={report.tractorProfits} />
       <ImplementRevenueCard rows={report.implementRevenues} />
     </>

@@ -1,9 +1,13 @@
 import { describeProfit } from '@/components/reports/describeProfit';
 import type { BusinessReport } from '@/db/reports/businessReport';
+import { calculateCashFlowPaise } from '@/domain/cashFlow';
 import type { Localizer } from '@/i18n/localizer';
 
 /** The report's totals as a message for a partner or an accountant. */
-export function buildReportText({ range, totals }: BusinessReport, localizer: Localizer): string {
+export function buildReportText(
+  { range, totals, cashFlowTerms }: BusinessReport,
+  localizer: Localizer,
+): string {
   const { t, format } = localizer;
   const profit = describeProfit(totals.netProfitPaise, localizer);
   return [
@@ -13,6 +17,6 @@ export function buildReportText({ range, totals }: BusinessReport, localizer: Lo
     `${t('reports.costs')}: ${format.rupees(totals.costsPaise)}`,
     `${profit.label}: ${profit.value}`,
     `${t('reports.received')}: ${format.rupees(totals.receivedPaise)}`,
-    `${t('reports.cashFlow')}: ${format.rupees(totals.cashFlowPaise)}`,
+    `${t('reports.cashFlow')}: ${format.rupees(calculateCashFlowPaise(cashFlowTerms))}`,
   ].join('\n');
 }

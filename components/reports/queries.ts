@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { type PagedQuery, useLedgerPages, useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
 import type { Cursor } from '@/db/page';
 import { type BusinessReport, loadBusinessReport } from '@/db/reports/businessReport';
+import { loadCashFlowTerms } from '@/db/reports/cashFlow';
 import {
   type CostEntryDetails,
   type CostFilters,
@@ -14,6 +15,7 @@ import { listWriteOffEntries } from '@/db/reports/entries';
 import { loadFleetScore } from '@/db/reports/fleetScore';
 import { loadTotals } from '@/db/reports/totals';
 import type { AccountEntryDetails } from '@/db/repositories/accountEntries';
+import type { CashFlowTerms } from '@/domain/cashFlow';
 import type { DateRange } from '@/domain/dates';
 import type { FleetScore } from '@/domain/fleetScore';
 import type { MoneyTotals } from '@/domain/totals';
@@ -36,6 +38,10 @@ export function useBusinessReport(range: DateRange): UseQueryResult<BusinessRepo
 
 export function useTotals(range: DateRange): UseQueryResult<MoneyTotals> {
   return useLedgerQuery(['totals', range], (ledger) => loadTotals(ledger, range));
+}
+
+export function useCashFlowTerms(range: DateRange): UseQueryResult<CashFlowTerms> {
+  return useLedgerQuery(['cashFlowTerms', range], (ledger) => loadCashFlowTerms(ledger, range));
 }
 
 export function useAccountEntries({ figure, range }: AccountEntryFilter): PagedQuery<AccountEntryDetails> {

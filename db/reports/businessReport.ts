@@ -5,14 +5,17 @@ import {
   loadRevenueByImplement,
   type TractorProfit,
 } from '@/db/reports/breakdowns';
+import { loadCashFlowTerms } from '@/db/reports/cashFlow';
 import { type AgingBucketDues, loadAgingBuckets } from '@/db/reports/dues';
 import { loadMonthlyReport, loadTotals, type MonthlyTotals } from '@/db/reports/totals';
+import type { CashFlowTerms } from '@/domain/cashFlow';
 import type { DateRange } from '@/domain/dates';
 import type { MoneyTotals } from '@/domain/totals';
 
 export interface BusinessReport {
   range: DateRange;
   totals: MoneyTotals;
+  cashFlowTerms: CashFlowTerms;
   months: MonthlyTotals[];
   /** Today's dues, whatever the range. */
   agingBuckets: AgingBucketDues[];
@@ -24,6 +27,7 @@ export function loadBusinessReport(ledger: Ledger, range: DateRange): BusinessRe
   return {
     range,
     totals: loadTotals(ledger, range),
+    cashFlowTerms: loadCashFlowTerms(ledger, range),
     months: loadMonthlyReport(ledger, range),
     agingBuckets: loadAgingBuckets(ledger),
     tractorProfits: loadProfitByTractor(ledger, range),
