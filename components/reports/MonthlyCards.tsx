@@ -9,6 +9,8 @@ import { describeProfit } from '@/components/reports/describeProfit';
 import { ReportCard } from '@/components/reports/ReportCard';
 import type { BusinessReport } from '@/db/reports/businessReport';
 
+import { type ChartPeriod, listChartPeriods } from './chartPeriods';
+
 export function MonthlyCards({
   report: { range, totals, months },
 }: {
@@ -17,11 +19,12 @@ export function MonthlyCards({
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const { navigate } = useNavigation();
+  const periods = listChartPeriods(months, localizer);
 
-  function buildPoint(month: string, paise: number): ChartPoint {
+  function buildPoint({ key, label }: ChartPeriod, paise: number): ChartPoint {
     return {
-      key: month,
-      label: format.shortMonth(month),
+      key,
+      label,
       value: paise,
       // The card's total carries the rupee sign; a column is too narrow for it.
       valueText: format.compactRupees(paise).replace('₹', ''),
@@ -37,9 +40,9 @@ export function MonthlyCards({
         onPress={() => navigate('AccountEntries', { figure: 'revenue', range })}
       >
         <ColumnChart
-          columns={months.map(({ month, revenuePaise }, index) => ({
-            ...buildPoint(month, revenuePaise),
-            color: index === months.length - 1 ? 'primary' : 'accent',
+          columns={periods.map((period, index) => ({
+            ...buildPoint(period, period.revenuePaise),
+            color: index === periods.length - 1 ? 'primary' : 'accent',
           }))}
         />
       </ReportCard>
@@ -47,7 +50,7 @@ export function MonthlyCards({
         {...describeProfit(totals.netProfitPaise, localizer)}
         onPress={() => navigate('NetProfit', { range })}
       >
-        <TrendChart points={months.map(({ month, netProfitPaise }) => buildPoint(month, netProfitPaise))} />
+        <TrendChart points={periods.map((period) => buildPoint(period, period.netProfitPaise))} />
       </ReportCard>
     </>
   );
