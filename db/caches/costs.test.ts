@@ -61,6 +61,28 @@ it('counts a service once when a settlement line links its expense', () => {
   expect(getCostsPaise()).toBe(120_000);
 });
 
+it('counts the part of a settlement line that exceeds its fill', () => {
+  const fuelFillId = addFuelFill(ledger, { totalPaise: 360_000 }).id;
+
+  addSettlement(ledger, {
+    expenses: [{ id: ledger.createId(), category: 'diesel', amountPaise: 500_000, fuelFillId }],
+  });
+
+  expect(getCostsPaise()).toBe(500_000);
+});
+
+it("counts a settlement line after its expense and then that expense's fill are deleted", () => {
+  const diesel = { category: 'diesel', amountPaise: 360_000 } as const;
+  const fuelFillId = addFuelFill(ledger).id;
+  const expenseId = addExpense(ledger, { ...diesel, fuelFillId }).id;
+  addSettlement(ledger, { expenses: [{ id: ledger.createId(), ...diesel, expenseId }] });
+
+  deleteRecord(ledger, 'expense', expenseId);
+  deleteRecord(ledger, 'fuelFill', fuelFillId);
+
+  expect(getCostsPaise()).toBe(360_000);
+});
+
 it('does not count unassigned collected cash as revenue or as received', () => {
   addSettlement(ledger, { cashCollectedPaise: 500_000 });
 

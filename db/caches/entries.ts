@@ -1,10 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import { deriveEntries, SOURCE_TYPES, type DerivedEntries, type SourceType } from '@/db/caches/deriveEntries';
-import { findDuplicateEntryIds, replaceLinks } from '@/db/caches/links';
+import { findDuplicateEntries, replaceLinks } from '@/db/caches/links';
 import { findStoredRecords } from '@/db/findRecords';
 import type { Ledger } from '@/db/ledger';
-import { accountEntries, costEntries, driverAccountEntries } from '@/db/schema';
+import { accountEntries, costEntries, type CostEntry, driverAccountEntries } from '@/db/schema';
 import { memoizePerDatabase, upsertRows } from '@/db/statements';
 import { listWrittenRecords, type WriteLog } from '@/db/writeLog';
 import type { LedgerRecord } from '@/domain/entities';
@@ -53,16 +53,29 @@ function deriveRecords(
   );
 }
 
+/** The driver is owed a whole settlement line, so its excess over `targetCostPaise` is a further cost. */
+function calculateDuplicateCostPaise(
+  { sourceType, amountPaise }: Pick<CostEntry, 'sourceType' | 'amountPaise'>,
+  targetCostPaise: number | null,
+): number {
+  if (sourceType !== 'shiftSettlement' || targetCostPaise === null) return 0;
+  return Math.max(0, amountPaise - targetCostPaise);
+}
+
 function replaceEntries({ database }: Ledger, entriesBySourceId: EntriesBySourceId): ChangedKeys {
   const derived = [...entriesBySourceId.values()];
   const links = derived.flatMap((entries) => entries.links ?? []);
-  const duplicateIds = findDuplicateEntryIds(database, links);
+  const duplicates = findDuplicateEntries(database, links);
   const account = derived
     .flatMap((entries) => entries.account ?? [])
-    .filter((entry) => !duplicateIds.has(entry.id));
+    .filter((entry) => !duplicates.has(entry.id));
   const costs = derived
     .flatMap((entries) => entries.costs ?? [])
-    .map((entry) => (duplicateIds.has(entry.id) ? { ...entry, costPaise: 0 } : entry));
+    .map((entry) => {
+      const targetCostPaise = duplicates.get(entry.id);
+      if (targetCostPaise === undefined) return entry;
+      return { ...entry, costPaise: calculateDuplicateCostPaise(entry, targetCostPaise) };
+    });
   const driverAccount = derived.flatMap((entries) => entries.driverAccount ?? []);
 
   const deleteStatements = getDeleteStatements(database);
@@ -87,7 +100,8 @@ export function refreshEntries(ledger: Ledger, writeLog: WriteLog): ChangedKeys 
   if (written.size === 0) return { farmerIds: [], driverIds: [], dates: [] };
 
   const writtenLinks = [...written.values()].flatMap((entries) => entries.links ?? []);
-  const linkedIds = replaceLinks(ledger.database, [...written.keys()], writtenLinks)
+  const fillIds = listWrittenRecords(writeLog, 'fuelFill').map((fill) => fill.id);
+  const linkedIds = replaceLinks(ledger.database, [...written.keys()], writtenLinks, fillIds)
     .map((link) => link.sourceId)
     .filter((sourceId) => !written.has(sourceId));
   const linked = deriveRecords((sourceType) => findStoredRecords(ledger, sourceType, linkedIds));
