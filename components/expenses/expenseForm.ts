@@ -60,7 +60,7 @@ export function loadExpenseValues(
 export function createExpenseSchema(
   ledger: Ledger,
   fields: FieldSchemas,
-  { t }: Localizer,
+  { t, format }: Localizer,
 ): z.ZodType<PayloadInput<'expense'>, ExpenseValues> {
   return z
     .object({
@@ -77,6 +77,18 @@ export function createExpenseSchema(
         !isLinkAnswerMissing(ledger, link, { date, category, targetTypes: EXPENSE_LINK_TYPES }),
       { path: ['link'], message: t('expenses.link.required') },
     )
+    .superRefine(({ amount, link }, context) => {
+      const fillId = getLinkedId(link);
+      const fill = fillId === null ? null : findRecord(ledger, 'fuelFill', fillId);
+      // A linked expense is counted through its fill, so any excess would be counted nowhere.
+      if (fill && amount > fill.totalPaise) {
+        const message = t('validation.tooLarge', {
+          field: t('common.amount'),
+          limit: format.rupees(fill.totalPaise),
+        });
+        context.addIssue({ code: 'custom', path: ['amount'], message });
+      }
+    })
     .transform(({ amount, link, driverId, ...expense }) => ({
       ...expense,
       amountPaise: amount,
