@@ -1,7 +1,20 @@
 import type { Deletion } from '@/components/common/hooks/useDeletion';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { deleteRecord, restoreRecord } from '@/db/records';
+import { buildDeletionHandlers, type DeletionHandlers } from '@/components/common/recordDeletion';
+import type { Ledger } from '@/db/ledger';
+import { deletePayment, restorePayment } from '@/db/repositories/paymentDeletion';
+import type { ShiftSettlement } from '@/domain/entities';
+
+function buildPaymentDeletionHandlers(ledger: Ledger, paymentId: string): DeletionHandlers {
+  let linkedSettlements: ShiftSettlement[] = [];
+  return {
+    onDelete: () => {
+      linkedSettlements = deletePayment(ledger, paymentId);
+    },
+    onUndo: () => restorePayment(ledger, paymentId, linkedSettlements),
+  };
+}
 
 /** Describes the deletion of a stored entry for `FormScreen`. A new entry has no `id` and no deletion. */
 export function useEntryDeletion(
@@ -14,7 +27,8 @@ export function useEntryDeletion(
   return {
     title: t('payments.deleteTitle'),
     message: t('payments.deleteMessage'),
-    onDelete: () => deleteRecord(ledger, entityType, id),
-    onUndo: () => restoreRecord(ledger, entityType, id),
+    ...(entityType === 'payment'
+      ? buildPaymentDeletionHandlers(ledger, id)
+      : buildDeletionHandlers(ledger, entityType, id)),
   };
 }
