@@ -1,7 +1,7 @@
 import type { DriverRoutes } from '@/components/drivers/routes';
 import { SEPARATE_COST } from '@/components/expenses/costLink';
 import type { Ledger } from '@/db/ledger';
-import { findRecord } from '@/db/records';
+import { findRecord, findStoredRecords } from '@/db/records';
 import { findDriver } from '@/db/repositories/drivers';
 import { findLastTractorId, findSettlementWage } from '@/db/repositories/settlements';
 import { toBusinessDate } from '@/domain/dates';
@@ -9,7 +9,7 @@ import type { Driver, ShiftSettlement } from '@/domain/entities';
 import type { Language } from '@/domain/language';
 import { formatRupeeInput } from '@/domain/money';
 
-import type { ExpenseLineValues, SettlementValues } from './settlementSchema';
+import type { CollectionLineValues, ExpenseLineValues, SettlementValues } from './settlementSchema';
 
 export interface SettlementDraft {
   driver: Driver;
@@ -39,6 +39,26 @@ function buildNewValues(ledger: Ledger, driver: Driver, language: Language): Set
   };
 }
 
+/** A linked line takes the farmer and amount of its payment, which may have been edited since. */
+function buildCollectionValues(
+  ledger: Ledger,
+  { collections }: ShiftSettlement,
+  language: Language,
+): CollectionLineValues[] {
+  const paymentIds = collections.flatMap((line) => line.paymentId ?? []);
+  const payments = findStoredRecords(ledger, 'payment', paymentIds);
+  return collections.map((line) => {
+    const { farmerId, amountPaise } =
+      payments.find(({ id, deleted }) => id === line.paymentId && !deleted) ?? line;
+    return {
+      lineId: line.id,
+      farmerId,
+      paymentId: line.paymentId,
+      amount: formatRupeeInput(amountPaise, language),
+    };
+  });
+}
+
 function buildStoredValues(
   ledger: Ledger,
   driver: Driver,
@@ -51,12 +71,7 @@ function buildStoredValues(
     date: settlement.date,
     tractorId: settlement.tractorId,
     cashCollected: formatOptionalAmount(settlement.cashCollectedPaise, language),
-    collections: settlement.collections.map(({ id, farmerId, paymentId, amountPaise }) => ({
-      lineId: id,
-      farmerId,
-      paymentId,
-      amount: formatRupeeInput(amountPaise, language),
-    })),
+    collections: buildCollectionValues(ledger, settlement, language),
     expenses: settlement.expenses.map((line) => ({
       lineId: line.id,
       category: line.category,
