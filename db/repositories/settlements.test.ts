@@ -1,5 +1,5 @@
 import type { Ledger } from '@/db/ledger';
-import { deleteRecord } from '@/db/records';
+import { deleteRecord, updateRecord } from '@/db/records';
 import { loadTotals } from '@/db/reports/totals';
 import { findDriver } from '@/db/repositories/drivers';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
@@ -97,4 +97,13 @@ it('does not restore a wage that was deleted before the settlement', () => {
   restoreSettlement(ledger, id);
 
   expect(findDailyWage(ledger, driverId, TEST_TODAY)).toBeNull();
+});
+
+it('keeps the note of its wage when the amount changes', () => {
+  const { id } = saveSettlement(ledger, input);
+  updateRecord(ledger, 'driverEntry', deriveDailyWageId(driverId, TEST_TODAY), { note: 'Night shift' });
+
+  saveSettlement(ledger, { ...input, wagePaise: 60_000 }, id);
+
+  expect(findDailyWage(ledger, driverId, TEST_TODAY)?.note).toBe('Night shift');
 });

@@ -53,6 +53,7 @@ export function saveSettlement(
         dates: [input.date],
         amountPaise: wagePaise,
         settlementId,
+        note: wage?.note,
       });
     }
     return settlement;

@@ -14,6 +14,7 @@ interface WagePosting {
   /** The wage of each day. */
   amountPaise: number;
   settlementId?: string;
+  note?: string | null;
 }
 
 export function findDailyWage(ledger: Ledger, driverId: string, date: BusinessDate): DriverEntry | null {
