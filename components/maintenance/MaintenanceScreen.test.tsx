@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { loadTotals } from '@/db/reports/totals';
 import { listServiceRecords } from '@/db/repositories/serviceRecords';
 import { ALL_TIME } from '@/domain/aging';
-import { addExpense, addFuelFill, addMaintenanceTask } from '@/test/builders';
+import { addExpense, addFuelFill, addMaintenanceTask, addSettlement } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { chooseOption, fillField, pressButton, pressDialogButton } from '@/test/userActions';
 
@@ -40,6 +40,19 @@ it('links a service to an expense of the same day without counting it twice', as
 
   expect(listServiceRecords(ledger, taskId).items).toMatchObject([{ costPaise: 320_000 }]);
   expect(loadTotals(ledger, ALL_TIME).costsByCategory.service).toBe(320_000);
+});
+
+it('warns of servicing that a driver paid for on the same day', async () => {
+  await openMaintenance((ledger) =>
+    addSettlement(ledger, {
+      date: '2026-11-18',
+      expenses: [{ id: ledger.createId(), category: 'service', amountPaise: 320_000 }],
+    }),
+  );
+
+  await pressButton('Mark done');
+
+  expect(await screen.findByText(/already counts ₹3,200/)).toBeOnTheScreen();
 });
 
 it('adds a suggested task, counted from the current hours', async () => {

@@ -5,6 +5,7 @@ import { ChipField } from '@/components/common/form/ChipField';
 import { AmountField } from '@/components/common/form/TextField';
 import type { AppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { SettledCostsBanner } from '@/components/expenses/SettledCostsBanner';
 import { formatRupeeInput } from '@/domain/money';
 
 import { useLinkableExpenses } from './queries';
@@ -44,6 +45,7 @@ export function ServiceCostFields({ form, tractorId, canLinkExpense }: ServiceCo
           onChange={copyExpenseAmount}
         />
       )}
+      {selectedId === null && <SettledCostsBanner date={date} category="service" />}
       {(!canLinkExpense || selectedId === null) && (
         <AmountField
           control={control}
