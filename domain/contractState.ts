@@ -45,6 +45,8 @@ export interface ContractState {
   /** `done` means that the token is due. */
   tokenStatus: MilestoneStatus;
   tokenUnpaidPaise: number;
+  /** The part of the paid token that no billed work has used yet. */
+  tokenUnusedPaise: number;
   closingUnpaidPaise: number;
   billedPaise: number;
   unbilledPaise: number;
@@ -116,6 +118,7 @@ export function deriveContractState(
     sessionCount,
     tokenStatus: deriveTokenStatus(contract, tokenUnpaidPaise),
     tokenUnpaidPaise,
+    tokenUnusedPaise: Math.max(0, tokenPaidPaise - billedPaise),
     closingUnpaidPaise,
     billedPaise,
     unbilledPaise: contract.totalValuePaise - billedPaise,

@@ -5,12 +5,15 @@ import { Banner } from '@/components/common/Banner';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useFarmerBalance } from '@/components/farmers/queries';
 
-/** Shown on an ended contract while the farmer's account holds an advance. */
+import { useRefundablePaise } from './queries';
+
+/** Shown on an ended contract while the farmer's account holds an advance that no other contract needs. */
 export function RefundBanner({ farmerId }: { farmerId: string }): ReactElement | null {
   const { t, format } = useLocalizer();
   const navigation = useNavigation();
   const { data: farmer } = useFarmerBalance(farmerId);
-  if (!farmer || farmer.balancePaise >= 0) return null;
+  const { data: refundablePaise = 0 } = useRefundablePaise(farmerId);
+  if (!farmer || refundablePaise === 0) return null;
 
   return (
     <Banner
@@ -18,7 +21,7 @@ export function RefundBanner({ farmerId }: { farmerId: string }): ReactElement |
       icon="cash-refund"
       title={t('contracts.closure.refund', {
         name: farmer.name,
-        amount: format.rupees(-farmer.balancePaise),
+        amount: format.rupees(refundablePaise),
       })}
       action={{
         label: t('contracts.closure.recordRefund'),

@@ -5,6 +5,7 @@ import type { Cursor } from '@/db/page';
 import {
   type ContractDetails,
   findContractDetails,
+  getRefundablePaise,
   listLinkableContracts,
 } from '@/db/repositories/contracts';
 import { type ContractSummary, listContracts } from '@/db/repositories/contractSummaries';
@@ -25,4 +26,8 @@ export function useLinkableContracts(
   return useLedgerQuery(['linkableContracts', farmerId, linkedId], (ledger) =>
     farmerId === null ? [] : listLinkableContracts(ledger, farmerId, linkedId),
   );
+}
+
+export function useRefundablePaise(farmerId: string): UseQueryResult<number> {
+  return useLedgerQuery(['refundablePaise', farmerId], (ledger) => getRefundablePaise(ledger, farmerId));
 }

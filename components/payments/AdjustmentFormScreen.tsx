@@ -15,60 +15,25 @@ import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
 import { useConfirmation } from '@/components/common/overlay/DialogProvider';
 import { BalancePreview } from '@/components/payments/BalancePreview';
-import type { PaymentRoutes } from '@/components/payments/routes';
 import { formatSuggestedAmount } from '@/components/payments/suggestedAmount';
 import { useEntryDeletion } from '@/components/payments/useEntryDeletion';
-import { findRecord } from '@/db/findRecords';
-import type { Ledger } from '@/db/ledger';
-import { findFarmerBalance } from '@/db/repositories/farmerBalances';
-import { getBalanceExcludingEntry } from '@/db/repositories/farmerLedger';
 import { saveAdjustment } from '@/db/repositories/payments';
 import { getBalanceChangePaise, isCharge } from '@/domain/allocation';
-import type { AdjustmentKind, Farmer, FarmerAdjustment } from '@/domain/entities';
+import type { FarmerAdjustment } from '@/domain/entities';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { parseRupeeInput } from '@/domain/money';
 
+import { type AdjustmentDraft, loadAdjustmentDraft } from './adjustmentDraft';
+
 type AdjustmentFields = Pick<FarmerAdjustment, 'amountPaise' | 'date' | 'note'>;
 
-interface AdjustmentDraft {
-  /** `null` for a new adjustment. */
-  adjustment: FarmerAdjustment | null;
-  farmer: Farmer;
-  kind: AdjustmentKind;
-  /** The farmer's balance without this adjustment. */
-  balancePaise: number;
-}
-
-function loadAdjustmentDraft(
-  ledger: Ledger,
-  params: PaymentRoutes['AdjustmentForm'],
-): AdjustmentDraft | null {
-  const adjustment =
-    'adjustmentId' in params ? findRecord(ledger, 'farmerAdjustment', params.adjustmentId) : null;
-  const source = 'kind' in params ? params : adjustment;
-  const farmer = source && findFarmerBalance(ledger, source.farmerId);
-  if (!farmer) return null;
-  return {
-    adjustment,
-    farmer,
-    kind: source.kind,
-    balancePaise: getBalanceExcludingEntry(ledger, farmer.id, adjustment?.id),
-  };
-}
-
-/** Returns the amount of `kind` that brings `balancePaise` to zero, or 0 when there is none. */
-function getSettlingPaise(kind: AdjustmentKind, balancePaise: number): number {
-  if (kind === 'opening_due') return 0;
-  return Math.max(0, kind === 'refund' ? -balancePaise : balancePaise);
-}
-
-function AdjustmentForm({ adjustment, farmer, kind, balancePaise }: AdjustmentDraft): ReactElement {
+function AdjustmentForm(draft: AdjustmentDraft): ReactElement {
+  const { adjustment, farmer, kind, balancePaise, settlingPaise, initialAmountPaise } = draft;
   const { t, format, language } = useLocalizer();
   const ledger = useLedger();
   const today = useToday();
   const requestConfirmation = useConfirmation();
   const deletion = useEntryDeletion('farmerAdjustment', adjustment?.id);
-  const settlingPaise = getSettlingPaise(kind, balancePaise);
   // A discount or write-off above the dues would create an advance that the farmer never paid.
   const acceptedPaise = Math.max(settlingPaise, adjustment?.amountPaise ?? 0);
   const form = useAppForm(
@@ -84,7 +49,7 @@ function AdjustmentForm({ adjustment, farmer, kind, balancePaise }: AdjustmentDr
         note: fields.optional(fields.text(t('common.note'), MAX_NOTE_LENGTH)),
       }),
     {
-      amountPaise: formatSuggestedAmount(adjustment?.amountPaise ?? settlingPaise, language),
+      amountPaise: formatSuggestedAmount(initialAmountPaise, language),
       date: adjustment?.date ?? today,
       note: adjustment?.note ?? '',
     },

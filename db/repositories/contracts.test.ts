@@ -6,6 +6,7 @@ import { createTestLedger, TEST_TODAY } from '@/test/createTestLedger';
 
 import {
   findContractDetails,
+  getRefundablePaise,
   listContractPayables,
   listLinkableContracts,
   saveContractDraft,
@@ -119,6 +120,16 @@ describe('contract closure', () => {
     closeContract(1_200_000);
 
     expect(getBalancePaise()).toBe(-800_000);
+  });
+
+  it("does not offer to refund the token of the farmer's next contract", () => {
+    const { ledger, farmerId, closeContract } = setUpActiveContract();
+    closeContract(1_200_000);
+
+    const contractId = addContract(ledger, { farmerId, status: 'locked' }).id;
+    addPayment(ledger, { farmerId, contractId, amountPaise: 2_000_000 });
+
+    expect(getRefundablePaise(ledger, farmerId)).toBe(800_000);
   });
 
   it('leaves ₹20,000 due after ₹40,000 of work', () => {

@@ -8,12 +8,14 @@ import {
   findContractSummary,
   listRunningContracts,
 } from '@/db/repositories/contractSummaries';
+import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { workSessions } from '@/db/schema';
 import { sumIntegers } from '@/db/statements';
 import { applyContractTransition, type ContractTransition } from '@/domain/contractTransitions';
 import { MINUTES_PER_HOUR } from '@/domain/duration';
 import type { Contract } from '@/domain/entities';
 import { MAX_DECIMAL_PLACES } from '@/domain/limits';
+import { sumPaise } from '@/domain/money';
 
 export type ContractTermsInput = Omit<
   PayloadInput<'contract'>,
@@ -109,4 +111,13 @@ export function listLinkableContracts(ledger: Ledger, farmerId: string, linkedId
   const runningContracts = listRunningContracts(ledger, farmerId).map(({ contract }) => contract);
   if (linkedId === null || runningContracts.some(({ id }) => id === linkedId)) return runningContracts;
   return [...runningContracts, ...findStoredRecords(ledger, 'contract', [linkedId])];
+}
+
+/** Returns the part of the farmer's advance that is not the token of a running contract. */
+export function getRefundablePaise(ledger: Ledger, farmerId: string): number {
+  const balancePaise = findFarmerBalance(ledger, farmerId)?.balancePaise ?? 0;
+  const tokensPaise = sumPaise(
+    listRunningContracts(ledger, farmerId).map(({ state }) => state.tokenUnusedPaise),
+  );
+  return Math.max(0, -balancePaise - tokensPaise);
 }
