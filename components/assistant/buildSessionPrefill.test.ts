@@ -40,3 +40,7 @@ it('keeps a total that no rate reproduces as a fixed price', () => {
     note: '3 acre',
   });
 });
+
+it('asks to check the unit of a quantity that was stated without one', () => {
+  expect(buildPrefill({ quantity: '3' }).uncertainFields).toEqual(['unit']);
+});

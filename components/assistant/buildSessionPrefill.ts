@@ -1,5 +1,5 @@
 import type { ExtractedSession } from '@/api/assistant';
-import type { SessionPrefill } from '@/components/sessions/routes';
+import type { SessionPrefill, UncertainSessionField } from '@/components/sessions/routes';
 import type { Ledger } from '@/db/ledger';
 import { listImplements } from '@/db/repositories/implements';
 import { suggestEquipment } from '@/db/repositories/sessionDefaults';
@@ -54,12 +54,14 @@ export interface SessionExtraction extends Pick<SessionPrefill, 'source' | 'unce
 
 export function buildSessionPrefill(
   ledger: Ledger,
-  { extracted, capturedOn, source, uncertainFields }: SessionExtraction,
+  { extracted, capturedOn, source, uncertainFields = [] }: SessionExtraction,
   localizer: Localizer,
 ): SessionPrefill {
+  const assumedFields: UncertainSessionField[] = [];
+  if (extracted.quantity && !extracted.unit) assumedFields.push('unit');
   return {
     source,
-    uncertainFields,
+    uncertainFields: [...uncertainFields, ...assumedFields],
     implementId: findImplementId(ledger, extracted.implementKind),
     date: extracted.date ?? addDays(capturedOn, -(extracted.daysAgo ?? 0)),
     ...buildPricing(extracted, localizer),

@@ -10,8 +10,8 @@ import {
 } from '@/db/repositories/sessionDefaults';
 import { toBusinessDate } from '@/domain/dates';
 import { formatDecimalInput } from '@/domain/decimalInput';
-import { splitDuration } from '@/domain/duration';
-import type { Payload, WorkSession } from '@/domain/entities';
+import { MINUTES_PER_HOUR, splitDuration } from '@/domain/duration';
+import type { Payload, Unit, WorkSession } from '@/domain/entities';
 import type { Language } from '@/domain/language';
 import { formatRupeeInput } from '@/domain/money';
 
@@ -61,16 +61,29 @@ function buildFormValues(fields: DraftFields, language: Language): SessionValues
   };
 }
 
+/** A `quantity` without a `unit` fills both measures, so that it is kept whichever unit is selected. */
+function resolveMeasure(
+  { unit, quantity = null, durationMinutes = null }: Partial<SessionPrefill>,
+  suggestedUnit: Unit,
+): Pick<DraftFields, 'unit' | 'quantity' | 'durationMinutes'> {
+  if (unit || quantity === null) return { unit: unit ?? suggestedUnit, quantity, durationMinutes };
+  return {
+    unit: suggestedUnit === 'fixed' ? 'acre' : suggestedUnit,
+    quantity,
+    durationMinutes: Math.round(Number(quantity) * MINUTES_PER_HOUR),
+  };
+}
+
 function buildNewDraft(ledger: Ledger, params: SessionFormParams, language: Language): SessionDraft {
   const prefill: Partial<SessionPrefill> = params.prefill ?? {};
   const contract = params.contractId ? findRecord(ledger, 'contract', params.contractId) : null;
   const equipment = suggestEquipment(ledger);
   const farmerId = contract?.farmerId ?? params.farmerId ?? null;
   const implementId = prefill.implementId ?? equipment.implementId;
-  const unit = prefill.unit ?? contract?.unit ?? suggestUnit(ledger, { farmerId, implementId });
+  const measure = resolveMeasure(prefill, contract?.unit ?? suggestUnit(ledger, { farmerId, implementId }));
   const prefilledRatePaise = prefill.ratePaise ?? null;
   const suggestion =
-    prefilledRatePaise === null ? suggestPrice(ledger, { farmerId, implementId, unit }) : null;
+    prefilledRatePaise === null ? suggestPrice(ledger, { farmerId, implementId, unit: measure.unit }) : null;
 
   const fields: DraftFields = {
     farmerId,
@@ -79,9 +92,7 @@ function buildNewDraft(ledger: Ledger, params: SessionFormParams, language: Lang
     driverId: null,
     contractId: contract?.id ?? null,
     date: prefill.date ?? toBusinessDate(ledger.getNow()),
-    unit,
-    quantity: prefill.quantity ?? null,
-    durationMinutes: prefill.durationMinutes ?? null,
+    ...measure,
     ratePaise: suggestion?.ratePaise ?? prefilledRatePaise,
     receivedPaise: prefill.receivedPaise,
     note: prefill.note ?? null,
