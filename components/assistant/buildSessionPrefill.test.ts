@@ -44,3 +44,10 @@ it('keeps a total that no rate reproduces as a fixed price', () => {
 it('asks to check the unit of a quantity that was stated without one', () => {
   expect(buildPrefill({ quantity: '3' }).uncertainFields).toEqual(['unit']);
 });
+
+it('replaces a future date with the day of capture, and asks to check it', () => {
+  expect(buildPrefill({ date: '2028-06-01' })).toMatchObject({
+    date: '2026-06-01',
+    uncertainFields: ['date'],
+  });
+});

@@ -57,13 +57,15 @@ export function buildSessionPrefill(
   { extracted, capturedOn, source, uncertainFields = [] }: SessionExtraction,
   localizer: Localizer,
 ): SessionPrefill {
-  const assumedFields: UncertainSessionField[] = [];
+  const date = extracted.date ?? addDays(capturedOn, -(extracted.daysAgo ?? 0));
+  const isFutureDate = date > capturedOn;
+  const assumedFields: UncertainSessionField[] = isFutureDate ? ['date'] : [];
   if (extracted.quantity && !extracted.unit) assumedFields.push('unit');
   return {
     source,
     uncertainFields: [...uncertainFields, ...assumedFields],
     implementId: findImplementId(ledger, extracted.implementKind),
-    date: extracted.date ?? addDays(capturedOn, -(extracted.daysAgo ?? 0)),
+    date: isFutureDate ? capturedOn : date,
     ...buildPricing(extracted, localizer),
   };
 }

@@ -32,9 +32,11 @@ export function ScanOutcome({ image, documentType }: ScanOutcomeProps): ReactEle
 
   useEffect(() => {
     if (scan?.fuelBill && isReadable && isFocused) {
-      navigation.dispatch(StackActions.replace('FuelFillForm', { prefill: buildFuelFillPrefill(scan) }));
+      navigation.dispatch(
+        StackActions.replace('FuelFillForm', { prefill: buildFuelFillPrefill(scan, today) }),
+      );
     }
-  }, [isFocused, isReadable, navigation, scan]);
+  }, [isFocused, isReadable, navigation, scan, today]);
 
   if (hasErrorCode(error, 'feature_unavailable'))
     return <EmptyState illustration="camera" title={t('scanner.notInstalled')} />;

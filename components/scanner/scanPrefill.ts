@@ -21,11 +21,20 @@ const SESSION_FORM_FIELDS: Partial<Record<ScannedField, UncertainSessionField>> 
   daysAgo: 'date',
 };
 
-export function buildFuelFillPrefill({ fuelBill, lowConfidenceFields, photo }: Scan): FuelFillPrefill {
+/** A future date is a misreading. Saved, it would make the form refuse every higher meter reading until then. */
+export function buildFuelFillPrefill(
+  { fuelBill, lowConfidenceFields, photo }: Scan,
+  today: BusinessDate,
+): FuelFillPrefill {
+  const date = fuelBill?.date ?? today;
+  const isFutureDate = date > today;
   return {
     ...fuelBill,
+    date: isFutureDate ? today : date,
     photo,
-    uncertainFields: FUEL_BILL_FIELDS.filter((field) => lowConfidenceFields.includes(field)),
+    uncertainFields: FUEL_BILL_FIELDS.filter(
+      (field) => lowConfidenceFields.includes(field) || (field === 'date' && isFutureDate),
+    ),
   };
 }
 
