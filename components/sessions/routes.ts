@@ -11,6 +11,7 @@ export interface SessionPrefill {
   source: Exclude<SessionSource, 'manual'> | 'timer';
   /** A name that matched no farmer. It is offered as a new farmer. */
   farmerName?: string | null;
+  /** `null` selects no implement; absent, the latest session's is selected. */
   implementId?: string | null;
   tractorId?: string | null;
   date?: BusinessDate | null;

@@ -2,6 +2,7 @@ import type { SessionFormParams, SessionPrefill } from '@/components/sessions/ro
 import type { SessionValues } from '@/components/sessions/sessionSchema';
 import type { Ledger } from '@/db/ledger';
 import { findRecord } from '@/db/records';
+import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import {
   suggestEquipment,
   suggestPrice,
@@ -78,8 +79,10 @@ function buildNewDraft(ledger: Ledger, params: SessionFormParams, language: Lang
   const prefill: Partial<SessionPrefill> = params.prefill ?? {};
   const contract = params.contractId ? findRecord(ledger, 'contract', params.contractId) : null;
   const equipment = suggestEquipment(ledger);
-  const farmerId = contract?.farmerId ?? params.farmerId ?? null;
-  const implementId = prefill.implementId ?? equipment.implementId;
+  // The farmer of a stored timer may have been deleted.
+  const farmer = params.farmerId ? findFarmerBalance(ledger, params.farmerId) : null;
+  const farmerId = contract?.farmerId ?? farmer?.id ?? null;
+  const { implementId = equipment.implementId } = prefill;
   const measure = resolveMeasure(prefill, contract?.unit ?? suggestUnit(ledger, { farmerId, implementId }));
   const prefilledRatePaise = prefill.ratePaise ?? null;
   const suggestion =

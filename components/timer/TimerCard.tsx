@@ -28,6 +28,8 @@ export function TimerCard({ timer }: { timer: WorkTimer }): ReactElement {
         variant="display"
         tone="inverse"
         allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={{ fontSize: 56, lineHeight: 76, fontVariant: ['tabular-nums'] }}
       >
         {formatElapsedTime(elapsedMs)}
