@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { IconAction } from '@/components/common/action';
 import { Banner } from '@/components/common/Banner';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { useAppForm } from '@/components/common/form/useAppForm';
@@ -42,6 +43,14 @@ export function SessionForm({ draft, onSaved, onNext, onVoiceLog }: SessionFormP
     return saved && { message: t('sessions.form.savedNext'), leaveScreen: () => onNext(saved.session) };
   }
 
+  // The voice log opens a new form, which would lose the link to a contract.
+  const canDictate = prefill === undefined && draft.values.contractId === null;
+  const voiceAction: IconAction = {
+    icon: 'microphone',
+    label: t('voice.title'),
+    onPress: () => onVoiceLog(form.getValues('farmerId')),
+  };
+
   const deletion: Deletion | null = session && {
     title: t('sessions.delete.title'),
     message: t('sessions.delete.message'),
@@ -58,15 +67,7 @@ export function SessionForm({ draft, onSaved, onNext, onVoiceLog }: SessionFormP
         session ? undefined : { label: t('sessions.form.saveAndNext'), onSave: saveAndStartNext }
       }
       deletion={deletion ?? undefined}
-      headerAction={
-        prefill
-          ? undefined
-          : {
-              icon: 'microphone',
-              label: t('voice.title'),
-              onPress: () => onVoiceLog(form.getValues('farmerId')),
-            }
-      }
+      headerAction={canDictate ? voiceAction : undefined}
       summary={<SessionTotal form={form} />}
       hasUnsavedPrefill={needsReview}
     >

@@ -148,6 +148,19 @@ it("records contract work in the contract's unit, without a rate", async () => {
   expect(getLatestSession()).toMatchObject({ unit: 'hectare', quantity: '4', paidStatus: null });
 });
 
+it('bills nothing for the next job of a contract after "Save and next"', async () => {
+  const { getBalancePaise, getLatestSession } = await openForm((ledger, farmerId) => ({
+    contractId: addContract(ledger, { farmerId, status: 'locked' }).id,
+  }));
+  await fillField('Quantity', '4');
+  await pressButton('Save and next');
+  await fillField('Quantity', '6');
+
+  await pressButton('Save');
+
+  expect([getLatestSession()?.quantity, getBalancePaise()]).toEqual(['6', 0]);
+});
+
 it('corrects the balance after an edit', async () => {
   const { getBalancePaise } = await openForm(seedEditedSession);
   await fillField('Quantity', '3');

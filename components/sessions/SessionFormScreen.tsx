@@ -25,7 +25,9 @@ export function SessionFormScreen({
     <FormLoader
       key={previous?.id}
       loadData={(ledger) =>
-        previous ? buildNextDraft(ledger, previous, language) : loadSessionDraft(ledger, params, language)
+        previous
+          ? buildNextDraft(ledger, params, previous, language)
+          : loadSessionDraft(ledger, params, language)
       }
     >
       {(draft) => (

@@ -114,13 +114,22 @@ export function loadSessionDraft(
   return session && { session, values: buildFormValues(session, language), suggestion: null };
 }
 
-/** After "Save and next": keeps the day's machine, crew and unit, and clears what belongs to one job. */
-export function buildNextDraft(ledger: Ledger, previous: WorkSession, language: Language): SessionDraft {
+/**
+ * After "Save and next": keeps the date, equipment, driver and unit, and clears what belongs to one job.
+ * A form that was opened for a contract stays linked to it, so that the next job is not billed separately.
+ */
+export function buildNextDraft(
+  ledger: Ledger,
+  params: SessionFormParams,
+  previous: WorkSession,
+  language: Language,
+): SessionDraft {
+  const keepsContract = previous.contractId === params.contractId;
   const suggestion = suggestPrice(ledger, { ...previous, farmerId: null });
   const fields: DraftFields = {
     ...previous,
-    farmerId: null,
-    contractId: null,
+    farmerId: keepsContract ? previous.farmerId : null,
+    contractId: keepsContract ? previous.contractId : null,
     quantity: null,
     durationMinutes: null,
     ratePaise: suggestion?.ratePaise ?? null,
