@@ -10,7 +10,7 @@ import type { DateRange } from '@/domain/dates';
 import type { Implement } from '@/domain/entities';
 
 export interface TractorProfit {
-  /** `null` for entries without a tractor: milestones, discounts, write-offs, wages and the like. */
+  /** `null` for entries without a tractor: discounts, write-offs, wages and the like. */
   tractorId: string | null;
   tractorName: string | null;
   revenuePaise: number;
@@ -29,6 +29,11 @@ const { kind, amountPaise } = accountEntries;
 const REVENUE_PAISE = sql<number>`${sumIntegers(amountPaise, inArray(kind, BILLED_KINDS))}
   - ${sumIntegers(amountPaise, eq(kind, 'discount'))}`;
 
+/** A contract's charge has no tractor of its own. It takes that of the contract's sessions, if they name only one. */
+const EARNING_TRACTOR_ID = sql<string | null>`coalesce(account_entries.tractor_id, (
+  select iif(count(distinct session.tractor_id) = 1, min(session.tractor_id), null)
+  from account_entries session where session.contract_id = account_entries.contract_id))`;
+
 /** Lists the most profitable tractor first. Without `tractorId`, the rows sum to `loadTotals` for `range`. */
 export function loadProfitByTractor(
   { database }: Ledger,
@@ -37,7 +42,7 @@ export function loadProfitByTractor(
 ): TractorProfit[] {
   const earnings = database
     .select({
-      tractorId: accountEntries.tractorId,
+      tractorId: EARNING_TRACTOR_ID,
       revenuePaise: REVENUE_PAISE,
       writeOffsPaise: sumIntegers(amountPaise, eq(kind, 'write_off')),
     })
@@ -46,10 +51,10 @@ export function loadProfitByTractor(
       and(
         inArray(kind, [...BILLED_KINDS, 'discount', 'write_off']),
         filterByRange(accountEntries.date, range),
-        filterByValue(accountEntries.tractorId, tractorId),
+        tractorId === undefined ? undefined : eq(EARNING_TRACTOR_ID, tractorId),
       ),
     )
-    .groupBy(accountEntries.tractorId)
+    .groupBy(EARNING_TRACTOR_ID)
     .all();
   const costs = database
     .select({ tractorId: costEntries.tractorId, costsPaise: sumIntegers(costEntries.costPaise) })

@@ -1,7 +1,8 @@
 import { deleteRecord } from '@/db/records';
+import { loadProfitByTractor } from '@/db/reports/breakdowns';
 import { loadTotals } from '@/db/reports/totals';
 import { ALL_TIME } from '@/domain/aging';
-import { addContract, addPayment, addSession } from '@/test/builders';
+import { addContract, addPayment, addSession, addTractor } from '@/test/builders';
 import { createTestLedger, TEST_TODAY } from '@/test/createTestLedger';
 
 import {
@@ -243,5 +244,32 @@ describe('contract lists', () => {
 
     expect(listLinkableContracts(ledger, farmerId, null)).toEqual([]);
     expect(listLinkableContracts(ledger, farmerId, contractId)).toMatchObject([{ id: contractId }]);
+  });
+});
+
+describe('contract revenue by tractor', () => {
+  it('goes to the only tractor that did the work', () => {
+    const { ledger, farmerId, contractId, completeMilestone } = setUpActiveContract();
+    const tractorId = addTractor(ledger).id;
+    addSession(ledger, { farmerId, contractId, tractorId });
+
+    completeMilestone(0);
+
+    expect(loadProfitByTractor(ledger, ALL_TIME, tractorId)).toMatchObject([
+      { tractorId, revenuePaise: 5_000_000 },
+    ]);
+  });
+
+  it('goes to no tractor when two shared the work', () => {
+    const { ledger, farmerId, contractId, completeMilestone } = setUpActiveContract();
+    addSession(ledger, { farmerId, contractId, tractorId: addTractor(ledger).id });
+    addSession(ledger, { farmerId, contractId, tractorId: addTractor(ledger).id });
+
+    completeMilestone(0);
+
+    expect(loadProfitByTractor(ledger, ALL_TIME)[0]).toMatchObject({
+      tractorId: null,
+      revenuePaise: 5_000_000,
+    });
   });
 });
