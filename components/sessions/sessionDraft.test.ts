@@ -1,10 +1,14 @@
+import { createFieldSchemas } from '@/components/common/form/fieldSchemas';
 import type { Ledger } from '@/db/ledger';
 import { deleteRecord } from '@/db/records';
 import { deriveImplementId } from '@/domain/ids';
+import { LANGUAGES } from '@/domain/language';
+import { getLocalizer } from '@/i18n/localizer';
 import { addFarmer, addSession } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 
 import { loadSessionDraft } from './sessionDraft';
+import { createSessionSchema } from './sessionSchema';
 
 let ledger: Ledger;
 beforeEach(() => {
@@ -43,4 +47,14 @@ describe('a stopped timer', () => {
 
     expect(loadValues({ farmerId, prefill: { source: 'timer' } }).farmerId).toBeNull();
   });
+});
+
+it.each(LANGUAGES)('keeps the quantity and rate of a session that is saved unchanged in %s', (language) => {
+  const work = { quantity: '1.125', ratePaise: 12_500_050 };
+  const localizer = getLocalizer(language);
+  const values = loadSessionDraft(ledger, { sessionId: addSession(ledger, work).id }, language)?.values;
+
+  expect(createSessionSchema(createFieldSchemas(localizer), localizer, values).parse(values)).toMatchObject(
+    work,
+  );
 });
