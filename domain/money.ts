@@ -61,6 +61,11 @@ export function formatRupeeInput(paise: number, language: Language): string {
   return formatDecimalInput(convertPaiseToRupees(paise), language);
 }
 
+/** Returns blank field text unless `paise` is positive. */
+export function formatPositiveRupeeInput(paise: number | null | undefined, language: Language): string {
+  return paise && paise > 0 ? formatRupeeInput(paise, language) : '';
+}
+
 /** Groups a canonical decimal. `Intl` is avoided because Hermes leaves grouping and digits to the OS. */
 export function formatDecimal(decimal: string, language: Language): string {
   const [integerPart = '', fraction] = decimal.split('.');

@@ -15,7 +15,7 @@ import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
 import { type ContractDetails, findContractDetails, transitionContract } from '@/db/repositories/contracts';
 import { type ClosureTransition, estimateClosingChargePaise } from '@/domain/contractTransitions';
-import { formatRupeeInput, parseRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput, parseRupeeInput } from '@/domain/money';
 
 import { ProjectedBalance } from './ProjectedBalance';
 
@@ -42,7 +42,7 @@ function ClosureForm({ details: { contract, state, progress }, action }: Closure
           .refine((paise) => paise <= state.unbilledPaise, limitMessage),
         date: z.string(),
       }),
-    { charge: estimatePaise > 0 ? formatRupeeInput(estimatePaise, language) : '', date: today },
+    { charge: formatPositiveRupeeInput(estimatePaise, language), date: today },
   );
   const chargeText = useWatch({ control: form.control, name: 'charge' });
 

@@ -14,6 +14,7 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { buildUnitOptions } from '@/components/common/termOptions';
 import { FarmerField } from '@/components/farmers/FarmerField';
 import type { Ledger } from '@/db/ledger';
 import { findRecord } from '@/db/records';
@@ -69,7 +70,7 @@ function ContractForm({ contractId, defaultValues }: ContractFormProps): ReactEl
         control={control}
         name="unit"
         label={t('contracts.fields.unit')}
-        options={CONTRACT_UNITS.map((value) => ({ value, label: t(`terms.units.${value}`) }))}
+        options={buildUnitOptions(t, CONTRACT_UNITS)}
       />
       <Columns>
         <NumberField control={control} name="area" label={t('contracts.fields.area')} />

@@ -9,7 +9,7 @@ import { formatDecimalInput } from '@/domain/decimalInput';
 import { type Contract, DIESEL_SUPPLIERS, type DieselSupplier, type Unit, UNITS } from '@/domain/entities';
 import type { Language } from '@/domain/language';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { formatRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput, formatRupeeInput } from '@/domain/money';
 import type { Localizer } from '@/i18n/localizer';
 
 /** The suggested number of days between two due dates. */
@@ -110,8 +110,7 @@ export function convertToFormValues(contract: Contract, language: Language): Con
     area: formatDecimalInput(contract.area, language),
     unit: contract.unit,
     totalValue: formatRupeeInput(contract.totalValuePaise, language),
-    tokenAdvance:
-      contract.tokenAdvancePaise > 0 ? formatRupeeInput(contract.tokenAdvancePaise, language) : '',
+    tokenAdvance: formatPositiveRupeeInput(contract.tokenAdvancePaise, language),
     dieselSupplier: contract.dieselSupplier,
     milestones: contract.milestones.map(({ id, title, percent, dueDate }) => ({
       id,

@@ -7,7 +7,7 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { IconName } from '@/components/common/Icon';
 import type { SheetAction } from '@/components/common/overlay/ActionSheet';
 import { useConfirmation } from '@/components/common/overlay/DialogProvider';
-import { deleteRecord, restoreRecord } from '@/db/records';
+import { buildDeletionHandlers } from '@/components/common/recordDeletion';
 import { transitionContract } from '@/db/repositories/contracts';
 import type { ContractAction } from '@/domain/contractState';
 import type { ClosureTransition, ContractTransition } from '@/domain/contractTransitions';
@@ -60,8 +60,7 @@ export function useContractActions({ id: contractId, farmerId }: Contract): Cont
   async function deleteContract(): Promise<void> {
     const isDeleted = await requestDeletion({
       title: t('contracts.deleteTitle'),
-      onDelete: () => deleteRecord(ledger, 'contract', contractId),
-      onUndo: () => restoreRecord(ledger, 'contract', contractId),
+      ...buildDeletionHandlers(ledger, 'contract', contractId),
     });
     if (isDeleted) navigation.goBack();
   }

@@ -14,7 +14,8 @@ import type { SaveResult } from '@/components/common/form/useFormSubmission';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
-import { deleteRecord, findRecord, restoreRecord, saveRecord } from '@/db/records';
+import { buildDeletionHandlers } from '@/components/common/recordDeletion';
+import { findRecord, saveRecord } from '@/db/records';
 import { calculateMonthlyEmiPaise } from '@/domain/borrowing';
 import { INSTALMENT_FREQUENCIES, type InstalmentFrequency, type Loan, type Payload } from '@/domain/entities';
 import { formatRupeeInput, parseRupeeInput } from '@/domain/money';
@@ -77,8 +78,7 @@ function LoanForm({ loan }: { loan?: Loan }): ReactElement {
       deletion={
         loan && {
           title: t('credit.loans.deleteTitle'),
-          onDelete: () => deleteRecord(ledger, 'loan', loan.id),
-          onUndo: () => restoreRecord(ledger, 'loan', loan.id),
+          ...buildDeletionHandlers(ledger, 'loan', loan.id),
         }
       }
       summary={<FormTotal label={t('credit.loans.perMonth')} value={format.rupees(monthlyEmiPaise)} />}

@@ -10,9 +10,10 @@ import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
-import { deleteRecord, restoreRecord, saveRecord } from '@/db/records';
+import { buildDeletionHandlers } from '@/components/common/recordDeletion';
+import { saveRecord } from '@/db/records';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { formatRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput } from '@/domain/money';
 
 import { DriverBalanceCard } from './DriverBalanceCard';
 import { loadDriverEntryDraft, type DriverEntryDraft } from './driverEntryDraft';
@@ -30,7 +31,7 @@ function DriverEntryForm({ driver, entry }: DriverEntryDraft): ReactElement {
         note: fields.optional(fields.text(t('common.note'), MAX_NOTE_LENGTH)),
       }),
     {
-      amount: entry.amountPaise ? formatRupeeInput(entry.amountPaise, language) : '',
+      amount: formatPositiveRupeeInput(entry.amountPaise, language),
       date: entry.date,
       note: entry.note ?? '',
     },
@@ -50,8 +51,7 @@ function DriverEntryForm({ driver, entry }: DriverEntryDraft): ReactElement {
         id
           ? {
               title: t('drivers.deleteEntryTitle'),
-              onDelete: () => deleteRecord(ledger, 'driverEntry', id),
-              onUndo: () => restoreRecord(ledger, 'driverEntry', id),
+              ...buildDeletionHandlers(ledger, 'driverEntry', id),
             }
           : undefined
       }

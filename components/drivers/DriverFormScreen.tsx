@@ -12,7 +12,7 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
 import { restoreRecord, saveRecord } from '@/db/records';
 import { deleteDriver, findDriver, type DriverBalance } from '@/db/repositories/drivers';
-import { formatRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput } from '@/domain/money';
 import { formatPhone } from '@/domain/phone';
 
 function DriverForm({ driver }: { driver?: DriverBalance }): ReactElement {
@@ -30,7 +30,7 @@ function DriverForm({ driver }: { driver?: DriverBalance }): ReactElement {
     {
       name: driver?.name ?? '',
       phone: driver?.phone ? formatPhone(driver.phone) : '',
-      dailyWage: driver?.dailyWagePaise ? formatRupeeInput(driver.dailyWagePaise, language) : '',
+      dailyWage: formatPositiveRupeeInput(driver?.dailyWagePaise, language),
       archived: driver?.archived ?? false,
     },
   );

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/components/common/navigation';
 import { findDriver } from '@/db/repositories/drivers';
 import { postWages } from '@/db/repositories/wages';
 import type { Driver } from '@/domain/entities';
-import { formatRupeeInput, parseRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput, parseRupeeInput } from '@/domain/money';
 
 import { WageCalendar } from './WageCalendar';
 
@@ -27,7 +27,7 @@ function WagesForm({ driver }: { driver: Driver }): ReactElement {
         wage: fields.amount(t('drivers.dailyWage')),
         dates: z.array(z.string()).min(1, t('drivers.wages.noDays')),
       }),
-    { wage: driver.dailyWagePaise ? formatRupeeInput(driver.dailyWagePaise, language) : '', dates: [] },
+    { wage: formatPositiveRupeeInput(driver.dailyWagePaise, language), dates: [] },
   );
   const { control } = form;
   const {

@@ -11,13 +11,14 @@ import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
+import { buildDeletionHandlers } from '@/components/common/recordDeletion';
+import { buildCategoryOptions } from '@/components/common/termOptions';
 import { DriverField } from '@/components/drivers/DriverField';
 import { TractorField } from '@/components/fleet/TractorField';
-import { deleteRecord, restoreRecord, saveRecord } from '@/db/records';
+import { saveRecord } from '@/db/records';
 import type { CostEntryDetails } from '@/db/reports/entries';
 import { formatRupeeInput } from '@/domain/money';
 
-import { buildCategoryOptions } from './categoryOptions';
 import { CostLinkField } from './CostLinkField';
 import {
   createExpenseSchema,
@@ -60,8 +61,7 @@ function ExpenseForm({ initialValues, expenseId }: ExpenseFormProps): ReactEleme
         expenseId
           ? {
               title: t('expenses.deleteTitle'),
-              onDelete: () => deleteRecord(ledger, 'expense', expenseId),
-              onUndo: () => restoreRecord(ledger, 'expense', expenseId),
+              ...buildDeletionHandlers(ledger, 'expense', expenseId),
             }
           : undefined
       }

@@ -10,10 +10,10 @@ import type { ScreenProps } from '@/components/common/navigation';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/states/EmptyState';
+import { buildCategoryOptions } from '@/components/common/termOptions';
 import { useTractors } from '@/components/fleet/queries';
 import { getMonthRange } from '@/domain/dates';
 
-import { buildCategoryOptions } from './categoryOptions';
 import { CostRow } from './CostRow';
 import { CostSummary } from './CostSummary';
 import { useCostsByCategory, useExpenseEntries } from './queries';

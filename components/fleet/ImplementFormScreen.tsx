@@ -11,6 +11,7 @@ import type { SaveResult } from '@/components/common/form/useFormSubmission';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
+import { buildUnitOptions } from '@/components/common/termOptions';
 import { findRecord, saveRecord } from '@/db/records';
 import { UNITS, type Implement, type Payload } from '@/domain/entities';
 import { formatRupeeInput } from '@/domain/money';
@@ -66,7 +67,7 @@ function ImplementForm({ implement }: ImplementFormProps): ReactElement {
         control={control}
         name="defaultUnit"
         label={t('fleet.defaultUnit')}
-        options={UNITS.map((unit) => ({ value: unit, label: t(`terms.units.${unit}`) }))}
+        options={buildUnitOptions(t)}
       />
       <AmountField
         control={control}

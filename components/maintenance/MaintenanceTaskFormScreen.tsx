@@ -13,9 +13,9 @@ import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
+import { buildDeletionHandlers } from '@/components/common/recordDeletion';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { HourMeterField } from '@/components/fleet/HourMeterField';
-import { deleteRecord, restoreRecord } from '@/db/records';
 import { saveMaintenanceTask } from '@/db/repositories/maintenanceTasks';
 import { formatDecimalInput } from '@/domain/decimalInput';
 
@@ -47,8 +47,7 @@ function TaskForm({ tractor, task, hasServices, taskId }: TaskFormData & { taskI
     ? {
         title: t('maintenance.task.deleteTitle'),
         message: t('maintenance.task.deleteMessage'),
-        onDelete: () => deleteRecord(ledger, 'maintenanceTask', taskId),
-        onUndo: () => restoreRecord(ledger, 'maintenanceTask', taskId),
+        ...buildDeletionHandlers(ledger, 'maintenanceTask', taskId),
         // The deleted task's own screen is below this form.
         leaveScreen: () => navigation.dispatch(StackActions.pop(2)),
       }

@@ -6,7 +6,7 @@ import { AmountField } from '@/components/common/form/TextField';
 import type { AppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { SettledCostsBanner } from '@/components/expenses/SettledCostsBanner';
-import { formatRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput } from '@/domain/money';
 
 import { useLinkableExpenses } from './queries';
 import type { ServiceOutput, ServiceValues } from './serviceForm';
@@ -27,7 +27,7 @@ export function ServiceCostFields({ form, tractorId, canLinkExpense }: ServiceCo
 
   function copyExpenseAmount(expenseId: string | null): void {
     const expense = expenses.find(({ id }) => id === expenseId);
-    form.setValue('costPaise', expense ? formatRupeeInput(expense.amountPaise, language) : '');
+    form.setValue('costPaise', formatPositiveRupeeInput(expense?.amountPaise, language));
   }
 
   const expenseOptions = expenses.map(({ id, amountPaise, category }) => ({

@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/components/common/navigation';
 import { HourMeterField } from '@/components/fleet/HourMeterField';
 import { deleteService, restoreService, saveService } from '@/db/repositories/serviceRecords';
 import { formatDecimalInput } from '@/domain/decimalInput';
-import { formatRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput } from '@/domain/money';
 
 import { ServiceCostFields } from './ServiceCostFields';
 import {
@@ -37,7 +37,7 @@ function ServiceForm(formData: ServiceFormData): ReactElement {
   const form = useAppForm((fields) => createServiceSchema(fields, localizer, ledger, formData), {
     date: service?.date ?? today,
     hourMeter: formatDecimalInput(service ? (service.hourMeter ?? '') : tractor.meterReading, language),
-    costPaise: expense ? formatRupeeInput(expense.amountPaise, language) : '',
+    costPaise: formatPositiveRupeeInput(expense?.amountPaise, language),
     expenseId: expense?.id ?? null,
   });
 

@@ -15,13 +15,12 @@ import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
 import { useConfirmation } from '@/components/common/overlay/DialogProvider';
 import { BalancePreview } from '@/components/payments/BalancePreview';
-import { formatSuggestedAmount } from '@/components/payments/suggestedAmount';
 import { useEntryDeletion } from '@/components/payments/useEntryDeletion';
 import { saveAdjustment } from '@/db/repositories/payments';
 import { getBalanceChangePaise, isCharge } from '@/domain/allocation';
 import type { FarmerAdjustment } from '@/domain/entities';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { parseRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput, parseRupeeInput } from '@/domain/money';
 
 import { type AdjustmentDraft, loadAdjustmentDraft } from './adjustmentDraft';
 
@@ -49,7 +48,7 @@ function AdjustmentForm(draft: AdjustmentDraft): ReactElement {
         note: fields.optional(fields.text(t('common.note'), MAX_NOTE_LENGTH)),
       }),
     {
-      amountPaise: formatSuggestedAmount(initialAmountPaise, language),
+      amountPaise: formatPositiveRupeeInput(initialAmountPaise, language),
       date: adjustment?.date ?? today,
       note: adjustment?.note ?? '',
     },

@@ -14,6 +14,7 @@ import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import type { ScreenProps } from '@/components/common/navigation';
+import { buildPaymentModeOptions } from '@/components/common/termOptions';
 import { TextButton } from '@/components/common/TextButton';
 import { FarmerField } from '@/components/farmers/FarmerField';
 import { BalancePreview } from '@/components/payments/BalancePreview';
@@ -25,12 +26,10 @@ import {
 } from '@/components/payments/paymentDraft';
 import { PaymentLinkField } from '@/components/payments/PaymentLinkField';
 import { useBalanceBeforePayment } from '@/components/payments/queries';
-import { formatSuggestedAmount } from '@/components/payments/suggestedAmount';
 import { useEntryDeletion } from '@/components/payments/useEntryDeletion';
 import { usePaymentSave } from '@/components/payments/usePaymentSave';
 import { describeRunningBalance } from '@/documents/accountEntryText';
-import { PAYMENT_MODES } from '@/domain/entities';
-import { parseRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput, parseRupeeInput } from '@/domain/money';
 
 function PaymentForm({ draft }: { draft: PaymentDraft }): ReactElement {
   const localizer = useLocalizer();
@@ -58,7 +57,7 @@ function PaymentForm({ draft }: { draft: PaymentDraft }): ReactElement {
     if (isAmountChosen) return;
     const values = form.getValues();
     const suggestedPaise = getSuggestedPaymentPaise(ledger, values.farmerId, values.linkId, localizer);
-    form.setValue('amountPaise', formatSuggestedAmount(suggestedPaise, language));
+    form.setValue('amountPaise', formatPositiveRupeeInput(suggestedPaise, language));
     form.clearErrors('amountPaise');
   }
 
@@ -99,7 +98,7 @@ function PaymentForm({ draft }: { draft: PaymentDraft }): ReactElement {
         control={control}
         name="mode"
         label={t('payments.mode')}
-        options={PAYMENT_MODES.map((value) => ({ value, label: t(`terms.paymentModes.${value}`) }))}
+        options={buildPaymentModeOptions(t)}
       />
       {mode === 'in_kind' && !payment && farmerId !== null && (
         <TextButton

@@ -17,9 +17,9 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import { QueryView } from '@/components/common/states/QueryView';
 import { FarmerLoader } from '@/components/farmers/FarmerLoader';
 import type { PaymentFormParams } from '@/components/payments/paymentDraft';
-import { formatSuggestedAmount } from '@/components/payments/suggestedAmount';
 import { useProfile } from '@/components/settings/queries';
 import type { FarmerBalance } from '@/db/repositories/farmerBalances';
+import { formatPositiveRupeeInput } from '@/domain/money';
 import { buildUpiLink, getUpiPayee, MAX_UPI_AMOUNT_PAISE, type UpiPayee } from '@/domain/upi';
 
 const MAX_QR_SIZE = 320;
@@ -38,7 +38,7 @@ function PaymentQr({ farmer, payee }: PaymentQrProps): ReactElement {
   const { t, format, language } = localizer;
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const [amountText, setAmountText] = useState(formatSuggestedAmount(farmer.balancePaise, language));
+  const [amountText, setAmountText] = useState(formatPositiveRupeeInput(farmer.balancePaise, language));
   const fields = createFieldSchemas(localizer);
   const parsedAmount = fields.optional(fields.amount(t('common.amount'))).safeParse(amountText);
   const amountPaise = parsedAmount.data ?? 0;

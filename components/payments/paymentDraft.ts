@@ -7,12 +7,12 @@ import {
   listPaymentTargets,
   type PaymentLink,
 } from '@/components/payments/paymentTargets';
-import { formatSuggestedAmount } from '@/components/payments/suggestedAmount';
 import { findRecord } from '@/db/findRecords';
 import type { Ledger } from '@/db/ledger';
 import { getBalanceExcludingEntry } from '@/db/repositories/farmerLedger';
 import { toBusinessDate } from '@/domain/dates';
 import { type Payload, type Payment, PAYMENT_MODES, type PaymentMode } from '@/domain/entities';
+import { formatPositiveRupeeInput } from '@/domain/money';
 import type { Localizer } from '@/i18n/localizer';
 
 /** With `paymentId` the form edits that payment; the other parameters prefill a new one. */
@@ -102,7 +102,7 @@ export function loadPaymentDraft(
     isAmountChosen: amountPaise !== undefined,
     values: {
       farmerId,
-      amountPaise: formatSuggestedAmount(initialAmountPaise, localizer.language),
+      amountPaise: formatPositiveRupeeInput(initialAmountPaise, localizer.language),
       mode,
       date: payment?.date ?? toBusinessDate(ledger.getNow()),
       reference: payment?.reference ?? '',

@@ -4,10 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { ChipField } from '@/components/common/form/ChipField';
 import { AmountField, TextField } from '@/components/common/form/TextField';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { buildPaymentModeOptions } from '@/components/common/termOptions';
 import { TextButton } from '@/components/common/TextButton';
 import { DriverField } from '@/components/drivers/DriverField';
 import type { SessionAppForm } from '@/components/sessions/sessionSchema';
-import { PAYMENT_MODES } from '@/domain/entities';
 
 interface ExtraFieldsProps {
   form: SessionAppForm;
@@ -38,7 +38,7 @@ export function ExtraFields({ form, hasPaymentFields }: ExtraFieldsProps): React
           control={control}
           name="paymentMode"
           label={t('payments.mode')}
-          options={PAYMENT_MODES.map((mode) => ({ value: mode, label: t(`terms.paymentModes.${mode}`) }))}
+          options={buildPaymentModeOptions(t)}
         />
       )}
       <DriverField control={control} name="driverId" />

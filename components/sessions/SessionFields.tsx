@@ -6,6 +6,7 @@ import { ChipField } from '@/components/common/form/ChipField';
 import { DateField } from '@/components/common/form/DateField';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
+import { buildUnitOptions } from '@/components/common/termOptions';
 import { ContractField } from '@/components/contracts/ContractField';
 import { FarmerField } from '@/components/farmers/FarmerField';
 import { TractorField } from '@/components/fleet/TractorField';
@@ -15,7 +16,6 @@ import type { SessionDraft } from '@/components/sessions/sessionDraft';
 import type { SessionAppForm } from '@/components/sessions/sessionSchema';
 import { usePriceSuggestion } from '@/components/sessions/usePriceSuggestion';
 import { WorkFields } from '@/components/sessions/WorkFields';
-import { UNITS } from '@/domain/entities';
 
 interface SessionFieldsProps {
   form: SessionAppForm;
@@ -63,7 +63,7 @@ export function SessionFields({ form, draft }: SessionFieldsProps): ReactElement
         name="unit"
         isUncertain={uncertainFields.includes('unit')}
         label={t('sessions.form.unit')}
-        options={UNITS.map((unit) => ({ value: unit, label: t(`terms.units.${unit}`) }))}
+        options={buildUnitOptions(t)}
         onChange={price.refreshRate}
       />
       <WorkFields

@@ -8,12 +8,12 @@ import type { SaveResult } from '@/components/common/form/useFormSubmission';
 import type { Deletion } from '@/components/common/hooks/useDeletion';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { buildDeletionHandlers } from '@/components/common/recordDeletion';
 import type { SessionDraft } from '@/components/sessions/sessionDraft';
 import { SessionFields } from '@/components/sessions/SessionFields';
 import { createSessionSchema, type SessionOutput } from '@/components/sessions/sessionSchema';
 import { SessionTotal } from '@/components/sessions/SessionTotal';
 import { useSaveSession, type SavedSession } from '@/components/sessions/useSaveSession';
-import { deleteRecord, restoreRecord } from '@/db/records';
 import type { WorkSession } from '@/domain/entities';
 
 interface SessionFormProps {
@@ -54,8 +54,7 @@ export function SessionForm({ draft, onSaved, onNext, onVoiceLog }: SessionFormP
   const deletion: Deletion | null = session && {
     title: t('sessions.delete.title'),
     message: t('sessions.delete.message'),
-    onDelete: () => deleteRecord(ledger, 'workSession', session.id),
-    onUndo: () => restoreRecord(ledger, 'workSession', session.id),
+    ...buildDeletionHandlers(ledger, 'workSession', session.id),
   };
 
   return (

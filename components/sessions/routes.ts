@@ -13,14 +13,12 @@ export interface SessionPrefill {
   farmerName?: string | null;
   /** `null` selects no implement; absent, the latest session's is selected. */
   implementId?: string | null;
-  tractorId?: string | null;
   date?: BusinessDate | null;
   unit?: Unit | null;
   /** A canonical decimal. Unit `hour` takes `durationMinutes` instead. */
   quantity?: string | null;
   durationMinutes?: number | null;
   ratePaise?: number | null;
-  receivedPaise?: number | null;
   note?: string | null;
   /** The form marks these until the owner changes them. */
   uncertainFields?: UncertainSessionField[];

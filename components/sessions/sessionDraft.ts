@@ -32,7 +32,6 @@ interface DraftFields extends Omit<
 > {
   farmerId: string | null;
   ratePaise: number | null;
-  receivedPaise?: number | null;
 }
 
 export function formatDurationValues(
@@ -57,7 +56,7 @@ function buildFormValues(fields: DraftFields, language: Language): SessionValues
     quantity: fields.quantity === null ? '' : formatDecimalInput(fields.quantity, language),
     rate: fields.ratePaise === null ? '' : formatRupeeInput(fields.ratePaise, language),
     note: fields.note ?? '',
-    receivedPaise: fields.receivedPaise ? formatRupeeInput(fields.receivedPaise, language) : '',
+    receivedPaise: '',
     paymentMode: 'cash',
   };
 }
@@ -91,13 +90,12 @@ function buildNewDraft(ledger: Ledger, params: SessionFormParams, language: Lang
   const fields: DraftFields = {
     farmerId,
     implementId,
-    tractorId: prefill.tractorId ?? equipment.tractorId,
+    tractorId: equipment.tractorId,
     driverId: null,
     contractId: contract?.id ?? null,
     date: prefill.date ?? toBusinessDate(ledger.getNow()),
     ...measure,
     ratePaise: suggestion?.ratePaise ?? prefilledRatePaise,
-    receivedPaise: prefill.receivedPaise,
     note: prefill.note ?? null,
   };
   return { session: null, values: buildFormValues(fields, language), suggestion, prefill: params.prefill };

@@ -7,7 +7,7 @@ import { findLastTractorId, findSettlementWage } from '@/db/repositories/settlem
 import { toBusinessDate } from '@/domain/dates';
 import type { Driver, ShiftSettlement } from '@/domain/entities';
 import type { Language } from '@/domain/language';
-import { formatRupeeInput } from '@/domain/money';
+import { formatPositiveRupeeInput, formatRupeeInput } from '@/domain/money';
 
 import type { CollectionLineValues, ExpenseLineValues, SettlementValues } from './settlementSchema';
 
@@ -16,10 +16,6 @@ export interface SettlementDraft {
   /** Absent for a new settlement. */
   settlementId?: string;
   initialValues: SettlementValues;
-}
-
-function formatOptionalAmount(paise: number | null, language: Language): string {
-  return paise ? formatRupeeInput(paise, language) : '';
 }
 
 export function createBlankExpenseLine(ledger: Ledger): ExpenseLineValues {
@@ -35,7 +31,7 @@ function buildNewValues(ledger: Ledger, driver: Driver, language: Language): Set
     expenses: [createBlankExpenseLine(ledger)],
     cashHandedOver: '',
     postsWage: false,
-    wage: formatOptionalAmount(driver.dailyWagePaise, language),
+    wage: formatPositiveRupeeInput(driver.dailyWagePaise, language),
   };
 }
 
@@ -70,7 +66,7 @@ function buildStoredValues(
   return {
     date: settlement.date,
     tractorId: settlement.tractorId,
-    cashCollected: formatOptionalAmount(settlement.cashCollectedPaise, language),
+    cashCollected: formatPositiveRupeeInput(settlement.cashCollectedPaise, language),
     collections: buildCollectionValues(ledger, settlement, language),
     expenses: settlement.expenses.map((line) => ({
       lineId: line.id,
@@ -79,9 +75,9 @@ function buildStoredValues(
       label: line.label ?? '',
       link: line.fuelFillId ?? line.expenseId ?? SEPARATE_COST,
     })),
-    cashHandedOver: formatOptionalAmount(settlement.cashHandedOverPaise, language),
+    cashHandedOver: formatPositiveRupeeInput(settlement.cashHandedOverPaise, language),
     postsWage,
-    wage: formatOptionalAmount(postsWage ? wage.amountPaise : driver.dailyWagePaise, language),
+    wage: formatPositiveRupeeInput(postsWage ? wage.amountPaise : driver.dailyWagePaise, language),
   };
 }
 
