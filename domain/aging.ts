@@ -19,3 +19,8 @@ export function getAgingRange(bucket: AgingBucket, today: BusinessDate): DateRan
       return { from: ALL_TIME.from, to: addDays(today, -91) };
   }
 }
+
+/** `31–60`, with an en dash. */
+export function formatAgingBucket(bucket: AgingBucket): string {
+  return bucket.replace('-', '–');
+}

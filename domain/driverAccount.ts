@@ -41,6 +41,16 @@ export function getDriverBalanceState(balancePaise: number): DriverBalanceState 
   return balancePaise > 0 ? 'ownerOwes' : 'driverOwes';
 }
 
+/** Sums each direction separately, so that one driver's advance does not offset another's wages. */
+export function sumDriverBalances(
+  drivers: readonly { balancePaise: number }[],
+): Record<'ownerOwesPaise' | 'driversOwePaise', number> {
+  return {
+    ownerOwesPaise: sumPaise(drivers.map(({ balancePaise }) => Math.max(balancePaise, 0))),
+    driversOwePaise: sumPaise(drivers.map(({ balancePaise }) => Math.max(-balancePaise, 0))),
+  };
+}
+
 export function sumLinesPaise(lines: readonly { amountPaise: number }[]): number {
   return sumPaise(lines.map((line) => line.amountPaise));
 }

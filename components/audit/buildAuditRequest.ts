@@ -9,9 +9,9 @@ import { listOpenFuelAlerts } from '@/db/repositories/fuelAlerts';
 import { getProfile } from '@/db/repositories/profile';
 import { getCreditWindow } from '@/domain/creditHistory';
 import { toBusinessDate } from '@/domain/dates';
+import { sumDriverBalances } from '@/domain/driverAccount';
 import { calculateFleetScore } from '@/domain/fleetScore';
 import type { Language } from '@/domain/language';
-import { sumPaise } from '@/domain/money';
 
 /** The limit of `AuditRequest.fuelAlerts` in server/openapi.yaml. */
 const MAX_FUEL_ALERT_COUNT = 50;
@@ -31,9 +31,7 @@ export function buildAuditRequest(ledger: Ledger, language: Language): AuditRequ
     outstandingPaise: scoreInput.outstandingPaise,
     outstandingOver60DaysPaise: scoreInput.outstandingOver60DaysPaise,
     outstandingWithoutPhonePaise: sumDuesWithoutPhone(ledger),
-    cashWithDriversPaise: sumPaise(
-      listDrivers(ledger, { includeArchived: true }).map((driver) => Math.max(-driver.balancePaise, 0)),
-    ),
+    cashWithDriversPaise: sumDriverBalances(listDrivers(ledger, { includeArchived: true })).driversOwePaise,
     hasUpiId: getProfile(ledger).upiId !== null,
     fuelIntervalCount: scoreInput.fuelIntervalCount,
     overdueTaskCount: scoreInput.overdueTaskCount,

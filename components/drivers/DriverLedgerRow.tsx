@@ -13,7 +13,6 @@ export function DriverLedgerRow({ entry }: { entry: DriverLedgerEntry }): ReactE
   const { t, format } = localizer;
   const navigation = useNavigation();
   const { id, kind, changePaise, runningBalancePaise } = entry;
-  const amount = format.rupees(Math.abs(changePaise));
 
   function openEntry(): void {
     if (kind === 'settlement') navigation.navigate('SettlementForm', { settlementId: id });
@@ -28,7 +27,7 @@ export function DriverLedgerRow({ entry }: { entry: DriverLedgerEntry }): ReactE
       subtitle={describeDriverEntry(entry, localizer).join('\n')}
       trailing={
         <RowValue
-          value={changePaise === 0 ? amount : `${changePaise > 0 ? '+' : '−'} ${amount}`}
+          value={format.signedRupees(changePaise)}
           tone={changePaise < 0 ? 'success' : 'neutral'}
           caption={t(`drivers.runningBalance.${getDriverBalanceState(runningBalancePaise)}`, {
             amount: format.rupees(Math.abs(runningBalancePaise)),

@@ -1,40 +1,33 @@
 import type { ReactElement } from 'react';
 
+import { ArchivableList } from '@/components/common/ArchivableList';
 import { Columns } from '@/components/common/Columns';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
 import { Screen } from '@/components/common/Screen';
 import { ScrollBody } from '@/components/common/ScrollBody';
-import { SectionHeader } from '@/components/common/SectionHeader';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { QueryView } from '@/components/common/states/QueryView';
 import { StatTile } from '@/components/common/StatTile';
 import type { DriverBalance } from '@/db/repositories/drivers';
-import { sumPaise } from '@/domain/money';
+import { sumDriverBalances } from '@/domain/driverAccount';
 
 import { DriverCard } from './DriverCard';
 import { useDrivers } from './queries';
 
 function DriverList({ drivers }: { drivers: DriverBalance[] }): ReactElement {
   const { t, format } = useLocalizer();
-  const ownerOwesPaise = sumPaise(drivers.map(({ balancePaise }) => Math.max(balancePaise, 0)));
-  const driversOwePaise = sumPaise(drivers.map(({ balancePaise }) => Math.max(-balancePaise, 0)));
-  const activeDrivers = drivers.filter((driver) => !driver.archived);
-  const archivedDrivers = drivers.filter((driver) => driver.archived);
-
+  const { ownerOwesPaise, driversOwePaise } = sumDriverBalances(drivers);
   return (
     <ScrollBody hasFab>
       <Columns>
         <StatTile label={t('drivers.totals.ownerOwes')} value={format.rupees(ownerOwesPaise)} />
         <StatTile label={t('drivers.totals.driverOwes')} value={format.rupees(driversOwePaise)} />
       </Columns>
-      {activeDrivers.map((driver) => (
-        <DriverCard key={driver.id} driver={driver} />
-      ))}
-      {archivedDrivers.length > 0 && <SectionHeader title={t('common.archived')} />}
-      {archivedDrivers.map((driver) => (
-        <DriverCard key={driver.id} driver={driver} />
-      ))}
+      <ArchivableList
+        items={drivers}
+        renderItem={(driver) => <DriverCard key={driver.id} driver={driver} />}
+      />
     </ScrollBody>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ArchivableList } from '@/components/common/ArchivableList';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
 import { Screen } from '@/components/common/Screen';
@@ -8,7 +9,6 @@ import { ScrollBody } from '@/components/common/ScrollBody';
 import { QueryView } from '@/components/common/states/QueryView';
 import { TopTabs } from '@/components/common/TopTabs';
 
-import { ArchivableList } from './ArchivableList';
 import { ImplementRow } from './ImplementRow';
 import { NoTractorState } from './NoTractorState';
 import { useImplements, useTractorOverviews } from './queries';

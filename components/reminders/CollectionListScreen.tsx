@@ -15,7 +15,7 @@ import { useFarmerCounts, useFarmerList } from '@/components/farmers/queries';
 import { VillageFilter } from '@/components/farmers/VillageFilter';
 import { CollectionRow } from '@/components/reminders/CollectionRow';
 import type { FarmerFilters } from '@/db/repositories/farmerBalances';
-import { AGING_BUCKETS } from '@/domain/aging';
+import { AGING_BUCKETS, formatAgingBucket } from '@/domain/aging';
 
 function CollectionSummary({ filters }: { filters: FarmerFilters }): ReactElement | null {
   const { t, format } = useLocalizer();
@@ -40,7 +40,7 @@ export function CollectionListScreen({ route }: ScreenProps<'CollectionList'>): 
   const hasFilters = village !== null || agingBucket !== null;
   const ageOptions = AGING_BUCKETS.map((bucket) => ({
     value: bucket,
-    label: t('reminders.collection.ageRange', { range: bucket.replace('-', '–') }),
+    label: t('reminders.collection.ageRange', { range: formatAgingBucket(bucket) }),
   }));
 
   return (

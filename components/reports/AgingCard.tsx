@@ -6,7 +6,7 @@ import { MeterRow } from '@/components/common/MeterRow';
 import type { ColorToken } from '@/components/common/theme';
 import { ReportCard } from '@/components/reports/ReportCard';
 import type { AgingBucketDues } from '@/db/reports/dues';
-import type { AgingBucket } from '@/domain/aging';
+import { type AgingBucket, formatAgingBucket } from '@/domain/aging';
 import { sumPaise } from '@/domain/money';
 
 const BUCKET_COLORS: Record<AgingBucket, ColorToken> = {
@@ -30,7 +30,7 @@ export function AgingCard({ buckets }: { buckets: AgingBucketDues[] }): ReactEle
       {buckets.map(({ bucket, outstandingPaise }) => (
         <MeterRow
           key={bucket}
-          label={t('reminders.collection.ageRange', { range: bucket.replace('-', '–') })}
+          label={t('reminders.collection.ageRange', { range: formatAgingBucket(bucket) })}
           value={format.rupees(outstandingPaise)}
           fraction={outstandingPaise / totalPaise}
           color={BUCKET_COLORS[bucket]}

@@ -31,19 +31,19 @@ export function NetProfitScreen({ route, navigation }: ScreenProps<'NetProfit'>)
           <ListRow
             hasChevron
             title={t('reports.revenue')}
-            trailing={<RowValue value={`+ ${format.rupees(totals.revenuePaise)}`} />}
+            trailing={<RowValue value={format.signedRupees(totals.revenuePaise)} />}
             onPress={() => navigation.navigate('AccountEntries', { figure: 'revenue', range })}
           />
           <ListRow
             hasChevron
             title={t('terms.adjustmentKinds.write_off')}
-            trailing={<RowValue value={`− ${format.rupees(totals.writeOffsPaise)}`} />}
+            trailing={<RowValue value={format.signedRupees(-totals.writeOffsPaise)} />}
             onPress={() => navigation.navigate('AccountEntries', { figure: 'writeOffs', range })}
           />
           <ListRow
             hasChevron
             title={t('reports.costs')}
-            trailing={<RowValue value={`− ${format.rupees(totals.costsPaise)}`} />}
+            trailing={<RowValue value={format.signedRupees(-totals.costsPaise)} />}
             onPress={() => navigation.navigate('CostEntries', { range })}
           />
         </View>

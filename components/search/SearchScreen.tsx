@@ -7,18 +7,12 @@ import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchBox } from '@/components/common/SearchBox';
 import { EmptyState } from '@/components/common/states/EmptyState';
+import { truncateText } from '@/components/common/truncateText';
 import { FarmerRow } from '@/components/farmers/FarmerRow';
 import { useSearchResults, type SearchResult } from '@/components/search/queries';
 import { SessionRow } from '@/components/sessions/SessionRow';
 
 const NOTE_EXCERPT_LENGTH = 80;
-
-function truncateNote(note: string): string {
-  const characters = Array.from(note);
-  return characters.length > NOTE_EXCERPT_LENGTH
-    ? `${characters.slice(0, NOTE_EXCERPT_LENGTH).join('')}…`
-    : note;
-}
 
 export function SearchScreen(): ReactElement {
   const { t, format } = useLocalizer();
@@ -32,7 +26,7 @@ export function SearchScreen(): ReactElement {
     return (
       <SessionRow
         session={record}
-        subtitle={`${format.relativeDate(record.date, today)} · ${truncateNote(record.note ?? '')}`}
+        subtitle={`${format.relativeDate(record.date, today)} · ${truncateText(record.note ?? '', NOTE_EXCERPT_LENGTH)}`}
       />
     );
   }

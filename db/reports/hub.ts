@@ -6,11 +6,11 @@ import { loadTotals } from '@/db/reports/totals';
 import { countActiveContracts } from '@/db/repositories/contractSummaries';
 import { listDrivers } from '@/db/repositories/drivers';
 import { countOpenFuelAlerts } from '@/db/repositories/fuelAlerts';
-import { listTaskStatuses } from '@/db/repositories/maintenanceTasks';
+import { countMaintenanceTasks } from '@/db/repositories/maintenanceTasks';
 import { listActiveTractors } from '@/db/repositories/tractors';
 import { findWorkTimer } from '@/db/repositories/workTimer';
 import { type BusinessDate, getMonthRange } from '@/domain/dates';
-import { sumPaise } from '@/domain/money';
+import { sumDriverBalances } from '@/domain/driverAccount';
 import type { MoneyTotals } from '@/domain/totals';
 import type { WorkTimer } from '@/domain/workTimer';
 
@@ -35,9 +35,9 @@ export function loadHubSummary(ledger: Ledger, today: BusinessDate): HubSummary 
   return {
     tractorCount: listActiveTractors(ledger).length,
     driverCount: allDrivers.filter((driver) => !driver.archived).length,
-    owedToDriversPaise: sumPaise(allDrivers.map((driver) => Math.max(driver.balancePaise, 0))),
+    owedToDriversPaise: sumDriverBalances(allDrivers).ownerOwesPaise,
     fuelAlertCount: countOpenFuelAlerts(ledger),
-    dueTaskCount: listTaskStatuses(ledger).filter((status) => status.state !== 'ok').length,
+    dueTaskCount: countMaintenanceTasks(ledger).dueTaskCount,
     monthTotals: loadTotals(ledger, getMonthRange(today)),
     outstandingPaise: loadOutstandingDues(ledger).outstandingPaise,
     activeContractCount: countActiveContracts(ledger),

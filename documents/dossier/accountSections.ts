@@ -1,5 +1,6 @@
 import type { Dossier } from '@/db/reports/dossier';
 import { html, renderSection, renderTable, type SafeHtml } from '@/documents/layout';
+import { formatAgingBucket } from '@/domain/aging';
 import { PAYMENT_MODES } from '@/domain/entities';
 import { sumPaise } from '@/domain/money';
 import type { MoneyTotals } from '@/domain/totals';
@@ -57,7 +58,7 @@ export function renderReceiptsAndAging({ assessment, aging }: Dossier, localizer
   const refundParts =
     refundsPaise > 0 ? [{ label: t('terms.adjustmentKinds.refund'), paise: -refundsPaise }] : [];
   const agingParts = aging.map(({ bucket, outstandingPaise }) => ({
-    label: bucket.replace('-', '–'),
+    label: formatAgingBucket(bucket),
     paise: outstandingPaise,
   }));
 

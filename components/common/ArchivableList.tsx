@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { useLocalizer } from './hooks/useLocalizer';
+import { SectionHeader } from './SectionHeader';
 
 interface ArchivableListProps<Item> {
   items: Item[];
