@@ -1,6 +1,7 @@
 import type { ConverterOptions } from 'to-words/types';
 
 import type { Language } from '@/domain/language';
+import { PAISE_PER_RUPEE } from '@/domain/money';
 
 import { INFLECTION_RULES } from './numberInflections';
 
@@ -38,7 +39,7 @@ const CONVERTER_OPTIONS: Partial<Record<Language, ConverterOptions>> = {
 /** Spells `amountPaise` as rupees and paise, such as "One Lakh Rupees Only". */
 export async function formatAmountInWords(amountPaise: number, language: Language): Promise<string> {
   const { toCurrency } = await LOCALE_LOADERS[language]();
-  const words = toCurrency(amountPaise / 100, CONVERTER_OPTIONS[language]);
+  const words = toCurrency(amountPaise / PAISE_PER_RUPEE, CONVERTER_OPTIONS[language]);
   const rules = INFLECTION_RULES[language] ?? [];
   return rules.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), words);
 }

@@ -7,7 +7,7 @@ import {
   listMonthKeys,
 } from './dates';
 
-export const CREDIT_WINDOW_MONTHS = 12;
+const CREDIT_WINDOW_MONTHS = 12;
 export const REQUIRED_HISTORY_MONTHS = 3;
 
 export interface HistorySpan {

@@ -5,7 +5,6 @@ import {
   getFinancialYearRange,
   getMonthRange,
   getTrailingMonthsRange,
-  isBusinessDate,
   listMonthKeys,
   toBusinessDate,
 } from './dates';
@@ -13,10 +12,6 @@ import {
 describe('business dates', () => {
   it('counts 00:30 local time on 1 April in April', () => {
     expect(toBusinessDate(new Date(2026, 3, 1, 0, 30))).toBe('2026-04-01');
-  });
-
-  it.each(['2026-02-30', '2026-13-01', '26-01-01', ''])('rejects "%s"', (text) => {
-    expect(isBusinessDate(text)).toBe(false);
   });
 
   it('adds days across a year boundary', () => {

@@ -24,10 +24,6 @@ export function toLocalDate(businessDate: BusinessDate, hour = 0): Date {
   return new Date(Number(year), Number(month) - 1, Number(day), hour);
 }
 
-export function isBusinessDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && toBusinessDate(toLocalDate(text)) === text;
-}
-
 export function addDays(businessDate: BusinessDate, dayCount: number): BusinessDate {
   const date = toLocalDate(businessDate);
   date.setDate(date.getDate() + dayCount);

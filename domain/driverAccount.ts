@@ -96,7 +96,7 @@ export function calculateDriverChanges<Entry extends DriverAccountAmounts>(
         payoutsPaise += entry.amountPaise;
         return { entry, changePaise: -entry.amountPaise };
       case 'wage_expense': {
-        // Payouts reimburse own-pocket expenses before they pay wages.
+        // Payouts reimburse out-of-pocket expenses before they pay wages.
         const wagePayoutsPaise = Math.max(0, payoutsPaise - Math.max(0, shiftBalancePaise));
         const changePaise = Math.max(-entry.amountPaise, Math.min(0, wagePayoutsPaise - wagesPaise));
         wagesPaise += changePaise;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildSearchKey, matchesSearchQuery } from './searchKey';
+import { buildSearchKeys, matchesSearchQuery } from './searchKey';
 
 // prettier-ignore
 const EQUIVALENT_NAMES = [
@@ -17,7 +17,9 @@ const EQUIVALENT_NAMES = [
   ['Manjunath', 'ಮಂಜುನಾಥ'], ['Basavaraj', 'ಬಸವರಾಜ್'], ['Angel', 'Ángel'], ['Munoz', 'Muñoz'],
 ];
 
-describe('buildSearchKey', () => {
+describe('buildSearchKeys', () => {
+  const buildPrimaryKey = (text: string) => buildSearchKeys(text)[0];
+
   it.each([
     ['ram', 'Ramesh'],
     ['ram', 'Sitaram'],
@@ -33,15 +35,15 @@ describe('buildSearchKey', () => {
     ['43210', '+919876543210'],
     ['९८७६५ ४३२१०', '+919876543210'],
   ])('makes the key of %s a substring of the key of %s', (query, text) => {
-    expect(buildSearchKey(text)).toContain(buildSearchKey(query));
+    expect(buildPrimaryKey(text)).toContain(buildPrimaryKey(query));
   });
 
   it('ignores zero-width joiners', () => {
-    expect(buildSearchKey('लक्\u200dष्मी')).toBe(buildSearchKey('लक्ष्मी'));
+    expect(buildPrimaryKey('लक्\u200dष्मी')).toBe(buildPrimaryKey('लक्ष्मी'));
   });
 
   it('keeps repeated digits', () => {
-    expect(buildSearchKey('9900')).toBe('9900');
+    expect(buildPrimaryKey('9900')).toBe('9900');
   });
 });
 

@@ -2,7 +2,6 @@
 import bankImage from '@lobehub/fluent-emoji-3d/assets/1f3e6.webp';
 import bellImage from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import bulbImage from '@lobehub/fluent-emoji-3d/assets/1f4a1.webp';
-import calendarImage from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
 import cameraImage from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
 import chartImage from '@lobehub/fluent-emoji-3d/assets/1f4ca.webp';
 import checkImage from '@lobehub/fluent-emoji-3d/assets/2705.webp';
@@ -10,7 +9,6 @@ import clipboardImage from '@lobehub/fluent-emoji-3d/assets/1f4cb.webp';
 import cloudImage from '@lobehub/fluent-emoji-3d/assets/2601-fe0f.webp';
 import contactsImage from '@lobehub/fluent-emoji-3d/assets/1f4c7.webp';
 import diskImage from '@lobehub/fluent-emoji-3d/assets/1f4be.webp';
-import documentImage from '@lobehub/fluent-emoji-3d/assets/1f4c4.webp';
 import driverImage from '@lobehub/fluent-emoji-3d/assets/1f473-1f3fd.webp';
 import farmerImage from '@lobehub/fluent-emoji-3d/assets/1f468-1f3fd-200d-1f33e.webp';
 import fuelImage from '@lobehub/fluent-emoji-3d/assets/26fd.webp';
@@ -34,7 +32,6 @@ export const ILLUSTRATIONS = {
   bank: bankImage,
   bell: bellImage,
   bulb: bulbImage,
-  calendar: calendarImage,
   camera: cameraImage,
   chart: chartImage,
   check: checkImage,
@@ -42,7 +39,6 @@ export const ILLUSTRATIONS = {
   cloud: cloudImage,
   contacts: contactsImage,
   disk: diskImage,
-  document: documentImage,
   driver: driverImage,
   farmer: farmerImage,
   fuel: fuelImage,

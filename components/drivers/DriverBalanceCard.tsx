@@ -5,7 +5,7 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { DriverBalance } from '@/db/repositories/drivers';
 import { getDriverBalanceState } from '@/domain/driverAccount';
 
-import { BALANCE_TONES } from './balanceTones';
+import { DRIVER_BALANCE_TONES } from './balanceTones';
 
 export function DriverBalanceCard({ driver }: { driver: DriverBalance }): ReactElement {
   const { t, format } = useLocalizer();
@@ -18,7 +18,7 @@ export function DriverBalanceCard({ driver }: { driver: DriverBalance }): ReactE
       caption={
         dailyWagePaise ? t('drivers.wagePerDay', { amount: format.rupees(dailyWagePaise) }) : undefined
       }
-      tone={BALANCE_TONES[state]}
+      tone={DRIVER_BALANCE_TONES[state]}
     />
   );
 }

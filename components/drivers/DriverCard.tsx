@@ -12,7 +12,7 @@ import { TextButton } from '@/components/common/TextButton';
 import type { DriverBalance } from '@/db/repositories/drivers';
 import { getDriverBalanceState } from '@/domain/driverAccount';
 
-import { BALANCE_TONES } from './balanceTones';
+import { DRIVER_BALANCE_TONES } from './balanceTones';
 
 export function DriverCard({ driver }: { driver: DriverBalance }): ReactElement {
   const { t, format } = useLocalizer();
@@ -34,7 +34,7 @@ export function DriverCard({ driver }: { driver: DriverBalance }): ReactElement 
             <>
               <Badge
                 variant="strong"
-                tone={BALANCE_TONES[state]}
+                tone={DRIVER_BALANCE_TONES[state]}
                 label={format.rupees(Math.abs(balancePaise))}
               />
               <AppText variant="caption" className="text-right">

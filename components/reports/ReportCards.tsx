@@ -8,7 +8,7 @@ import { CostsCard } from '@/components/reports/CostsCard';
 import { ImplementRevenueCard } from '@/components/reports/ImplementRevenueCard';
 import { MonthlyCards } from '@/components/reports/MonthlyCards';
 import { NoEntriesState } from '@/components/reports/NoEntriesState';
-import { TractorProfitCard } from '@/components/reports/TractorProfitCard';
+import { ProfitByTractorCard } from '@/components/reports/ProfitByTractorCard';
 import type { BusinessReport } from '@/db/reports/businessReport';
 
 export function ReportCards({ report }: { report: BusinessReport }): ReactElement {
@@ -32,7 +32,7 @@ export function ReportCards({ report }: { report: BusinessReport }): ReactElemen
       <AgingCard buckets={report.agingBuckets} />
       <CostsCard report={report} />
       <CashFlowCard terms={report.cashFlowTerms} />
-      <TractorProfitCard rows={report.tractorProfits} />
+      <ProfitByTractorCard rows={report.tractorProfits} />
       <ImplementRevenueCard rows={report.implementRevenues} />
     </>
   );

@@ -15,7 +15,7 @@ interface ExtraFieldsProps {
   hasPaymentFields: boolean;
 }
 
-/** The fields that most jobs leave empty. They stay folded unless one of them holds a value. */
+/** The fields that most jobs leave empty. They start collapsed unless one of them holds a value. */
 export function ExtraFields({ form, hasPaymentFields }: ExtraFieldsProps): ReactElement {
   const { t } = useLocalizer();
   const { control } = form;

@@ -18,7 +18,7 @@ export interface SavedSession {
   payment: Payment | null;
 }
 
-/** Returns a function that writes the form in one transaction. It resolves with `null` if the owner backs out. */
+/** Returns a function that writes the form in one transaction. It resolves with `null` if the owner cancels. */
 export function useSaveSession(
   editedSession: WorkSession | null,
   prefillSource?: SessionPrefill['source'],

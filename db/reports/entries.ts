@@ -16,7 +16,7 @@ import { accountEntries, costEntries, drivers, fuelFills, tractors, type CostEnt
 import { sumIntegers } from '@/db/statements';
 import { BILLED_KINDS, RECEIPT_KINDS } from '@/domain/allocation';
 import type { DateRange } from '@/domain/dates';
-import type { ExpenseCategory, PaymentMode } from '@/domain/entities';
+import type { ExpenseCategory } from '@/domain/entities';
 import { EMPTY_SUMS } from '@/domain/totals';
 
 export interface CostFilters {
@@ -35,14 +35,12 @@ export interface CostEntryDetails extends CostEntry {
 /** Lists the charges and discounts that sum to the revenue of `range`, newest first. */
 export function listRevenueEntries(
   ledger: Ledger,
-  request: PageRequest & { range: DateRange; tractorId?: string | null; implementId?: string | null },
+  request: PageRequest & { range: DateRange },
 ): Page<AccountEntryDetails> {
   const condition = and(
     inArray(accountEntries.kind, [...BILLED_KINDS, 'discount']),
     gt(accountEntries.amountPaise, 0),
     filterByRange(accountEntries.date, request.range),
-    filterByValue(accountEntries.tractorId, request.tractorId),
-    filterByValue(accountEntries.implementId, request.implementId),
   );
   return listAccountEntries(ledger, condition, request);
 }
@@ -50,12 +48,11 @@ export function listRevenueEntries(
 /** Lists the payments and driver collections that sum to the amount received in `range`, newest first. */
 export function listReceiptEntries(
   ledger: Ledger,
-  request: PageRequest & { range: DateRange; mode?: PaymentMode | null },
+  request: PageRequest & { range: DateRange },
 ): Page<AccountEntryDetails> {
   const condition = and(
     inArray(accountEntries.kind, RECEIPT_KINDS),
     filterByRange(accountEntries.date, request.range),
-    filterByValue(accountEntries.mode, request.mode),
   );
   return listAccountEntries(ledger, condition, request);
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { TONE_BACKGROUND_CLASSES } from '@/components/common/theme';
-import { BALANCE_TONES } from '@/components/drivers/balanceTones';
+import { DRIVER_BALANCE_TONES } from '@/components/drivers/balanceTones';
 import { describeDriverBalance } from '@/documents/driverEntryText';
 import {
   calculateShiftChangePaise,
@@ -22,7 +22,7 @@ export function SettlementSummary({ form }: { form: SettlementForm }): ReactElem
   const { t, format } = localizer;
   const shift = useTypedShift(form);
   const changePaise = calculateShiftChangePaise(shift) + shift.wagePaise;
-  const tone = BALANCE_TONES[getDriverBalanceState(changePaise)];
+  const tone = DRIVER_BALANCE_TONES[getDriverBalanceState(changePaise)];
   const adjustments = [
     shift.cashHandedOverPaise > 0 &&
       t('drivers.amounts.handedOver', { amount: format.rupees(shift.cashHandedOverPaise) }),

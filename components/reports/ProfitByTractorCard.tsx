@@ -8,7 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { RowValue } from '@/components/common/RowValue';
 import type { TractorProfit } from '@/db/reports/breakdowns';
 
-export function TractorProfitCard({ rows }: { rows: TractorProfit[] }): ReactElement | null {
+export function ProfitByTractorCard({ rows }: { rows: TractorProfit[] }): ReactElement | null {
   const { t, format } = useLocalizer();
   const { navigate } = useNavigation();
   if (rows.every((row) => row.tractorId === null)) return null;
