@@ -12,7 +12,7 @@ import { MonthFigures } from '@/components/home/MonthFigures';
 import { useHomeSummary } from '@/components/home/queries';
 import { TodayReminders } from '@/components/reminders/TodayReminders';
 import { RunningTimerBanner } from '@/components/timer/RunningTimerBanner';
-import { KeptTranscriptsBanner } from '@/components/voice/KeptTranscriptsBanner';
+import { PendingTranscriptsBanner } from '@/components/voice/PendingTranscriptsBanner';
 
 export function HomeScreen(): ReactElement {
   const summaryQuery = useHomeSummary();
@@ -24,7 +24,7 @@ export function HomeScreen(): ReactElement {
           <ScrollBody>
             <DuesCard dues={summary.dues} fleetScore={summary.fleetScore} />
             <RunningTimerBanner />
-            <KeptTranscriptsBanner />
+            <PendingTranscriptsBanner />
             <HomeActions />
             <BackupPrompt />
             <MonthFigures range={summary.monthRange} totals={summary.monthTotals} />

@@ -6,7 +6,7 @@ import type { ScanDocumentType } from '@/api/assistant';
 import { hasErrorCode } from '@/api/errors';
 import { describeApiError } from '@/components/account/describeApiError';
 import { PendingLine } from '@/components/assistant/PendingLine';
-import { SessionHandover } from '@/components/assistant/SessionHandover';
+import { SessionFormRedirect } from '@/components/assistant/SessionFormRedirect';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { EmptyState } from '@/components/common/states/EmptyState';
@@ -63,7 +63,7 @@ export function ScanOutcome({ image, documentType }: ScanOutcomeProps): ReactEle
         <Image source={{ uri: image.uri }} resizeMode="contain" className="absolute inset-0" />
       </View>
       {scan?.session && isFocused ? (
-        <SessionHandover extraction={buildSlipExtraction(scan, today)} />
+        <SessionFormRedirect extraction={buildSlipExtraction(scan, today)} />
       ) : (
         <View className="items-center">
           <PendingLine label={t('scanner.reading')} />

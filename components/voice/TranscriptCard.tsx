@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { describeApiError } from '@/components/account/describeApiError';
 import { PendingLine } from '@/components/assistant/PendingLine';
-import { SessionHandover } from '@/components/assistant/SessionHandover';
+import { SessionFormRedirect } from '@/components/assistant/SessionFormRedirect';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -17,13 +17,13 @@ import { useToday } from '@/components/common/hooks/useToday';
 import { IconButton } from '@/components/common/IconButton';
 import { useParsedTranscript } from '@/components/voice/queries';
 import {
-  deleteKeptTranscript,
-  type KeptTranscript,
-  saveKeptTranscript,
-} from '@/db/repositories/keptTranscripts';
+  deletePendingTranscript,
+  type PendingTranscript,
+  savePendingTranscript,
+} from '@/db/repositories/pendingTranscripts';
 
 interface TranscriptCardProps {
-  transcript: KeptTranscript;
+  transcript: PendingTranscript;
   canParse: boolean;
   /** The selected transcript opens the session form as soon as it is parsed. */
   isSelected: boolean;
@@ -60,10 +60,10 @@ function TranscriptStatus({
     return <Banner tone="warning" message={t('voice.kept.notUnderstood')} />;
   if (!isSelected || !isFocused) return <Button label={t('voice.kept.review')} onPress={onSelect} />;
   return (
-    <SessionHandover
+    <SessionFormRedirect
       extraction={{ extracted, source: 'voice', capturedOn: transcript.spokenOn }}
       defaultFarmerId={defaultFarmerId}
-      onOpen={() => runAction(() => deleteKeptTranscript(ledger, transcript.id))}
+      onOpen={() => runAction(() => deletePendingTranscript(ledger, transcript.id))}
     />
   );
 }
@@ -76,8 +76,8 @@ export function TranscriptCard(props: TranscriptCardProps): ReactElement {
   const { transcript } = props;
   const deletion: Deletion = {
     title: t('voice.kept.deleteTitle'),
-    onDelete: () => deleteKeptTranscript(ledger, transcript.id),
-    onUndo: () => saveKeptTranscript(ledger, transcript),
+    onDelete: () => deletePendingTranscript(ledger, transcript.id),
+    onUndo: () => savePendingTranscript(ledger, transcript),
   };
   return (
     <Card className="gap-2">

@@ -14,10 +14,10 @@ import { useToday } from '@/components/common/hooks/useToday';
 import { Illustration } from '@/components/common/Illustration';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { MicrophoneButton } from '@/components/voice/MicrophoneButton';
-import { useKeptTranscripts } from '@/components/voice/queries';
+import { usePendingTranscripts } from '@/components/voice/queries';
 import { TranscriptCard } from '@/components/voice/TranscriptCard';
 import { useSpeechRecognition } from '@/components/voice/useSpeechRecognition';
-import { saveKeptTranscript } from '@/db/repositories/keptTranscripts';
+import { savePendingTranscript } from '@/db/repositories/pendingTranscripts';
 
 const ERROR_KEYS = {
   noSpeech: 'voice.noSpeech',
@@ -40,14 +40,14 @@ export function VoiceRecorder({ defaultFarmerId, typeAction }: VoiceRecorderProp
   const today = useToday();
   const { runAction } = useFeedback();
   const blocker = useAssistantBlocker();
-  const { data: transcripts = [] } = useKeptTranscripts();
+  const { data: transcripts = [] } = usePendingTranscripts();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const { isListening, liveTranscript, errorCode, startListening, stopListening } = useSpeechRecognition(
     (text) => {
       const id = ledger.createId();
       setSelectedId(id);
-      void runAction(() => saveKeptTranscript(ledger, { id, text, language, spokenOn: today }));
+      void runAction(() => savePendingTranscript(ledger, { id, text, language, spokenOn: today }));
     },
   );
 

@@ -3,15 +3,15 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type ExtractedSession, parseTranscript } from '@/api/assistant';
 import { useApiClient } from '@/components/account/useAccountManager';
 import { useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
-import { type KeptTranscript, listKeptTranscripts } from '@/db/repositories/keptTranscripts';
+import { type PendingTranscript, listPendingTranscripts } from '@/db/repositories/pendingTranscripts';
 
-export function useKeptTranscripts(): UseQueryResult<KeptTranscript[]> {
-  return useLedgerQuery(['keptTranscripts'], listKeptTranscripts);
+export function usePendingTranscripts(): UseQueryResult<PendingTranscript[]> {
+  return useLedgerQuery(['pendingTranscripts'], listPendingTranscripts);
 }
 
 /** The request starts when `canParse` becomes true, such as on a reconnect. */
 export function useParsedTranscript(
-  { id, text, language }: KeptTranscript,
+  { id, text, language }: PendingTranscript,
   canParse: boolean,
 ): UseQueryResult<ExtractedSession> {
   const client = useApiClient();

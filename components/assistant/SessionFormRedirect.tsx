@@ -13,7 +13,7 @@ import { TextButton } from '@/components/common/TextButton';
 import { describeFarmer } from '@/components/farmers/describeFarmer';
 import type { SessionFormParams } from '@/components/sessions/routes';
 
-interface SessionHandoverProps {
+interface SessionFormRedirectProps {
   extraction: SessionExtraction;
   /** Applies when no name was extracted. */
   defaultFarmerId?: string | null;
@@ -22,11 +22,11 @@ interface SessionHandoverProps {
 }
 
 /** Replaces this screen with the prefilled session form. If the name is ambiguous, it first asks who is meant. */
-export function SessionHandover({
+export function SessionFormRedirect({
   extraction,
   defaultFarmerId,
   onOpen,
-}: SessionHandoverProps): ReactElement | null {
+}: SessionFormRedirectProps): ReactElement | null {
   const localizer = useLocalizer();
   const { t } = localizer;
   const ledger = useLedger();

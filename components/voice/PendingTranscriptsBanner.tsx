@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/common/Banner';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { useKeptTranscripts } from '@/components/voice/queries';
+import { usePendingTranscripts } from '@/components/voice/queries';
 
 /** Tells the owner on Home about spoken jobs that are not saved yet. */
-export function KeptTranscriptsBanner(): ReactElement | null {
+export function PendingTranscriptsBanner(): ReactElement | null {
   const { t } = useLocalizer();
   const { navigate } = useNavigation();
-  const count = useKeptTranscripts().data?.length ?? 0;
+  const count = usePendingTranscripts().data?.length ?? 0;
   if (count === 0) return null;
   return (
     <Banner
