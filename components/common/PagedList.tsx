@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { FAB_CLEARANCE } from './Fab';
 import type { PagedQuery } from './hooks/useLedgerQuery';
+import { MemoizedRow } from './MemoizedRow';
 import { ScrollBody } from './ScrollBody';
 import { SectionHeader } from './SectionHeader';
 import { QueryView } from './states/QueryView';
@@ -11,6 +12,7 @@ import type { SkeletonLayout } from './states/Skeleton';
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   getKey: (item: Item) => string;
+  /** The row renders again only when its props change in value, so they should not be inline functions. */
   renderRow: (item: Item) => ReactElement;
   /** A heading is shown above each row whose title differs from the previous row's. */
   getSectionTitle?: (item: Item) => string;
@@ -20,6 +22,8 @@ interface PagedListProps<Item> {
   empty: ReactElement;
   skeleton?: SkeletonLayout;
   hasFab?: boolean;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** A list with 16 dp gutters, and its loading, error and empty states. */
@@ -32,8 +36,14 @@ export function PagedList<Item>({
   empty,
   skeleton = 'list',
   hasFab = false,
+  scrollResetKey,
 }: PagedListProps<Item>): ReactElement {
   const { hasNextPage, fetchNextPage } = query;
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderSectionHeader(item: Item, previousItem: Item | undefined): ReactElement | null {
     if (!getSectionTitle) return null;
@@ -53,12 +63,13 @@ export function PagedList<Item>({
           </ScrollBody>
         ) : (
           <FlashList
+            ref={listRef}
             data={items}
             keyExtractor={getKey}
             renderItem={({ item, index }) => (
               <>
                 {renderSectionHeader(item, items[index - 1])}
-                {renderRow(item)}
+                <MemoizedRow>{renderRow(item)}</MemoizedRow>
               </>
             )}
             ListHeaderComponent={header}

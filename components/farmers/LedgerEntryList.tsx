@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { Action } from '@/components/common/action';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { MemoizedRow } from '@/components/common/MemoizedRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { QueryView } from '@/components/common/states/QueryView';
@@ -47,7 +48,9 @@ export function LedgerEntryList({ farmerId, header }: LedgerEntryListProps): Rea
           renderItem={({ item, index }) => (
             <>
               {renderMonthHeader(item, index)}
-              <LedgerEntryRow entry={item} />
+              <MemoizedRow>
+                <LedgerEntryRow entry={item} />
+              </MemoizedRow>
             </>
           )}
           ListHeaderComponent={header}

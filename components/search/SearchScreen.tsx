@@ -37,6 +37,7 @@ export function SearchScreen(): ReactElement {
         <SearchBox autoFocus placeholder={t('search.placeholder')} onSearch={setQuery} />
       </View>
       <PagedList
+        scrollResetKey={query}
         query={resultsQuery}
         getKey={({ record }) => record.id}
         getSectionTitle={({ kind }) => (kind === 'farmer' ? farmersTitle : t('common.tabs.sessions'))}

@@ -56,6 +56,7 @@ export function SessionsScreen(): ReactElement {
         </View>
       )}
       <PagedList
+        scrollResetKey={JSON.stringify([search, filters])}
         query={sessionsQuery}
         getKey={(session) => session.id}
         getSectionTitle={(session) => format.relativeDate(session.date, today)}
