@@ -1,4 +1,4 @@
-import { createWorkload } from '@/bench/workload';
+import { createWorkload } from '@/bench/workload/createWorkload';
 import { loadProfitByTractor, loadRevenueByImplement } from '@/db/reports/breakdowns';
 import {
   listCostEntries,
