@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
 import { ENTITY_TABLES } from '@/db/entityTables';
 import type { Ledger } from '@/db/ledger';
-import { isInJsonArray, memoizePerDatabase } from '@/db/statements';
+import { decodeRows, isInJsonArray, memoizePerDatabase } from '@/db/statements';
 import type { EntityType, LedgerRecord, RecordMetadata } from '@/domain/entities';
 
 const getSelectStatement = memoizePerDatabase((database, entityType: EntityType) => {
@@ -14,6 +14,18 @@ const getSelectStatement = memoizePerDatabase((database, entityType: EntityType)
     .prepare();
 });
 
+/** Builds records from the `values()` of a query that selects every column of the entity's table. */
+export function decodeRecords<Type extends EntityType>(
+  entityType: Type,
+  valueLists: readonly unknown[][],
+): LedgerRecord<Type>[] {
+  const rows: RecordMetadata[] = decodeRows(
+    getTableColumns(ENTITY_TABLES[entityType as EntityType]),
+    valueLists,
+  );
+  return rows as LedgerRecord<Type>[];
+}
+
 /** Returns the records with these `ids`, deleted ones included, in one query and in no particular order. */
 export function findStoredRecords<Type extends EntityType>(
   ledger: Ledger,
@@ -21,10 +33,8 @@ export function findStoredRecords<Type extends EntityType>(
   ids: readonly string[],
 ): LedgerRecord<Type>[] {
   if (ids.length === 0) return [];
-  const rows: RecordMetadata[] = getSelectStatement(ledger.database, entityType).all({
-    ids: JSON.stringify(ids),
-  });
-  return rows as LedgerRecord<Type>[];
+  const valueLists = getSelectStatement(ledger.database, entityType).values({ ids: JSON.stringify(ids) });
+  return decodeRecords(entityType, valueLists);
 }
 
 /** Returns the record even if it is deleted. */

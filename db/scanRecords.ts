@@ -2,9 +2,10 @@ import { and, count, gt, min } from 'drizzle-orm';
 
 import { DEFAULT_TIMESTAMP } from '@/db/defaults';
 import { ENTITY_TABLES } from '@/db/entityTables';
+import { decodeRecords } from '@/db/findRecords';
 import type { Ledger } from '@/db/ledger';
 import { BATCH_SIZE } from '@/domain/batches';
-import type { EntityType, LedgerRecord, RecordMetadata } from '@/domain/entities';
+import type { EntityType, LedgerRecord } from '@/domain/entities';
 import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 
 /** Visits every record that a user wrote, deleted ones included, and yields to the event loop after each batch. */
@@ -16,16 +17,17 @@ export async function scanRecords<Type extends EntityType>(
   const table = ENTITY_TABLES[entityType as EntityType];
   let afterId: string | undefined = '';
   while (afterId !== undefined) {
-    const rows: RecordMetadata[] = ledger.database
+    const valueLists: unknown[][] = ledger.database
       .select()
       .from(table)
       .where(and(gt(table.id, afterId), gt(table.updatedAt, DEFAULT_TIMESTAMP)))
       .orderBy(table.id)
       .limit(BATCH_SIZE)
-      .all();
-    if (rows.length === 0) return;
-    visitBatch(rows as LedgerRecord<Type>[]);
-    afterId = rows[BATCH_SIZE - 1]?.id;
+      .values();
+    const records = decodeRecords(entityType, valueLists);
+    if (records.length === 0) return;
+    visitBatch(records);
+    afterId = records[BATCH_SIZE - 1]?.id;
     await yieldToEventLoop();
   }
 }

@@ -8,7 +8,6 @@ import { buildSearchKeys } from '@/domain/searchKey';
 type SearchTable = typeof farmerSearchKeys | typeof sessionSearchKeys;
 
 const TRIGRAM_LENGTH = 3;
-const COMMON_MATCH_COUNT = 40;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
 /** Returns one key per spelling of `query`, or none if it is blank. FTS5 would end a string at a NUL. */
@@ -45,14 +44,10 @@ export function selectMatchingIds(table: SearchTable, queryKeys: readonly string
   return sql`select record_id from (${sql.join(matches, sql` union `)} order by row_id desc limit ${limit})`;
 }
 
-export function hasManyMatches(
-  database: Database,
-  table: SearchTable,
-  queryKeys: readonly string[],
-): boolean {
-  return (
-    database.values(selectMatchingIds(table, queryKeys, COMMON_MATCH_COUNT)).length === COMMON_MATCH_COUNT
-  );
+/** Counts the rows of a `selectMatchingIds` or `selectNamePrefixIds` query. */
+export function countMatches(database: Database, matchingIds: SQL): number {
+  return database.get<{ row_count: number }>(sql`select count(*) as row_count from (${matchingIds})`)
+    .row_count;
 }
 
 /** Tests the keys of one record against `queryKeys`, without the FTS5 index. */
@@ -61,11 +56,19 @@ export function matchesRecord(table: SearchTable, recordId: SQLWrapper, queryKey
   return sql`exists (select 1 from ${table} where ${table.recordId} = ${recordId} and ${or(...conditions)})`;
 }
 
+function hasKeyPrefix(queryKey: string): SQL {
+  return sql`key between ${queryKey} and ${queryKey + LAST_CODE_POINT}`;
+}
+
 /** Selects `record_id` of the farmers whose name starts with one of `queryKeys`, in key order. Ids can repeat. */
 export function selectNamePrefixIds(queryKeys: readonly string[], limit = -1): SQL {
   const matches = queryKeys.map(
-    (key) =>
-      sql`select record_id, key from ${farmerNameKeys} where key between ${key} and ${key + LAST_CODE_POINT}`,
+    (key) => sql`select record_id, key from ${farmerNameKeys} where ${hasKeyPrefix(key)}`,
   );
   return sql`select record_id from (${sql.join(matches, sql` union all `)} order by key limit ${limit})`;
+}
+
+/** Tests whether the name of one farmer starts with one of `queryKeys`. */
+export function hasNamePrefix(farmerId: SQLWrapper, queryKeys: readonly string[]): SQL {
+  return sql`exists (select 1 from ${farmerNameKeys} where record_id = ${farmerId} and ${or(...queryKeys.map(hasKeyPrefix))})`;
 }

@@ -1,4 +1,11 @@
-import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  getTableColumns,
+  sql,
+  type InferColumnsDataTypes,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
@@ -29,6 +36,25 @@ export function sumIntegers(expression: SQLWrapper, condition?: SQL): SQL<number
   return sql<number>`coalesce(sum(${expression})${filter}, 0)`;
 }
 
+/**
+ * Builds rows from the `values()` of a query whose selection starts with `columns`. It is for queries that
+ * return hundreds of rows: Drizzle's `all()` inspects the class of a column again for every cell.
+ */
+export function decodeRows<Columns extends Record<string, SQLiteColumn>>(
+  columns: Columns,
+  valueLists: readonly unknown[][],
+): InferColumnsDataTypes<Columns>[] {
+  const fields = Object.entries(columns).map(([key, column]) => ({ key, column }));
+  return valueLists.map((values) => {
+    const row: Record<string, unknown> = {};
+    fields.forEach(({ key, column }, index) => {
+      const value = values[index];
+      row[key] = value === null ? null : column.mapFromDriverValue(value);
+    });
+    return row as InferColumnsDataTypes<Columns>;
+  });
+}
+
 const getUpsertStatement = memoizePerDatabase((database, table: SQLiteTable) => {
   const columns = Object.entries(getTableColumns(table));
   const values = sql.raw(columns.map((_, index) => `value ->> '$[${index}]'`).join(', '));
@@ -36,10 +62,13 @@ const getUpsertStatement = memoizePerDatabase((database, table: SQLiteTable) => 
     .filter(([, column]) => !column.primary)
     .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`] as const);
 
+  // Without MATERIALIZED, SQLite serialises the whole row again for each column that reads it.
+  const rows = sql`with batch as materialized (select value from json_each(${sql.placeholder('rows')}))`;
+
   // SQLite needs the WHERE clause to parse ON CONFLICT after a SELECT.
   return database
     .insert(table)
-    .select(sql`select ${values} from json_each(${sql.placeholder('rows')}) where true`)
+    .select(sql`${rows} select ${values} from batch where true`)
     .onConflictDoUpdate({
       target: columns.map(([, column]) => column).filter((column) => column.primary),
       set: Object.fromEntries(assignments),

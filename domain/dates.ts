@@ -38,9 +38,9 @@ export function addMonths(businessDate: BusinessDate, monthCount: number): Busin
   return toBusinessDate(result);
 }
 
-/** Negative when `to` is before `from`. Rounding absorbs daylight-saving shifts. */
+/** Negative when `to` is before `from`. A date without a time parses as UTC, which has no daylight saving. */
 export function countDaysBetween(from: BusinessDate, to: BusinessDate): number {
-  return Math.round((toLocalDate(to).getTime() - toLocalDate(from).getTime()) / MILLISECONDS_PER_DAY);
+  return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
 }
 
 /** Returns `YYYY-MM`. */

@@ -1,4 +1,4 @@
-import { addDays, type BusinessDate, countDaysBetween, toBusinessDate, toLocalDate } from './dates';
+import { type BusinessDate, countDaysBetween, toBusinessDate } from './dates';
 
 export const REMINDER_HOUR = 9;
 /** Seven days after a due has become older than 30 days. */
@@ -24,7 +24,8 @@ function getAutomaticReminderTime(oldestUnpaidDate: BusinessDate, after: Date): 
     Math.ceil((earliestAgeDays - FIRST_REMINDER_AGE_DAYS) / REMINDER_INTERVAL_DAYS),
   );
   const reminderAgeDays = FIRST_REMINDER_AGE_DAYS + intervalCount * REMINDER_INTERVAL_DAYS;
-  return toLocalDate(addDays(oldestUnpaidDate, reminderAgeDays), REMINDER_HOUR);
+  const dayOfMonth = after.getDate() + reminderAgeDays - ageDays;
+  return new Date(after.getFullYear(), after.getMonth(), dayOfMonth, REMINDER_HOUR);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { createApiClient } from '@/api/client';
-import { createWorkload } from '@/bench/workload';
+import { createWorkload } from '@/bench/workload/createWorkload';
 import { type Ledger, openLedger } from '@/db/ledger';
 import { getLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { findRecord, updateRecord } from '@/db/records';

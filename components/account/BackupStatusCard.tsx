@@ -5,18 +5,21 @@ import type { BackupSummary } from '@/components/account/useBackupSummary';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
+import { useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { Icon } from '@/components/common/Icon';
 import { TONE_BACKGROUND_CLASSES } from '@/components/common/theme';
 import { formatPhone } from '@/domain/phone';
 import { useAppSelector } from '@/store';
+import { countUnsyncedRecords } from '@/sync/status';
 
 export function BackupStatusCard({ summary }: { summary: BackupSummary }): ReactElement {
   const { t, format } = useLocalizer();
   const today = useToday();
   const phone = useAppSelector((state) => state.signIn.phone);
   const lastSyncedAt = useAppSelector((state) => state.syncStatus.lastSyncedAt);
+  const { data: counts } = useLedgerQuery(['unsyncedCounts'], countUnsyncedRecords);
   const { tone } = summary;
 
   return (
@@ -43,7 +46,9 @@ export function BackupStatusCard({ summary }: { summary: BackupSummary }): React
             value={format.relativeDateTime(new Date(lastSyncedAt), today)}
           />
         )}
-        <DetailRow label={t('account.status.unsyncedCount')} value={format.number(summary.totalCount)} />
+        {counts && (
+          <DetailRow label={t('account.status.unsyncedCount')} value={format.number(counts.totalCount)} />
+        )}
       </Card>
     </View>
   );

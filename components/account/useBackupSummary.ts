@@ -6,7 +6,7 @@ import { useAppSelector } from '@/store';
 import { type BackupState, getBackupState } from '@/sync/backupState';
 import { countUnsyncedRecords, type UnsyncedCounts } from '@/sync/status';
 
-export interface BackupSummary extends UnsyncedCounts {
+export interface BackupSummary {
   state: BackupState;
   icon: IconName;
   tone: StatusTone;
@@ -28,19 +28,24 @@ const APPEARANCES: Record<BackupState, Pick<BackupSummary, 'icon' | 'tone'>> = {
   backedUp: { icon: 'cloud-check', tone: 'success' },
 };
 
+const ZERO_COUNTS: UnsyncedCounts = { pendingCount: 0, conflictCount: 0, rejectedCount: 0, totalCount: 0 };
+
 /** Describes the backup for Home, Settings and the status screen. It is `null` while the counts load. */
 export function useBackupSummary(): BackupSummary | null {
   const { t, format } = useLocalizer();
   const signInStatus = useAppSelector((state) => state.signIn.status);
   const syncStatus = useAppSelector((state) => state.syncStatus);
-  const { data: counts } = useLedgerQuery(['unsyncedCounts'], countUnsyncedRecords);
+  // Without an account the whole ledger is pending, and the summary does not depend on its size.
+  const isSignedOut = signInStatus === 'signedOut';
+  const { data: counts } = useLedgerQuery(['backupCounts', isSignedOut], (ledger) =>
+    isSignedOut ? ZERO_COUNTS : countUnsyncedRecords(ledger),
+  );
   if (!counts) return null;
 
   const state = getBackupState(signInStatus, syncStatus, counts);
   const pendingTotal = format.number(counts.pendingCount);
   const isWaitingOffline = state === 'offline' && counts.pendingCount > 0;
   return {
-    ...counts,
     ...APPEARANCES[state],
     state,
     title: t(isWaitingOffline ? 'account.states.offline.waitingTitle' : `account.states.${state}.title`, {

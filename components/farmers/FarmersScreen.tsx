@@ -16,9 +16,10 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import { NoResultsState } from '@/components/common/states/NoResultsState';
 import { ImportButtons } from '@/components/farmerImport/ImportButtons';
 import { FarmerRow } from '@/components/farmers/FarmerRow';
-import { useFarmerCounts, useFarmerList } from '@/components/farmers/queries';
+import { useFarmerCount, useFarmerDues, useFarmerList } from '@/components/farmers/queries';
 import { VillageFilter } from '@/components/farmers/VillageFilter';
-import type { FarmerFilters, FarmerSort } from '@/db/repositories/farmerBalances';
+import type { FarmerSort } from '@/db/repositories/farmerBalances';
+import type { FarmerFilters } from '@/db/repositories/farmerFilters';
 
 type FarmerGroup = 'all' | 'owes' | 'archived';
 
@@ -38,12 +39,10 @@ export function FarmersScreen(): ReactElement {
   const [sort, setSort] = useState<FarmerSort>('balance');
   const [isSortOpen, setIsSortOpen] = useState(false);
   const listQuery = useFarmerList({ search, village, sort, ...buildGroupFilters(group, search) });
-  const {
-    farmerCount = 0,
-    owingCount = 0,
-    outstandingPaise = 0,
-  } = useFarmerCounts({ village, archived: null }).data ?? {};
-  const archivedCount = useFarmerCounts({ village, archived: true }).data?.farmerCount ?? 0;
+  const { data: farmerCount = 0 } = useFarmerCount({ village, archived: null });
+  const { data: archivedCount = 0 } = useFarmerCount({ village, archived: true });
+  const { farmerCount: owingCount = 0, outstandingPaise = 0 } =
+    useFarmerDues({ village, archived: null }).data ?? {};
 
   const hasFilters = search !== '' || village !== null || group !== 'all';
   const isLedgerEmpty = !hasFilters && farmerCount === 0 && listQuery.data?.length === 0;
@@ -113,7 +112,7 @@ export function FarmersScreen(): ReactElement {
         </ChipRow>
       </View>
       <PagedList
-        key={[search, group, village, sort].join()}
+        scrollResetKey={[search, group, village, sort].join()}
         query={listQuery}
         getKey={(farmer) => farmer.id}
         renderRow={(farmer) => <FarmerRow farmer={farmer} />}

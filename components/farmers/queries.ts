@@ -2,15 +2,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { type PagedQuery, useLedgerPages, useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
 import { type Cursor, DEFAULT_PAGE_SIZE } from '@/db/page';
+import type { Dues } from '@/db/reports/dues';
 import {
   countFarmers,
   type FarmerBalance,
-  type FarmerCounts,
-  type FarmerFilters,
-  type FarmerSort,
+  type FarmerListRequest,
   findFarmerBalance,
   listFarmerBalances,
+  sumFarmerDues,
 } from '@/db/repositories/farmerBalances';
+import type { FarmerFilters } from '@/db/repositories/farmerFilters';
 import { type FarmerLedgerEntry, loadFarmerLedger } from '@/db/repositories/farmerLedger';
 import { listVillages, type Village } from '@/db/repositories/farmers';
 
@@ -18,14 +19,18 @@ const PICKER_OPTION_COUNT = 50;
 /** The entries that fit below the balance card, so the latest one is visible without scrolling. */
 const FIRST_LEDGER_PAGE_SIZE = 5;
 
-export function useFarmerList(request: FarmerFilters & { sort: FarmerSort }): PagedQuery<FarmerBalance> {
+export function useFarmerList(request: FarmerListRequest): PagedQuery<FarmerBalance> {
   return useLedgerPages<FarmerBalance, Cursor>(['farmers', request], (ledger, cursor) =>
     listFarmerBalances(ledger, { ...request, cursor }),
   );
 }
 
-export function useFarmerCounts(filters: FarmerFilters): UseQueryResult<FarmerCounts> {
-  return useLedgerQuery(['farmerCounts', filters], (ledger) => countFarmers(ledger, filters));
+export function useFarmerCount(filters: FarmerFilters): UseQueryResult<number> {
+  return useLedgerQuery(['farmerCount', filters], (ledger) => countFarmers(ledger, filters));
+}
+
+export function useFarmerDues(filters: FarmerFilters): UseQueryResult<Dues> {
+  return useLedgerQuery(['farmerDues', filters], (ledger) => sumFarmerDues(ledger, filters));
 }
 
 /** Most recent first. An archived farmer appears only in a search. */

@@ -11,21 +11,21 @@ import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { NoResultsState } from '@/components/common/states/NoResultsState';
 import { SummaryCard } from '@/components/common/SummaryCard';
-import { useFarmerCounts, useFarmerList } from '@/components/farmers/queries';
+import { useFarmerDues, useFarmerList } from '@/components/farmers/queries';
 import { VillageFilter } from '@/components/farmers/VillageFilter';
 import { CollectionRow } from '@/components/reminders/CollectionRow';
-import type { FarmerFilters } from '@/db/repositories/farmerBalances';
+import type { FarmerFilters } from '@/db/repositories/farmerFilters';
 import { AGING_BUCKETS, formatAgingBucket } from '@/domain/aging';
 
 function CollectionSummary({ filters }: { filters: FarmerFilters }): ReactElement | null {
   const { t, format } = useLocalizer();
-  const { data: counts } = useFarmerCounts(filters);
-  if (!counts?.owingCount) return null;
+  const { data: dues } = useFarmerDues(filters);
+  if (!dues?.farmerCount) return null;
   return (
     <SummaryCard className="mb-1">
-      <AppText tone="inverse">{t('reminders.collection.summary', { count: counts.owingCount })}</AppText>
+      <AppText tone="inverse">{t('reminders.collection.summary', { count: dues.farmerCount })}</AppText>
       <AppText variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
-        {format.rupees(counts.outstandingPaise)}
+        {format.rupees(dues.outstandingPaise)}
       </AppText>
     </SummaryCard>
   );
@@ -59,7 +59,7 @@ export function CollectionListScreen({ route }: ScreenProps<'CollectionList'>): 
         </View>
       )}
       <PagedList
-        key={[village, agingBucket].join()}
+        scrollResetKey={[village, agingBucket].join()}
         query={listQuery}
         getKey={(farmer) => farmer.id}
         getSectionTitle={(farmer) => farmer.village ?? t('reminders.collection.noVillage')}

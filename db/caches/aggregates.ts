@@ -3,41 +3,46 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { refreshDailyTotals } from '@/db/caches/dailyTotals';
 import { refreshDriverAccount } from '@/db/caches/driverAccounts';
 import { refreshFarmerAccounts } from '@/db/caches/farmerAccounts';
-import { refreshFuelIntervals } from '@/db/caches/fuelIntervals';
+import { rebuildIntervalsFrom, refreshFuelIntervals, updateFillPositions } from '@/db/caches/fuelIntervals';
 import type { Database } from '@/db/database';
 import { staleAggregates } from '@/db/schema';
+import { ALL_TIME } from '@/domain/aging';
 import { removeDuplicates } from '@/domain/collections';
 
 type AggregateKind = (typeof staleAggregates.$inferSelect)['kind'];
 
 /** What a write has made stale. An aggregate is a cache that reads many records, such as a farmer's balance. */
-export type AggregateKeys = Record<AggregateKind, readonly string[]>;
+type AggregateKeys = Record<Exclude<AggregateKind, 'tractor'>, readonly string[]>;
 
-const NO_KEYS: AggregateKeys = { farmer: [], driver: [], fuelFill: [], date: [] };
+/** The queue also holds tractors, so that it can rebuild one fuel history at a time. */
+type QueuedKeys = Partial<Record<AggregateKind, readonly string[]>>;
 
-/** In refresh order: dates come last, because refreshing an account makes more dates stale. */
+/** In refresh order: a batch makes only later kinds stale. The sizes keep a batch under 50 ms. */
 const BATCH_SIZES: [AggregateKind, number][] = [
-  ['farmer', 200],
-  ['driver', 5],
-  ['fuelFill', 5_000],
-  ['date', 400],
+  ['farmer', 50],
+  ['driver', 1],
+  ['fuelFill', 1_000],
+  ['tractor', 1],
+  ['date', 100],
 ];
 
 /** Returns the dates whose totals the refresh has changed. */
-function refreshAccounts(database: Database, keys: AggregateKeys): string[] {
-  return [
-    ...refreshFarmerAccounts(database, removeDuplicates(keys.farmer)),
-    ...removeDuplicates(keys.driver).flatMap((driverId) => refreshDriverAccount(database, driverId)),
-  ];
+function refreshDriverAccounts(database: Database, driverIds: readonly string[]): string[] {
+  return driverIds.flatMap((driverId) => refreshDriverAccount(database, driverId));
 }
 
 export function refreshAggregates(database: Database, keys: AggregateKeys): void {
-  refreshDailyTotals(database, removeDuplicates([...keys.date, ...refreshAccounts(database, keys)]));
+  const dates = [
+    ...keys.date,
+    ...refreshFarmerAccounts(database, removeDuplicates(keys.farmer)),
+    ...refreshDriverAccounts(database, removeDuplicates(keys.driver)),
+  ];
+  refreshDailyTotals(database, removeDuplicates(dates));
   refreshFuelIntervals(database, keys.fuelFill);
 }
 
 /** Stores `keys` for `refreshQueuedAggregates`, so that an aggregate which many writes touch is computed once. */
-export function queueAggregates(database: Database, keys: AggregateKeys): void {
+export function queueAggregates(database: Database, keys: QueuedKeys): void {
   // SQLite needs the WHERE clause to parse ON CONFLICT after a SELECT.
   database
     .insert(staleAggregates)
@@ -67,17 +72,31 @@ function dequeueKeys(database: Database, kind: AggregateKind, batchSize: number)
   return rows.map((row) => row.key);
 }
 
+/** Returns the aggregates that this batch has made stale. */
+function refreshBatch(database: Database, kind: AggregateKind, keys: string[]): QueuedKeys {
+  switch (kind) {
+    case 'farmer':
+      return { date: removeDuplicates(refreshFarmerAccounts(database, keys)) };
+    case 'driver':
+      return { date: refreshDriverAccounts(database, keys) };
+    case 'fuelFill':
+      return { tractor: [...updateFillPositions(database, keys).keys()] };
+    case 'tractor':
+      for (const tractorId of keys) rebuildIntervalsFrom(database, tractorId, ALL_TIME.from);
+      return {};
+    case 'date':
+      refreshDailyTotals(database, keys);
+      return {};
+  }
+}
+
 /** Refreshes one batch from the queue. Call it in a transaction, until `hasQueuedAggregates` is false. */
 export function refreshQueuedAggregates(database: Database): void {
   for (const [kind, batchSize] of BATCH_SIZES) {
-    const keys = { ...NO_KEYS, [kind]: dequeueKeys(database, kind, batchSize) };
-    if (keys[kind].length === 0) continue;
-
-    if (kind === 'farmer' || kind === 'driver') {
-      queueAggregates(database, { ...NO_KEYS, date: refreshAccounts(database, keys) });
-    } else {
-      refreshAggregates(database, keys);
+    const keys = dequeueKeys(database, kind, batchSize);
+    if (keys.length > 0) {
+      queueAggregates(database, refreshBatch(database, kind, keys));
+      return;
     }
-    return;
   }
 }

@@ -1,24 +1,33 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
+import { getEntryKey } from '@/db/page';
 import { costEntries, driverAccountEntries, driverBalances } from '@/db/schema';
-import { memoizePerDatabase, updateColumnValues, upsertRows } from '@/db/statements';
+import { decodeRows, memoizePerDatabase, updateColumnValues, upsertRows } from '@/db/statements';
 import { calculateDriverChanges } from '@/domain/driverAccount';
 import { sumPaise } from '@/domain/money';
 
-const getSelectStatement = memoizePerDatabase((database) => {
-  const { id, driverId, kind, date, createdAt, amountPaise, changePaise } = driverAccountEntries;
-  return database
-    .select({ id, kind, date, amountPaise, changePaise })
+const ENTRY_COLUMNS = {
+  id: driverAccountEntries.id,
+  kind: driverAccountEntries.kind,
+  date: driverAccountEntries.date,
+  amountPaise: driverAccountEntries.amountPaise,
+  changePaise: driverAccountEntries.changePaise,
+};
+
+const getSelectStatement = memoizePerDatabase((database) =>
+  database
+    .select(ENTRY_COLUMNS)
     .from(driverAccountEntries)
-    .where(eq(driverId, sql.placeholder('driverId')))
-    .orderBy(date, createdAt, id)
-    .prepare();
-});
+    .where(eq(driverAccountEntries.driverId, sql.placeholder('driverId')))
+    .orderBy(...getEntryKey(driverAccountEntries))
+    .prepare(),
+);
 
 /** Stores the driver's balance and the cost of their wage expenses. Returns the dates whose costs changed. */
 export function refreshDriverAccount(database: Database, driverId: string): string[] {
-  const changes = calculateDriverChanges(getSelectStatement(database).all({ driverId }));
+  const entries = decodeRows(ENTRY_COLUMNS, getSelectStatement(database).values({ driverId }));
+  const changes = calculateDriverChanges(entries);
   const balancePaise = sumPaise(changes.map(({ changePaise }) => changePaise));
   upsertRows(database, driverBalances, [{ driverId, balancePaise }]);
 

@@ -1,38 +1,44 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { refreshContractStatuses } from '@/db/caches/contractStatuses';
 import { refreshOpeningDuePortions } from '@/db/caches/openingDuePortions';
 import type { Database } from '@/db/database';
-import { accountEntries, farmerBalances, farmers } from '@/db/schema';
-import { isInJsonArray, memoizePerDatabase, updateColumnValues, upsertRows } from '@/db/statements';
+import { decodeRecords } from '@/db/findRecords';
+import { getEntryKey } from '@/db/page';
+import { accountEntries, farmerBalances, farmers, NO_VILLAGE_KEY } from '@/db/schema';
+import {
+  decodeRows,
+  isInJsonArray,
+  memoizePerDatabase,
+  updateColumnValues,
+  upsertRows,
+} from '@/db/statements';
+import { ALL_TIME } from '@/domain/aging';
 import { allocateCredits, summarizeAccount } from '@/domain/allocation';
 import { groupItems } from '@/domain/collections';
 
+const ENTRY_COLUMNS = {
+  id: accountEntries.id,
+  farmerId: accountEntries.farmerId,
+  kind: accountEntries.kind,
+  date: accountEntries.date,
+  createdAt: accountEntries.createdAt,
+  amountPaise: accountEntries.amountPaise,
+  unpaidPaise: accountEntries.unpaidPaise,
+  sessionId: accountEntries.sessionId,
+  milestoneId: accountEntries.milestoneId,
+  contractId: accountEntries.contractId,
+};
+
 const getStatements = memoizePerDatabase((database) => {
   const ids = sql.placeholder('ids');
-  const { id, farmerId, kind, date, createdAt, amountPaise, unpaidPaise } = accountEntries;
-  const { sessionId, milestoneId, contractId } = accountEntries;
   return {
-    selectFarmers: database
-      .select({ id: farmers.id, name: farmers.name, createdAt: farmers.createdAt, deleted: farmers.deleted })
-      .from(farmers)
-      .where(isInJsonArray(farmers.id, ids))
-      .prepare(),
+    selectFarmers: database.select().from(farmers).where(isInJsonArray(farmers.id, ids)).prepare(),
     selectEntries: database
-      .select({
-        id,
-        farmerId,
-        kind,
-        date,
-        createdAt,
-        amountPaise,
-        unpaidPaise,
-        sessionId,
-        milestoneId,
-        contractId,
-      })
+      .select(ENTRY_COLUMNS)
       .from(accountEntries)
-      .where(isInJsonArray(farmerId, ids))
-      .orderBy(farmerId, date, createdAt, id)
+      .where(isInJsonArray(accountEntries.farmerId, ids))
+      .orderBy(accountEntries.farmerId, ...getEntryKey(accountEntries))
       .prepare(),
     deleteBalance: database
       .delete(farmerBalances)
@@ -47,7 +53,8 @@ export function refreshFarmerAccounts(database: Database, farmerIds: readonly st
   const { selectFarmers, selectEntries, deleteBalance } = getStatements(database);
   const ids = JSON.stringify(farmerIds);
 
-  const entriesByFarmer = groupItems(selectEntries.all({ ids }), (entry) => entry.farmerId);
+  const allEntries = decodeRows(ENTRY_COLUMNS, selectEntries.values({ ids }));
+  const entriesByFarmer = groupItems(allEntries, (entry) => entry.farmerId);
   const allocationsByFarmer = new Map(
     [...entriesByFarmer].map(([farmerId, entries]) => [farmerId, allocateCredits(entries)]),
   );
@@ -61,16 +68,21 @@ export function refreshFarmerAccounts(database: Database, farmerIds: readonly st
   );
 
   const balances: (typeof farmerBalances.$inferInsert)[] = [];
-  for (const farmer of selectFarmers.all({ ids })) {
+  for (const farmer of decodeRecords('farmer', selectFarmers.values({ ids }))) {
     const entries = entriesByFarmer.get(farmer.id) ?? [];
     if (farmer.deleted && entries.length === 0) {
       deleteBalance.run({ farmerId: farmer.id });
       continue;
     }
+    const summary = summarizeAccount(allocationsByFarmer.get(farmer.id) ?? []);
     balances.push({
       farmerId: farmer.id,
       sortName: farmer.name.toLowerCase().normalize('NFD'),
-      ...summarizeAccount(allocationsByFarmer.get(farmer.id) ?? []),
+      archived: farmer.archived,
+      villageKey: farmer.village ?? NO_VILLAGE_KEY,
+      dueSinceDate: summary.oldestUnpaidDate ?? ALL_TIME.to,
+      promisedAt: farmer.reminderAt === null ? '' : new Date(farmer.reminderAt).toISOString(),
+      ...summary,
       entryCount: entries.length,
       lastEntryDate: entries.at(-1)?.date ?? null,
       lastActivityAt: entries.reduce(
@@ -81,5 +93,6 @@ export function refreshFarmerAccounts(database: Database, farmerIds: readonly st
   }
   upsertRows(database, farmerBalances, balances);
   refreshOpeningDuePortions(database, farmerIds, entriesByFarmer);
+  refreshContractStatuses(database, farmerIds);
   return changes.map(({ entry }) => entry.date);
 }

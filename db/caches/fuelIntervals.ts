@@ -1,6 +1,7 @@
 import { and, desc, eq, gte, isNotNull, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
+import { decodeRecords } from '@/db/findRecords';
 import { fuelFillPositions, fuelFills, fuelIntervals } from '@/db/schema';
 import { isInJsonArray, memoizePerDatabase, upsertRows } from '@/db/statements';
 import { assessFuelIntervals, BASELINE_INTERVAL_COUNT } from '@/domain/fuelAlerts';
@@ -59,10 +60,13 @@ const getStatements = memoizePerDatabase((database) => {
 });
 
 /** Rebuilds the intervals that end on or after `date`. Earlier ones cannot depend on a fill of that date. */
-function rebuildIntervalsFrom(database: Database, tractorId: string, date: string): void {
+export function rebuildIntervalsFrom(database: Database, tractorId: string, date: string): void {
   const statements = getStatements(database);
   const openingDate = statements.selectFullTankBefore.get({ tractorId, date })?.date ?? date;
-  const fills = statements.selectFillsFrom.all({ tractorId, date: openingDate });
+  const fills = decodeRecords(
+    'fuelFill',
+    statements.selectFillsFrom.values({ tractorId, date: openingDate }),
+  );
   const intervals = assessFuelIntervals(
     buildFuelIntervals(fills).filter((interval) => interval.toDate >= date),
     statements.selectBaselineBefore.all({ tractorId, date }).reverse(),
@@ -75,20 +79,27 @@ function rebuildIntervalsFrom(database: Database, tractorId: string, date: strin
   );
 }
 
-/** Updates `fuel_intervals` after the fills with `fillIds` were created, edited or deleted. */
-export function refreshFuelIntervals(database: Database, fillIds: readonly string[]): void {
-  if (fillIds.length === 0) return;
+/** Stores the positions of the fills with `fillIds`. Returns the earliest date that they affect on each tractor. */
+export function updateFillPositions(database: Database, fillIds: readonly string[]): Map<string, string> {
+  const earliestDates = new Map<string, string>();
+  if (fillIds.length === 0) return earliestDates;
   const statements = getStatements(database);
   const parameters = { fillIds: JSON.stringify(fillIds) };
   const currentPositions = statements.selectCurrentPositions.all(parameters);
 
-  const earliestDates = new Map<string, string>();
   for (const { tractorId, date } of [
     ...statements.selectPreviousPositions.all(parameters),
     ...currentPositions,
   ]) {
     if (date <= (earliestDates.get(tractorId) ?? date)) earliestDates.set(tractorId, date);
   }
-  for (const [tractorId, date] of earliestDates) rebuildIntervalsFrom(database, tractorId, date);
   upsertRows(database, fuelFillPositions, currentPositions);
+  return earliestDates;
+}
+
+/** Updates `fuel_intervals` after the fills with `fillIds` were created, edited or deleted. */
+export function refreshFuelIntervals(database: Database, fillIds: readonly string[]): void {
+  for (const [tractorId, date] of updateFillPositions(database, fillIds)) {
+    rebuildIntervalsFrom(database, tractorId, date);
+  }
 }

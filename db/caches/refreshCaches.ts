@@ -11,7 +11,11 @@ export function refreshCaches(ledger: Ledger, writeLog: WriteLog, defersAggregat
 
   const { farmerIds, driverIds, dates } = refreshEntries(ledger, writeLog);
   const staleKeys = {
-    farmer: [...farmerIds, ...writtenFarmers.map((farmer) => farmer.id)],
+    farmer: [
+      ...farmerIds,
+      ...writtenFarmers.map((farmer) => farmer.id),
+      ...listWrittenRecords(writeLog, 'contract').map((contract) => contract.farmerId),
+    ],
     driver: driverIds,
     fuelFill: listWrittenRecords(writeLog, 'fuelFill').map((fill) => fill.id),
     date: dates,

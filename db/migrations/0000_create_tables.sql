@@ -20,8 +20,14 @@ CREATE TABLE `account_entries` (
 --> statement-breakpoint
 CREATE INDEX `account_entries_farmer` ON `account_entries` (`farmer_id`,`date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `account_entries_order` ON `account_entries` (`date`,`created_at`);--> statement-breakpoint
-CREATE INDEX `account_entries_unpaid` ON `account_entries` (`date`,`farmer_id`,`unpaid_paise`) WHERE unpaid_paise > 0;--> statement-breakpoint
+CREATE INDEX `account_entries_unpaid` ON `account_entries` (`farmer_id`,`date`,`unpaid_paise`) WHERE unpaid_paise > 0;--> statement-breakpoint
+CREATE INDEX `account_entries_write_off` ON `account_entries` (`kind`,`date`,`created_at`) WHERE kind = 'write_off';--> statement-breakpoint
 CREATE INDEX `account_entries_contract` ON `account_entries` (`contract_id`) WHERE contract_id is not null;--> statement-breakpoint
+CREATE TABLE `contract_statuses` (
+	`contract_id` text PRIMARY KEY NOT NULL,
+	`is_active` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `cost_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`source_type` text NOT NULL,
@@ -95,13 +101,21 @@ CREATE TABLE `farmer_balances` (
 	`oldest_unpaid_date` text,
 	`entry_count` integer NOT NULL,
 	`last_entry_date` text,
-	`last_activity_at` text NOT NULL
+	`last_activity_at` text NOT NULL,
+	`archived` integer NOT NULL,
+	`village_key` text NOT NULL,
+	`due_since_date` text NOT NULL,
+	`promised_at` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `farmer_balances_name` ON `farmer_balances` (`sort_name`,`farmer_id`);--> statement-breakpoint
 CREATE INDEX `farmer_balances_balance` ON `farmer_balances` (`balance_paise`,`last_activity_at`,`farmer_id`);--> statement-breakpoint
 CREATE INDEX `farmer_balances_activity` ON `farmer_balances` (`last_activity_at`,`farmer_id`);--> statement-breakpoint
-CREATE INDEX `farmer_balances_oldest_unpaid` ON `farmer_balances` (`oldest_unpaid_date`);--> statement-breakpoint
+CREATE INDEX `farmer_balances_due` ON `farmer_balances` (`due_since_date`,`farmer_id`);--> statement-breakpoint
+CREATE INDEX `farmer_balances_village_due` ON `farmer_balances` (`village_key`,`due_since_date`,`farmer_id`);--> statement-breakpoint
+CREATE INDEX `farmer_balances_village_balance` ON `farmer_balances` (`village_key`,`balance_paise`,`last_activity_at`,`farmer_id`);--> statement-breakpoint
+CREATE INDEX `farmer_balances_promise` ON `farmer_balances` (`promised_at`,`balance_paise`,`farmer_id`,`due_since_date`) WHERE balance_paise > 0;--> statement-breakpoint
+CREATE INDEX `farmer_balances_archived` ON `farmer_balances` (`archived`) WHERE archived = 1;--> statement-breakpoint
 CREATE TABLE `contracts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -125,7 +139,7 @@ CREATE TABLE `contracts` (
 	`closing_charge_paise` integer
 );
 --> statement-breakpoint
-CREATE INDEX `contracts_pending` ON `contracts` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `contracts_pending` ON `contracts` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `contracts_order` ON `contracts` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `contracts_farmer` ON `contracts` (`farmer_id`);--> statement-breakpoint
 CREATE TABLE `driver_entries` (
@@ -143,7 +157,8 @@ CREATE TABLE `driver_entries` (
 	`note` text
 );
 --> statement-breakpoint
-CREATE INDEX `driver_entries_pending` ON `driver_entries` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `driver_entries_pending` ON `driver_entries` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `driver_entries_deleted` ON `driver_entries` (`updated_at`,`id`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `driver_entries_driver` ON `driver_entries` (`driver_id`,`date`);--> statement-breakpoint
 CREATE TABLE `drivers` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -158,7 +173,7 @@ CREATE TABLE `drivers` (
 	`archived` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `drivers_pending` ON `drivers` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `drivers_pending` ON `drivers` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `expenses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -175,8 +190,10 @@ CREATE TABLE `expenses` (
 	`note` text
 );
 --> statement-breakpoint
-CREATE INDEX `expenses_pending` ON `expenses` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `expenses_pending` ON `expenses` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `expenses_deleted` ON `expenses` (`updated_at`,`id`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `expenses_date` ON `expenses` (`date`);--> statement-breakpoint
+CREATE INDEX `expenses_fuel_fill` ON `expenses` (`fuel_fill_id`) WHERE fuel_fill_id is not null;--> statement-breakpoint
 CREATE TABLE `shift_settlements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -193,7 +210,8 @@ CREATE TABLE `shift_settlements` (
 	`collections` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `shift_settlements_pending` ON `shift_settlements` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `shift_settlements_pending` ON `shift_settlements` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `shift_settlements_deleted` ON `shift_settlements` (`updated_at`,`id`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `shift_settlements_driver` ON `shift_settlements` (`driver_id`,`date`);--> statement-breakpoint
 CREATE TABLE `credit_snapshots` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -210,7 +228,7 @@ CREATE TABLE `credit_snapshots` (
 	`borrowing_power_paise` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `credit_snapshots_pending` ON `credit_snapshots` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `credit_snapshots_pending` ON `credit_snapshots` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `loans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -225,7 +243,7 @@ CREATE TABLE `loans` (
 	`is_closed` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `loans_pending` ON `loans` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `loans_pending` ON `loans` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `farmer_adjustments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -240,8 +258,8 @@ CREATE TABLE `farmer_adjustments` (
 	`note` text
 );
 --> statement-breakpoint
-CREATE INDEX `farmer_adjustments_pending` ON `farmer_adjustments` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
-CREATE INDEX `farmer_adjustments_farmer` ON `farmer_adjustments` (`farmer_id`,`date`);--> statement-breakpoint
+CREATE INDEX `farmer_adjustments_pending` ON `farmer_adjustments` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `farmer_adjustments_deleted` ON `farmer_adjustments` (`updated_at`,`id`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `farmers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -257,8 +275,8 @@ CREATE TABLE `farmers` (
 	`reminder_at` text
 );
 --> statement-breakpoint
-CREATE INDEX `farmers_pending` ON `farmers` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
-CREATE INDEX `farmers_village` ON `farmers` (`village`);--> statement-breakpoint
+CREATE INDEX `farmers_pending` ON `farmers` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `farmers_deleted` ON `farmers` (`updated_at`,`id`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `farmers_phone` ON `farmers` (`phone`);--> statement-breakpoint
 CREATE TABLE `payments` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -277,10 +295,9 @@ CREATE TABLE `payments` (
 	`milestone_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `payments_pending` ON `payments` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `payments_pending` ON `payments` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `payments_deleted` ON `payments` (`updated_at`,`id`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `payments_farmer` ON `payments` (`farmer_id`,`date`);--> statement-breakpoint
-CREATE INDEX `payments_date` ON `payments` (`date`);--> statement-breakpoint
-CREATE INDEX `payments_contract` ON `payments` (`contract_id`);--> statement-breakpoint
 CREATE TABLE `work_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -303,12 +320,14 @@ CREATE TABLE `work_sessions` (
 	`note` text
 );
 --> statement-breakpoint
-CREATE INDEX `work_sessions_pending` ON `work_sessions` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `work_sessions_pending` ON `work_sessions` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `work_sessions_deleted` ON `work_sessions` (`updated_at`,`id`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `work_sessions_order` ON `work_sessions` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `work_sessions_farmer` ON `work_sessions` (`farmer_id`,`date`);--> statement-breakpoint
 CREATE INDEX `work_sessions_tractor` ON `work_sessions` (`tractor_id`,`date`);--> statement-breakpoint
 CREATE INDEX `work_sessions_implement` ON `work_sessions` (`implement_id`,`date`);--> statement-breakpoint
-CREATE INDEX `work_sessions_contract` ON `work_sessions` (`contract_id`);--> statement-breakpoint
+CREATE INDEX `work_sessions_price` ON `work_sessions` (`implement_id`,`unit`,`date`);--> statement-breakpoint
+CREATE INDEX `work_sessions_contract` ON `work_sessions` (`contract_id`) WHERE contract_id is not null;--> statement-breakpoint
 CREATE TABLE `farm_implements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -324,7 +343,7 @@ CREATE TABLE `farm_implements` (
 	`archived` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `farm_implements_pending` ON `farm_implements` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `farm_implements_pending` ON `farm_implements` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `fuel_alert_dismissals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`created_at` text NOT NULL,
@@ -337,7 +356,7 @@ CREATE TABLE `fuel_alert_dismissals` (
 	`to_fill_id` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `fuel_alert_dismissals_pending` ON `fuel_alert_dismissals` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `fuel_alert_dismissals_pending` ON `fuel_alert_dismissals` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `fuel_alert_dismissals_fill` ON `fuel_alert_dismissals` (`to_fill_id`);--> statement-breakpoint
 CREATE TABLE `fuel_fills` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -359,9 +378,11 @@ CREATE TABLE `fuel_fills` (
 	`payment_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `fuel_fills_pending` ON `fuel_fills` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `fuel_fills_pending` ON `fuel_fills` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `fuel_fills_deleted` ON `fuel_fills` (`updated_at`,`id`) WHERE deleted = 1;--> statement-breakpoint
 CREATE INDEX `fuel_fills_order` ON `fuel_fills` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `fuel_fills_tractor` ON `fuel_fills` (`tractor_id`,`date`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `fuel_fills_photo` ON `fuel_fills` (`date`,`photo_id`) WHERE photo_id is not null;--> statement-breakpoint
 CREATE INDEX `fuel_fills_payment` ON `fuel_fills` (`payment_id`);--> statement-breakpoint
 CREATE INDEX `fuel_fills_new_meter` ON `fuel_fills` (`is_new_meter`);--> statement-breakpoint
 CREATE TABLE `maintenance_tasks` (
@@ -380,7 +401,7 @@ CREATE TABLE `maintenance_tasks` (
 	`last_done_hours` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `maintenance_tasks_pending` ON `maintenance_tasks` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `maintenance_tasks_pending` ON `maintenance_tasks` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `maintenance_tasks_tractor` ON `maintenance_tasks` (`tractor_id`);--> statement-breakpoint
 CREATE TABLE `service_records` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -395,7 +416,7 @@ CREATE TABLE `service_records` (
 	`expense_id` text
 );
 --> statement-breakpoint
-CREATE INDEX `service_records_pending` ON `service_records` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `service_records_pending` ON `service_records` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE INDEX `service_records_task` ON `service_records` (`task_id`,`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE TABLE `tractors` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -411,7 +432,7 @@ CREATE TABLE `tractors` (
 	`archived` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `tractors_pending` ON `tractors` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `tractors_pending` ON `tractors` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `fuel_fill_positions` (
 	`fill_id` text PRIMARY KEY NOT NULL,
 	`tractor_id` text NOT NULL,
@@ -455,6 +476,10 @@ CREATE TABLE `sync_issues` (
 	`error` text
 );
 --> statement-breakpoint
+CREATE TABLE `synced_photos` (
+	`photo_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `opening_due_portions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`farmer_id` text NOT NULL,
@@ -480,14 +505,14 @@ CREATE TABLE `profiles` (
 	`currency` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `profiles_pending` ON `profiles` (`id`) WHERE sync_state = 'pending';--> statement-breakpoint
+CREATE INDEX `profiles_pending` ON `profiles` (`updated_at`,`id`) WHERE sync_state = 'pending';--> statement-breakpoint
 CREATE TABLE `farmer_name_keys` (
 	`row_id` integer PRIMARY KEY NOT NULL,
 	`record_id` text NOT NULL,
 	`key` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `farmer_name_keys_record` ON `farmer_name_keys` (`record_id`);--> statement-breakpoint
+CREATE INDEX `farmer_name_keys_record` ON `farmer_name_keys` (`record_id`,`key`);--> statement-breakpoint
 CREATE INDEX `farmer_name_keys_key` ON `farmer_name_keys` (`key`,`record_id`);--> statement-breakpoint
 CREATE TABLE `farmer_search_keys` (
 	`row_id` integer PRIMARY KEY NOT NULL,

@@ -28,11 +28,11 @@ const getStatements = memoizePerDatabase((database) => {
       .from(farmerBalances)
       .where(gt(farmerBalances.balancePaise, 0))
       .prepare(),
-    // The literal 0 lets SQLite use the partial index of unpaid charges.
+    // The literal 0 lets SQLite use the partial index of unpaid charges, and the unary plus excludes the date's.
     countOwingInRange: database
       .select({ count: countDistinct(accountEntries.farmerId) })
       .from(accountEntries)
-      .where(and(sql`${accountEntries.unpaidPaise} > 0`, between(accountEntries.date, from, to)))
+      .where(and(sql`${accountEntries.unpaidPaise} > 0`, between(sql`+${accountEntries.date}`, from, to)))
       .prepare(),
   };
 });

@@ -1,19 +1,10 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
+import { loadContractActivities } from '@/db/contractActivities';
 import type { Ledger } from '@/db/ledger';
-import {
-  buildKeyset,
-  buildPage,
-  filterByValue,
-  getEntryKey,
-  type Page,
-  type PageRequest,
-  UNLIMITED,
-} from '@/db/page';
-import { accountEntries, contracts, farmers } from '@/db/schema';
-import { isInJsonArray, sumIntegers } from '@/db/statements';
-import { groupItems } from '@/domain/collections';
-import { type ContractActivity, type ContractState, deriveContractState } from '@/domain/contractState';
+import { buildKeyset, buildPage, getEntryKey, type Page, type PageRequest, UNLIMITED } from '@/db/page';
+import { contracts, contractStatuses, farmers } from '@/db/schema';
+import { type ContractState, deriveContractState } from '@/domain/contractState';
 import { toBusinessDate } from '@/domain/dates';
 import type { Contract } from '@/domain/entities';
 
@@ -25,41 +16,6 @@ export interface ContractSummary {
   /** `null` until sync delivers the farmer. */
   farmerName: string | null;
   state: ContractState;
-}
-
-/** The sums of the account entries that refer to one milestone, or to the contract itself (`milestoneId` null). */
-interface ActivityRow {
-  contractId: string | null;
-  milestoneId: string | null;
-  sessionCount: number;
-  paymentsPaise: number;
-  unpaidPaise: number;
-}
-
-function selectActivityRows(ledger: Ledger, contractIds: string[]): ActivityRow[] {
-  const { contractId, milestoneId, kind, amountPaise, unpaidPaise } = accountEntries;
-  return ledger.database
-    .select({
-      contractId,
-      milestoneId,
-      sessionCount: sumIntegers(eq(kind, 'session')),
-      paymentsPaise: sumIntegers(amountPaise, eq(kind, 'payment')),
-      unpaidPaise: sumIntegers(unpaidPaise),
-    })
-    .from(accountEntries)
-    .where(isInJsonArray(contractId, JSON.stringify(contractIds)))
-    .groupBy(contractId, milestoneId)
-    .all();
-}
-
-function buildActivity(rows: ActivityRow[]): ContractActivity {
-  const contractRow = rows.find(({ milestoneId }) => milestoneId === null);
-  return {
-    sessionCount: contractRow?.sessionCount ?? 0,
-    tokenPaidPaise: contractRow?.paymentsPaise ?? 0,
-    closingUnpaidPaise: contractRow?.unpaidPaise ?? 0,
-    unpaidPaiseByMilestoneId: new Map(rows.map((row) => [row.milestoneId, row.unpaidPaise])),
-  };
 }
 
 function selectSummaries(
@@ -79,11 +35,12 @@ function selectSummaries(
 
   const today = toBusinessDate(ledger.getNow());
   const contractIds = rows.map(({ contract }) => contract.id);
-  const activityRows = groupItems(selectActivityRows(ledger, contractIds), (row) => row.contractId);
-  const summaries = rows.map(({ contract, farmerName }) => {
-    const activity = buildActivity(activityRows.get(contract.id) ?? []);
-    return { contract, farmerName, state: deriveContractState(contract, activity, today) };
-  });
+  const getActivity = loadContractActivities(ledger.database, contractIds);
+  const summaries = rows.map(({ contract, farmerName }) => ({
+    contract,
+    farmerName,
+    state: deriveContractState(contract, getActivity(contract), today),
+  }));
   return buildPage(summaries, keyset, ({ contract }) => getEntryKey(contract));
 }
 
@@ -96,14 +53,19 @@ export function findContractSummary(ledger: Ledger, contractId: string): Contrac
   return selectSummaries(ledger, eq(contracts.id, contractId), { limit: 1 }).items[0] ?? null;
 }
 
-/** Lists the `locked` and `active` contracts, of one farmer if `farmerId` is given. */
-export function listRunningContracts(ledger: Ledger, farmerId?: string): ContractSummary[] {
-  const condition = and(eq(contracts.status, 'locked'), filterByValue(contracts.farmerId, farmerId));
+/** Lists the farmer's `locked` and `active` contracts. */
+export function listRunningContracts(ledger: Ledger, farmerId: string): ContractSummary[] {
+  const condition = and(eq(contracts.status, 'locked'), eq(contracts.farmerId, farmerId));
   return selectSummaries(ledger, condition, { limit: UNLIMITED }).items.filter(
     ({ state }) => state.status !== 'completed',
   );
 }
 
-export function countActiveContracts(ledger: Ledger): number {
-  return listRunningContracts(ledger).filter(({ state }) => state.status === 'active').length;
+export function countActiveContracts({ database }: Ledger): number {
+  const row = database
+    .select({ rowCount: count() })
+    .from(contractStatuses)
+    .where(eq(contractStatuses.isActive, true))
+    .get();
+  return row?.rowCount ?? 0;
 }

@@ -1,4 +1,5 @@
-import { countFarmers, listFarmerBalances } from '@/db/repositories/farmerBalances';
+import { runWrite } from '@/db/records';
+import { countFarmers, listFarmerBalances, sumFarmerDues } from '@/db/repositories/farmerBalances';
 import { addFarmer, addPayment, addSession } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import { readAllPages } from '@/test/readAllPages';
@@ -42,10 +43,28 @@ it.each(['balance', 'name'] as const)('lists names that start with the search fi
   expect(listNames({ sort, search: 'ram' })).toEqual(['Ramesh', 'balram']);
 });
 
-it('counts the filtered farmers and their positive balances', () => {
-  expect(countFarmers(ledger, { village: 'Khed' })).toEqual({
-    farmerCount: 2,
-    owingCount: 1,
-    outstandingPaise: 120_000,
+it('lists names that start with the search first among hundreds of matches', () => {
+  const largeLedger = createTestLedger();
+  runWrite(largeLedger, () => {
+    for (const name of ['Balram', 'Gopal', 'Ramesh']) {
+      for (let index = 0; index < 220; index += 1) addFarmer(largeLedger, { name });
+    }
   });
+
+  const farmers = readAllPages((cursor) =>
+    listFarmerBalances(largeLedger, { search: 'ram', sort: 'name', cursor }),
+  );
+
+  expect(farmers.map(({ name }) => name)).toEqual([
+    ...Array(220).fill('Ramesh'),
+    ...Array(220).fill('Balram'),
+  ]);
+});
+
+it('counts the filtered farmers', () => {
+  expect(countFarmers(ledger, { village: 'Khed' })).toBe(2);
+});
+
+it('sums the positive balances of the filtered farmers', () => {
+  expect(sumFarmerDues(ledger, { village: 'Khed' })).toEqual({ farmerCount: 1, outstandingPaise: 120_000 });
 });

@@ -1,23 +1,14 @@
-import { and, count, eq, getTableColumns, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import {
-  buildKeyset,
-  buildPage,
-  filterByRange,
-  filterByValue,
-  type Cursor,
-  type Page,
-  type PageRequest,
-} from '@/db/page';
-import { accountEntries, farmerBalances, farmers, farmerSearchKeys } from '@/db/schema';
-import { parseSearchQuery, selectMatchingIds, selectNamePrefixIds } from '@/db/searchQuery';
-import { isInJsonArray, memoizePerDatabase, sumIntegers } from '@/db/statements';
-import { ALL_TIME, getAgingRange, type AgingBucket } from '@/domain/aging';
+import { buildKeyset, buildPage, type Cursor, type Page, type PageRequest } from '@/db/page';
+import type { Dues } from '@/db/reports/dues';
+import { buildFilterCondition, type FarmerFilters, listSearchRanks } from '@/db/repositories/farmerFilters';
+import { farmerBalances, farmers } from '@/db/schema';
+import { decodeRows, isInJsonArray, memoizePerDatabase, sumIntegers } from '@/db/statements';
 import type { AccountSummary } from '@/domain/allocation';
-import { addDays, toBusinessDate, toLocalDate, type BusinessDate } from '@/domain/dates';
+import type { BusinessDate } from '@/domain/dates';
 import type { Farmer } from '@/domain/entities';
-import { FIRST_REMINDER_AGE_DAYS } from '@/domain/reminders';
 
 /** `deleted` is true for a farmer who was deleted on one phone and billed on another. */
 export interface FarmerBalance extends Farmer, AccountSummary {
@@ -28,123 +19,78 @@ export interface FarmerBalance extends Farmer, AccountSummary {
 export const FARMER_SORTS = ['balance', 'name', 'recent', 'oldestDue', 'village', 'latestPromise'] as const;
 export type FarmerSort = (typeof FARMER_SORTS)[number];
 
-export interface FarmerFilters {
-  search?: string;
-  village?: string | null;
-  /** True keeps only farmers with a positive balance. */
-  owesOnly?: boolean;
-  /** Keeps only farmers with an unpaid charge of this age. */
-  agingBucket?: AgingBucket | null;
-  /** True keeps only farmers whose promised date or first automatic reminder has arrived. */
-  reminderDueOnly?: boolean;
-  /** Defaults to false; `null` lists active and archived farmers together. */
-  archived?: boolean | null;
-}
-
-export interface FarmerCounts {
-  farmerCount: number;
-  owingCount: number;
-  outstandingPaise: number;
-}
-
-const { farmerId, sortName, lastActivityAt, ...summaryColumns } = getTableColumns(farmerBalances);
-const { balancePaise, oldestUnpaidDate } = summaryColumns;
+const {
+  farmerId,
+  sortName,
+  lastActivityAt,
+  archived,
+  villageKey,
+  dueSinceDate,
+  promisedAt,
+  ...summaryColumns
+} = getTableColumns(farmerBalances);
+const { balancePaise } = summaryColumns;
 const BALANCE_COLUMNS = { ...getTableColumns(farmers), ...summaryColumns };
 
-const dueSinceDate = sql`coalesce(${oldestUnpaidDate}, ${ALL_TIME.to})`;
-
+/** Each order has an index of the same columns. */
 const SORT_KEYS: Record<FarmerSort, { columns: SQLWrapper[]; direction: 'asc' | 'desc' }> = {
   balance: { columns: [balancePaise, lastActivityAt, farmerId], direction: 'desc' },
   name: { columns: [sortName, farmerId], direction: 'asc' },
   recent: { columns: [lastActivityAt, farmerId], direction: 'desc' },
   oldestDue: { columns: [dueSinceDate, farmerId], direction: 'asc' },
-  village: {
-    columns: [
-      sql`(${farmers.village} is null)`,
-      sql`coalesce(${farmers.village}, '')`,
-      dueSinceDate,
-      farmerId,
-    ],
-    direction: 'asc',
-  },
-  latestPromise: {
-    columns: [sql`coalesce(${farmers.reminderAt}, '')`, balancePaise, farmerId],
-    direction: 'desc',
-  },
+  village: { columns: [villageKey, dueSinceDate, farmerId], direction: 'asc' },
+  latestPromise: { columns: [promisedAt, balancePaise, farmerId], direction: 'desc' },
 };
 
-function hasUnpaidCharge(ledger: Ledger, bucket: AgingBucket): SQL {
-  const range = getAgingRange(bucket, toBusinessDate(ledger.getNow()));
-  return sql`${farmerId} in (select farmer_id from ${accountEntries}
-    where unpaid_paise > 0 and ${filterByRange(accountEntries.date, range)})`;
+export interface FarmerListRequest extends FarmerFilters, PageRequest {
+  search?: string;
+  sort?: FarmerSort;
 }
 
-/** A `reminderAt` before the oldest unpaid charge belongs to a debt that has since been paid. */
-function hasDueReminder(ledger: Ledger): SQL {
-  const today = toBusinessDate(ledger.getNow());
-  const endOfToday = toLocalDate(addDays(today, 1)).toISOString();
-  const promisedTime = sql`coalesce(julianday(${farmers.reminderAt}), 0)`;
-  return sql`${balancePaise} > 0 and ${promisedTime} < julianday(${endOfToday})
-    and (${oldestUnpaidDate} <= ${addDays(today, -FIRST_REMINDER_AGE_DAYS)}
-      or ${promisedTime} >= julianday(${oldestUnpaidDate}))`;
-}
-
-function buildFilterCondition(ledger: Ledger, filters: FarmerFilters): SQL | undefined {
-  const { search, village, owesOnly, agingBucket, reminderDueOnly, archived = false } = filters;
-  const queryKeys = parseSearchQuery(search);
-  return and(
-    filterByValue(farmers.archived, archived),
-    filterByValue(farmers.village, village),
-    owesOnly ? gt(balancePaise, 0) : undefined,
-    reminderDueOnly ? hasDueReminder(ledger) : undefined,
-    agingBucket ? hasUnpaidCharge(ledger, agingBucket) : undefined,
-    queryKeys.length > 0
-      ? sql`${farmerId} in (${selectMatchingIds(farmerSearchKeys, queryKeys)})`
-      : undefined,
-  );
-}
-
-/** In a search, names that start with the query sort before every other match. */
-function listSortColumns(sort: FarmerSort, search: string | undefined): SQLWrapper[] {
+/** The cursor is a search rank followed by the sort key. A page that exhausts one rank continues with the next. */
+export function listFarmerBalances(ledger: Ledger, request: FarmerListRequest = {}): Page<FarmerBalance> {
+  const { sort = 'balance', search, cursor, limit } = request;
   const { columns, direction } = SORT_KEYS[sort];
-  const queryKeys = parseSearchQuery(search);
-  if (queryKeys.length === 0) return columns;
-  const operator = direction === 'desc' ? sql`in` : sql`not in`;
-  return [sql`(${farmerId} ${operator} (${selectNamePrefixIds(queryKeys)}))`, ...columns];
+  const firstRank = Number(cursor?.[0] ?? 0);
+  const keyset = buildKeyset(columns, direction, { cursor: cursor?.slice(1), limit });
+  const filterCondition = buildFilterCondition(ledger, request);
+
+  let valueLists: unknown[][] = [];
+  for (const [rank, hasRank] of listSearchRanks(ledger, search).entries()) {
+    if (rank < firstRank || valueLists.length === keyset.rowLimit) continue;
+    const isAfterCursor = rank === firstRank ? keyset.condition : undefined;
+    // CROSS JOIN keeps `farmerBalances` as the outer table, so that its index supplies the order.
+    const query = ledger.database
+      .select({ ...BALANCE_COLUMNS, cursorJson: sql`json_array${[rank, ...columns]}` })
+      .from(farmerBalances)
+      .crossJoin(farmers)
+      .where(and(eq(farmers.id, farmerId), filterCondition, hasRank, isAfterCursor))
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.rowLimit - valueLists.length);
+    valueLists = valueLists.concat(query.values());
+  }
+  const page = buildPage(valueLists, keyset, (values) => JSON.parse(String(values.at(-1))) as Cursor);
+  return { ...page, items: decodeRows(BALANCE_COLUMNS, page.items) };
 }
 
-export function listFarmerBalances(
-  ledger: Ledger,
-  request: FarmerFilters & PageRequest & { sort?: FarmerSort } = {},
-): Page<FarmerBalance> {
-  const { sort = 'balance', search } = request;
-  const sortColumns = listSortColumns(sort, search);
-  const keyset = buildKeyset(sortColumns, SORT_KEYS[sort].direction, request);
-  // CROSS JOIN keeps `farmerBalances` as the outer table, so that its index supplies the order.
-  const rows = ledger.database
-    .select({ ...BALANCE_COLUMNS, cursorJson: sql<string>`json_array${sortColumns}` })
+/** Counts the farmers that `listFarmerBalances` lists for `filters`. */
+export function countFarmers(ledger: Ledger, filters: FarmerFilters = {}): number {
+  const row = ledger.database
+    .select({ rowCount: count() })
     .from(farmerBalances)
-    .crossJoin(farmers)
-    .where(and(eq(farmers.id, farmerId), buildFilterCondition(ledger, request), keyset.condition))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.rowLimit)
-    .all();
-  return buildPage(rows, keyset, (row) => JSON.parse(row.cursorJson) as Cursor);
-}
-
-export function countFarmers(ledger: Ledger, filters: FarmerFilters = {}): FarmerCounts {
-  const owes = gt(balancePaise, 0);
-  const counts = ledger.database
-    .select({
-      farmerCount: count(),
-      owingCount: sumIntegers(owes),
-      outstandingPaise: sumIntegers(balancePaise, owes),
-    })
-    .from(farmerBalances)
-    .innerJoin(farmers, eq(farmers.id, farmerId))
     .where(buildFilterCondition(ledger, filters))
     .get();
-  return counts ?? { farmerCount: 0, owingCount: 0, outstandingPaise: 0 };
+  return row?.rowCount ?? 0;
+}
+
+/** Counts the farmers among `filters` who owe, and sums their balances. */
+export function sumFarmerDues(ledger: Ledger, filters: FarmerFilters): Dues {
+  const dues = ledger.database
+    .select({ farmerCount: count(), outstandingPaise: sumIntegers(balancePaise) })
+    .from(farmerBalances)
+    .where(buildFilterCondition(ledger, { ...filters, owesOnly: true }))
+    .get();
+  return dues ?? { farmerCount: 0, outstandingPaise: 0 };
 }
 
 const getSelectStatement = memoizePerDatabase((database) =>
@@ -158,8 +104,8 @@ const getSelectStatement = memoizePerDatabase((database) =>
 
 /** Returns the listed farmers among `farmerIds`, in that order. */
 export function findFarmerBalances(ledger: Ledger, farmerIds: readonly string[]): FarmerBalance[] {
-  const rows = getSelectStatement(ledger.database).all({ ids: JSON.stringify(farmerIds) });
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const valueLists = getSelectStatement(ledger.database).values({ ids: JSON.stringify(farmerIds) });
+  const rowsById = new Map(decodeRows(BALANCE_COLUMNS, valueLists).map((row) => [row.id, row]));
   return farmerIds.flatMap((id) => rowsById.get(id) ?? []);
 }
 

@@ -1,10 +1,10 @@
-import { and, count, desc, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
 import { filterByValue } from '@/db/page';
 import { deleteRecord, saveRecord, type PayloadInput } from '@/db/records';
 import { findFarmerBalance, findFarmerBalances, type FarmerBalance } from '@/db/repositories/farmerBalances';
-import { contracts, farmerBalances, farmerNameKeys, farmers } from '@/db/schema';
+import { contracts, farmerBalances, farmerNameKeys, farmers, NO_VILLAGE_KEY } from '@/db/schema';
 import type { Farmer } from '@/domain/entities';
 import { buildSearchKeys } from '@/domain/searchKey';
 
@@ -41,15 +41,23 @@ export function deleteFarmer(ledger: Ledger, farmerId: string): void {
   deleteRecord(ledger, 'farmer', farmerId);
 }
 
+/** A loose index scan: one seek per village, where GROUP BY would compare every farmer's row. */
+const VILLAGE_COUNTS = sql`(
+  with recursive villages (name) as (
+    select min(village_key) from farmer_balances
+    union all
+    select (select min(village_key) from farmer_balances where village_key > name) from villages where name is not null
+  )
+  select name, (select count(*) from farmer_balances where village_key = name) as farmer_count from villages
+)`;
+
 /** Lists villages, the one with the most farmers first. */
 export function listVillages(ledger: Ledger): Village[] {
   return ledger.database
-    .select({ name: sql<string>`${farmers.village}`, farmerCount: count() })
-    .from(farmers)
-    .innerJoin(farmerBalances, eq(farmerBalances.farmerId, farmers.id))
-    .where(isNotNull(farmers.village))
-    .groupBy(farmers.village)
-    .orderBy(desc(count()), farmers.village)
+    .select({ name: sql<string>`name`, farmerCount: sql<number>`farmer_count` })
+    .from(VILLAGE_COUNTS)
+    .where(sql`name < ${NO_VILLAGE_KEY}`)
+    .orderBy(sql`farmer_count desc, name`)
     .all();
 }
 

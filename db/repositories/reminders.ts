@@ -3,14 +3,11 @@ import { eq, gt } from 'drizzle-orm';
 import type { Ledger } from '@/db/ledger';
 import type { Page, PageRequest } from '@/db/page';
 import { loadOutstandingDues } from '@/db/reports/dues';
-import {
-  countFarmers,
-  type FarmerBalance,
-  type FarmerFilters,
-  listFarmerBalances,
-} from '@/db/repositories/farmerBalances';
+import { countFarmers, type FarmerBalance, listFarmerBalances } from '@/db/repositories/farmerBalances';
+import type { FarmerFilters } from '@/db/repositories/farmerFilters';
 import { listTaskStatuses, type TaskStatus } from '@/db/repositories/maintenanceTasks';
 import { farmerBalances, farmers } from '@/db/schema';
+import { decodeRows } from '@/db/statements';
 import type { Debtor } from '@/domain/notificationPlan';
 
 const DUE_REMINDER_FILTERS: FarmerFilters = { reminderDueOnly: true, archived: null };
@@ -28,12 +25,13 @@ export interface DueReminders {
 export function listDebtors(ledger: Ledger): Debtor[] {
   const { id, name, reminderAt } = farmers;
   const { balancePaise, oldestUnpaidDate } = farmerBalances;
-  return ledger.database
-    .select({ id, name, reminderAt, balancePaise, oldestUnpaidDate })
+  const columns = { id, name, reminderAt, balancePaise, oldestUnpaidDate };
+  const query = ledger.database
+    .select(columns)
     .from(farmerBalances)
     .innerJoin(farmers, eq(id, farmerBalances.farmerId))
-    .where(gt(balancePaise, 0))
-    .all();
+    .where(gt(balancePaise, 0));
+  return decodeRows(columns, query.values());
 }
 
 /** Lists the farmers to call today: promised payments first, then the highest dues. */
@@ -45,7 +43,7 @@ export function loadDueReminders(ledger: Ledger, farmerLimit: number): DueRemind
   const taskStatuses = listTaskStatuses(ledger);
   return {
     farmers: listFarmersToRemind(ledger, { limit: farmerLimit }).items,
-    farmerCount: countFarmers(ledger, DUE_REMINDER_FILTERS).farmerCount,
+    farmerCount: countFarmers(ledger, DUE_REMINDER_FILTERS),
     tasks: taskStatuses.filter(({ state }) => state !== 'ok'),
     hasReminderSources: taskStatuses.length > 0 || loadOutstandingDues(ledger).farmerCount > 0,
   };

@@ -22,7 +22,7 @@ import {
   tractors,
   workSessions,
 } from '@/db/schema';
-import { hasManyMatches, matchesRecord, parseSearchQuery, selectMatchingIds } from '@/db/searchQuery';
+import { countMatches, matchesRecord, parseSearchQuery, selectMatchingIds } from '@/db/searchQuery';
 import { isInJsonArray } from '@/db/statements';
 import { getPaidStatus, type PaidStatus } from '@/domain/allocation';
 import type { DateRange } from '@/domain/dates';
@@ -110,6 +110,7 @@ function selectSessions(
   return buildPage(sessions, keyset, getEntryKey);
 }
 
+const COMMON_MATCH_COUNT = 40;
 const SEARCH_TARGETS = [
   { table: farmerSearchKeys, recordId: workSessions.farmerId },
   { table: sessionSearchKeys, recordId: workSessions.id },
@@ -119,7 +120,10 @@ const SEARCH_TARGETS = [
 function filterBySearch({ database }: Ledger, search: string | undefined): SQL | undefined {
   const queryKeys = parseSearchQuery(search);
   if (queryKeys.length === 0) return undefined;
-  const isCommon = SEARCH_TARGETS.some(({ table }) => hasManyMatches(database, table, queryKeys));
+  const isCommon = SEARCH_TARGETS.some(
+    ({ table }) =>
+      countMatches(database, selectMatchingIds(table, queryKeys, COMMON_MATCH_COUNT)) === COMMON_MATCH_COUNT,
+  );
   const conditions = SEARCH_TARGETS.map(({ table, recordId }) =>
     isCommon
       ? matchesRecord(table, recordId, queryKeys)

@@ -1,11 +1,13 @@
 import { and, count, eq, gt, ne, or, sql } from 'drizzle-orm';
 
 import { ENTITY_TABLES } from '@/db/entityTables';
+import { decodeRecords } from '@/db/findRecords';
 import type { Ledger } from '@/db/ledger';
+import { buildKeyset, buildPage, type Page, type PageRequest } from '@/db/page';
 import { syncIssues } from '@/db/schema';
 import { IS_PENDING } from '@/db/schema/metadata';
 import { memoizePerDatabase } from '@/db/statements';
-import { ENTITY_TYPES, type EntityType, type LedgerRecord, type RecordMetadata } from '@/domain/entities';
+import { ENTITY_TYPES, type EntityType, type LedgerRecord } from '@/domain/entities';
 
 /** The server's acceptance of the edit that was sent with `updatedAt`. */
 export interface Acknowledgement {
@@ -14,21 +16,22 @@ export interface Acknowledgement {
   version: number;
 }
 
-/** Returns up to `limit` pending records whose id is greater than `afterId`, ordered by id. */
+/** Lists the pending records in the order of their edits, so that a download writes most indexes sequentially. */
 export function listPendingRecords<Type extends EntityType>(
   ledger: Ledger,
   entityType: Type,
-  { afterId, limit }: { afterId: string; limit: number },
-): LedgerRecord<Type>[] {
+  request: PageRequest,
+): Page<LedgerRecord<Type>> {
   const table = ENTITY_TABLES[entityType as EntityType];
-  const rows: RecordMetadata[] = ledger.database
+  const keyset = buildKeyset([table.updatedAt, table.id], 'asc', request);
+  const valueLists = ledger.database
     .select()
     .from(table)
-    .where(and(IS_PENDING, gt(table.id, afterId)))
-    .orderBy(table.id)
-    .limit(limit)
-    .all();
-  return rows as LedgerRecord<Type>[];
+    .where(and(IS_PENDING, keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.rowLimit)
+    .values();
+  return buildPage(decodeRecords(entityType, valueLists), keyset, ({ updatedAt, id }) => [updatedAt, id]);
 }
 
 const getCountStatement = memoizePerDatabase((database, entityType: EntityType) =>

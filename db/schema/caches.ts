@@ -38,8 +38,11 @@ export const accountEntries = sqliteTable(
     index('account_entries_farmer').on(table.farmerId, table.date, table.createdAt),
     index('account_entries_order').on(table.date, table.createdAt),
     index('account_entries_unpaid')
-      .on(table.date, table.farmerId, table.unpaidPaise)
+      .on(table.farmerId, table.date, table.unpaidPaise)
       .where(sql`unpaid_paise > 0`),
+    index('account_entries_write_off')
+      .on(table.kind, table.date, table.createdAt)
+      .where(sql`kind = 'write_off'`),
     index('account_entries_contract')
       .on(table.contractId)
       .where(sql`contract_id is not null`),
@@ -93,7 +96,13 @@ export const entryLinks = sqliteTable(
   ],
 );
 
-/** One row per listed farmer: one that is not deleted, or is deleted but still has entries. */
+/** Sorts after every village name. */
+export const NO_VILLAGE_KEY = '\u{10FFFF}';
+
+/**
+ * One row per listed farmer: one that is not deleted, or is deleted but still has entries. It repeats the
+ * farmer's fields that lists filter and sort by, without NULLs, so that one index serves each order.
+ */
 export const farmerBalances = sqliteTable(
   'farmer_balances',
   {
@@ -107,14 +116,40 @@ export const farmerBalances = sqliteTable(
     lastEntryDate: text('last_entry_date'),
     /** The greatest `createdAt` of the farmer and their entries. */
     lastActivityAt: text('last_activity_at').notNull(),
+    archived: integer('archived', { mode: 'boolean' }).notNull(),
+    /** The village, or `NO_VILLAGE_KEY`. */
+    villageKey: text('village_key').notNull(),
+    /** `oldestUnpaidDate`, or the greatest date. */
+    dueSinceDate: text('due_since_date').notNull(),
+    /** `reminderAt` in UTC, or an empty string. */
+    promisedAt: text('promised_at').notNull(),
   },
   (table) => [
     index('farmer_balances_name').on(table.sortName, table.farmerId),
     index('farmer_balances_balance').on(table.balancePaise, table.lastActivityAt, table.farmerId),
     index('farmer_balances_activity').on(table.lastActivityAt, table.farmerId),
-    index('farmer_balances_oldest_unpaid').on(table.oldestUnpaidDate),
+    index('farmer_balances_due').on(table.dueSinceDate, table.farmerId),
+    index('farmer_balances_village_due').on(table.villageKey, table.dueSinceDate, table.farmerId),
+    index('farmer_balances_village_balance').on(
+      table.villageKey,
+      table.balancePaise,
+      table.lastActivityAt,
+      table.farmerId,
+    ),
+    index('farmer_balances_promise')
+      .on(table.promisedAt, table.balancePaise, table.farmerId, table.dueSinceDate)
+      .where(sql`balance_paise > 0`),
+    index('farmer_balances_archived')
+      .on(table.archived)
+      .where(sql`archived = 1`),
   ],
 );
+
+/** One row per contract, deleted ones included. */
+export const contractStatuses = sqliteTable('contract_statuses', {
+  contractId: text('contract_id').primaryKey(),
+  isActive: integer('is_active', { mode: 'boolean' }).notNull(),
+});
 
 export const driverBalances = sqliteTable('driver_balances', {
   driverId: text('driver_id').primaryKey(),

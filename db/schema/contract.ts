@@ -24,7 +24,7 @@ export const contracts = sqliteTable(
     closingChargePaise: integer('closing_charge_paise'),
   },
   (table) => [
-    index('contracts_pending').on(table.id).where(IS_PENDING),
+    index('contracts_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('contracts_order').on(table.date, table.createdAt, table.id),
     index('contracts_farmer').on(table.farmerId),
   ],

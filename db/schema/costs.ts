@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -18,7 +19,7 @@ export const drivers = sqliteTable(
     dailyWagePaise: integer('daily_wage_paise'),
     archived: integer('archived', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('drivers_pending').on(table.id).where(IS_PENDING)],
+  (table) => [index('drivers_pending').on(table.updatedAt, table.id).where(IS_PENDING)],
 );
 
 export const expenses = sqliteTable(
@@ -34,9 +35,12 @@ export const expenses = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    index('expenses_pending').on(table.id).where(IS_PENDING),
+    index('expenses_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('expenses_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('expenses_date').on(table.date),
+    index('expenses_fuel_fill')
+      .on(table.fuelFillId)
+      .where(sql`fuel_fill_id is not null`),
   ],
 );
 
@@ -53,7 +57,7 @@ export const shiftSettlements = sqliteTable(
     collections: text('collections', { mode: 'json' }).$type<CollectionLine[]>().notNull(),
   },
   (table) => [
-    index('shift_settlements_pending').on(table.id).where(IS_PENDING),
+    index('shift_settlements_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('shift_settlements_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('shift_settlements_driver').on(table.driverId, table.date),
   ],
@@ -71,7 +75,7 @@ export const driverEntries = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    index('driver_entries_pending').on(table.id).where(IS_PENDING),
+    index('driver_entries_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('driver_entries_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('driver_entries_driver').on(table.driverId, table.date),
   ],

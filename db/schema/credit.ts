@@ -14,7 +14,7 @@ export const loans = sqliteTable(
     outstandingPaise: integer('outstanding_paise').notNull(),
     isClosed: integer('is_closed', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('loans_pending').on(table.id).where(IS_PENDING)],
+  (table) => [index('loans_pending').on(table.updatedAt, table.id).where(IS_PENDING)],
 );
 
 export const creditSnapshots = sqliteTable(
@@ -28,5 +28,5 @@ export const creditSnapshots = sqliteTable(
     dscr: real('dscr'),
     borrowingPowerPaise: integer('borrowing_power_paise').notNull(),
   },
-  (table) => [index('credit_snapshots_pending').on(table.id).where(IS_PENDING)],
+  (table) => [index('credit_snapshots_pending').on(table.updatedAt, table.id).where(IS_PENDING)],
 );

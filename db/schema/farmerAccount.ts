@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { ADJUSTMENT_KINDS, PAYMENT_MODES, SESSION_SOURCES, UNITS } from '@/domain/entities';
@@ -16,9 +17,8 @@ export const farmers = sqliteTable(
     reminderAt: text('reminder_at'),
   },
   (table) => [
-    index('farmers_pending').on(table.id).where(IS_PENDING),
+    index('farmers_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('farmers_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
-    index('farmers_village').on(table.village),
     index('farmers_phone').on(table.phone),
   ],
 );
@@ -42,13 +42,16 @@ export const workSessions = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    index('work_sessions_pending').on(table.id).where(IS_PENDING),
+    index('work_sessions_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('work_sessions_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('work_sessions_order').on(table.date, table.createdAt, table.id),
     index('work_sessions_farmer').on(table.farmerId, table.date),
     index('work_sessions_tractor').on(table.tractorId, table.date),
     index('work_sessions_implement').on(table.implementId, table.date),
-    index('work_sessions_contract').on(table.contractId),
+    index('work_sessions_price').on(table.implementId, table.unit, table.date),
+    index('work_sessions_contract')
+      .on(table.contractId)
+      .where(sql`contract_id is not null`),
   ],
 );
 
@@ -66,11 +69,9 @@ export const payments = sqliteTable(
     milestoneId: text('milestone_id'),
   },
   (table) => [
-    index('payments_pending').on(table.id).where(IS_PENDING),
+    index('payments_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('payments_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('payments_farmer').on(table.farmerId, table.date),
-    index('payments_date').on(table.date),
-    index('payments_contract').on(table.contractId),
   ],
 );
 
@@ -85,8 +86,7 @@ export const farmerAdjustments = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    index('farmer_adjustments_pending').on(table.id).where(IS_PENDING),
+    index('farmer_adjustments_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('farmer_adjustments_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
-    index('farmer_adjustments_farmer').on(table.farmerId, table.date),
   ],
 );

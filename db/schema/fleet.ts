@@ -15,7 +15,7 @@ export const tractors = sqliteTable(
     initialHourMeter: text('initial_hour_meter').notNull(),
     archived: integer('archived', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('tractors_pending').on(table.id).where(IS_PENDING)],
+  (table) => [index('tractors_pending').on(table.updatedAt, table.id).where(IS_PENDING)],
 );
 
 /** `implements` is a reserved word. */
@@ -30,7 +30,7 @@ export const farmImplements = sqliteTable(
     defaultRatePaise: integer('default_rate_paise'),
     archived: integer('archived', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('farm_implements_pending').on(table.id).where(IS_PENDING)],
+  (table) => [index('farm_implements_pending').on(table.updatedAt, table.id).where(IS_PENDING)],
 );
 
 export const fuelFills = sqliteTable(
@@ -50,7 +50,7 @@ export const fuelFills = sqliteTable(
     paymentId: text('payment_id'),
   },
   (table) => [
-    index('fuel_fills_pending').on(table.id).where(IS_PENDING),
+    index('fuel_fills_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('fuel_fills_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('fuel_fills_order').on(table.date, table.createdAt, table.id),
     index('fuel_fills_tractor').on(table.tractorId, table.date, table.createdAt, table.id),
@@ -71,7 +71,7 @@ export const fuelAlertDismissals = sqliteTable(
     toFillId: text('to_fill_id').notNull(),
   },
   (table) => [
-    index('fuel_alert_dismissals_pending').on(table.id).where(IS_PENDING),
+    index('fuel_alert_dismissals_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('fuel_alert_dismissals_fill').on(table.toFillId),
   ],
 );
@@ -89,7 +89,7 @@ export const maintenanceTasks = sqliteTable(
     lastDoneHours: text('last_done_hours').notNull(),
   },
   (table) => [
-    index('maintenance_tasks_pending').on(table.id).where(IS_PENDING),
+    index('maintenance_tasks_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('maintenance_tasks_tractor').on(table.tractorId),
   ],
 );
@@ -104,7 +104,7 @@ export const serviceRecords = sqliteTable(
     expenseId: text('expense_id'),
   },
   (table) => [
-    index('service_records_pending').on(table.id).where(IS_PENDING),
+    index('service_records_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('service_records_task').on(table.taskId, table.date, table.createdAt, table.id),
   ],
 );

@@ -21,7 +21,7 @@ export const syncIssues = sqliteTable('sync_issues', {
 export const staleAggregates = sqliteTable(
   'stale_aggregates',
   {
-    kind: text('kind', { enum: ['farmer', 'driver', 'fuelFill', 'date'] }).notNull(),
+    kind: text('kind', { enum: ['farmer', 'driver', 'fuelFill', 'tractor', 'date'] }).notNull(),
     key: text('key').notNull(),
   },
   (table) => [primaryKey({ columns: [table.kind, table.key] })],

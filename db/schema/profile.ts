@@ -14,5 +14,5 @@ export const profiles = sqliteTable(
     bighaSquareFeet: integer('bigha_square_feet'),
     currency: text('currency', { enum: ['INR'] }).notNull(),
   },
-  (table) => [index('profiles_pending').on(table.id).where(IS_PENDING)],
+  (table) => [index('profiles_pending').on(table.updatedAt, table.id).where(IS_PENDING)],
 );

@@ -25,7 +25,7 @@ export const farmerNameKeys = sqliteTable(
     key: text('key').notNull(),
   },
   (table) => [
-    index('farmer_name_keys_record').on(table.recordId),
+    index('farmer_name_keys_record').on(table.recordId, table.key),
     index('farmer_name_keys_key').on(table.key, table.recordId),
   ],
 );
