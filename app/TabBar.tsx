@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
@@ -46,14 +46,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               >
                 <Icon name={icon} tone={isSelected ? 'neutral' : 'inverse'} />
               </View>
-              <AppText
+              <FittedText
                 variant="tab"
                 tone={isSelected ? 'accent' : 'inverse'}
-                numberOfLines={1}
+
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {t(labelKey)}
-              </AppText>
+              </FittedText>
             </Touchable>
           );
         })}

@@ -42,6 +42,6 @@ runCommand('playwright', [
   '--config=e2e',
   '--project=screenshots',
   '--reporter=dot',
-  '--max-failures=5',
+  '--max-failures=20',
   `--workers=${values.workers}`,
 ]);

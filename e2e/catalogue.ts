@@ -10,6 +10,8 @@ import { waitUntilIdle } from '@/e2e/driver/waitUntilIdle';
 export interface ScreenState extends Omit<OpenOptions, 'language'> {
   /** `<screen>-<state>`, which is also the screenshot's file name. */
   name: string;
+  /** A name so long that an ellipsis may shorten it. */
+  truncatableText?: string;
   /** Takes the app from its first screen to this state. */
   arrange?: (app: AppDriver) => Promise<void>;
 }
@@ -17,7 +19,7 @@ export interface ScreenState extends Omit<OpenOptions, 'language'> {
 const SCREENS_DIRECTORY = path.join(__dirname, 'screens');
 
 /** Longer than the search box's debounce. */
-const SETTLED_QUIET_MS = 350;
+const SETTLED_QUIET_MS = 200;
 
 export function listScreenStates(): (ScreenState & { feature: string })[] {
   const loadModule = createRequire(__filename);

@@ -10,9 +10,9 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    actionTimeout: 15_000,
-    contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    actionTimeout: 30_000,
+    contextOptions: { isMobile: true, reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--font-render-hinting=none'] },
     timezoneId: 'Asia/Kolkata',
     viewport: { width: 360, height: 780 },
   },

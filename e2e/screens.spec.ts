@@ -6,6 +6,6 @@ for (const state of listScreenStates()) {
   test(`${state.feature}/${state.name} passes the screen audit`, async ({ app }) => {
     await showScreenState(app, state, 'en');
 
-    expect(await auditScreen(app.page)).toEqual([]);
+    expect(await auditScreen(app.page, state.truncatableText)).toEqual([]);
   });
 }

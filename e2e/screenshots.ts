@@ -1,27 +1,19 @@
 import path from 'node:path';
 
 import { auditScreen } from '@/e2e/audit/auditScreen';
-import { listScreenStates, showScreenState } from '@/e2e/catalogue';
+import { listScreenStates, type ScreenState, showScreenState } from '@/e2e/catalogue';
+import type { AppDriver } from '@/e2e/driver/AppDriver';
 import { test } from '@/e2e/driver/fixtures';
-import { waitUntilIdle } from '@/e2e/driver/waitUntilIdle';
 import { screenshotOptionsSchema } from '@/e2e/screenshotOptions';
 
 const { filters, languages, width, textPercent } = screenshotOptionsSchema.parse(
   JSON.parse(process.env.SCREENSHOT_OPTIONS ?? '{}'),
 );
+const fontScale = (textPercent ?? 100) / 100;
 
-/** Runs in the page. Like a phone's font scale, it enlarges text but neither icons nor spacing. */
-function scaleText(scale: number) {
-  const sizes = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea')]
-    .filter((element) => !/^\p{Private_Use}$/u.test(element.textContent ?? ''))
-    .map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight };
-    });
-  for (const { element, fontSize, lineHeight } of sizes) {
-    element.style.fontSize = `calc(${fontSize} * ${scale})`;
-    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-  }
+async function captureScreen({ page }: AppDriver, state: ScreenState, filePath: string) {
+  await page.screenshot({ path: filePath });
+  for (const defect of await auditScreen(page, state.truncatableText)) console.log(`${filePath}: ${defect}`);
 }
 
 const states = listScreenStates().filter(
@@ -39,15 +31,10 @@ for (const language of languages) {
     test(filePath, async ({ app, page }) => {
       if (width) await page.setViewportSize({ width, height: 780 });
       try {
-        await showScreenState(app, state, language);
-        if (textPercent) {
-          await page.evaluate(scaleText, textPercent / 100);
-          await waitUntilIdle(page);
-        }
+        await showScreenState(app, { ...state, phone: { ...state.phone, fontScale } }, language);
       } finally {
         // After a failed step, the picture shows where it stopped.
-        await page.screenshot({ path: filePath });
-        for (const defect of await auditScreen(page)) console.log(`${filePath}: ${defect}`);
+        await captureScreen(app, state, filePath);
       }
     });
   }

@@ -8,6 +8,7 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { Icon } from '@/components/common/Icon';
+import { UnscaledText } from '@/components/common/UnscaledText';
 
 export function TipCard({ tip, rank }: { tip: AuditTip; rank: number }): ReactElement {
   const { t, format } = useLocalizer();
@@ -23,9 +24,9 @@ export function TipCard({ tip, rank }: { tip: AuditTip; rank: number }): ReactEl
   return (
     <Card onPress={() => openTip(tip)} className="flex-row items-center gap-3">
       <View className="h-8 w-8 items-center justify-center self-start rounded-full bg-navigation-background">
-        <AppText variant="strong" tone="inverse" allowFontScaling={false}>
+        <UnscaledText variant="strong" tone="inverse">
           {rank}
-        </AppText>
+        </UnscaledText>
       </View>
       <View className="flex-1 gap-1">
         <AppText variant="strong">{t(`audit.tips.${key}.title`, { name, percent })}</AppText>

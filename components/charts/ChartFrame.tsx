@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 
 /** The narrowest column, in dp at 100% font scale, that holds a value and a label. */
 const MIN_COLUMN_WIDTH = 42;
@@ -49,9 +49,13 @@ export function ChartFrame({ points, renderPlot }: ChartFrameProps): ReactElemen
           {frameWidth > 0 && renderPlot(columnWidth)}
           <View className="flex-row">
             {points.map(({ key, label }) => (
-              <AppText key={key} variant="caption" className="text-center" style={{ width: columnWidth }}>
-                {label}
-              </AppText>
+              <View key={key} className="px-px" style={{ width: columnWidth }}>
+                {label.split(' ').map((word) => (
+                  <FittedText key={word} variant="caption" className="text-center">
+                    {word}
+                  </FittedText>
+                ))}
+              </View>
             ))}
           </View>
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
-import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { COLORS, type ColorToken } from '@/components/common/theme';
 
 import { BARE_PLOT_PROPS, ChartFrame, type ChartPoint } from './ChartFrame';
@@ -37,15 +37,15 @@ export function ColumnChart({ columns, threshold = null }: ColumnChartProps): Re
     const column = columns[index];
     if (!column || !hasInnerValue(column)) return null;
     return (
-      <AppText
+      <FittedText
         variant="tab"
         tone="inverse"
-        numberOfLines={1}
+
         className="mt-1.5 text-center"
         style={{ backgroundColor: COLORS[column.color] }}
       >
         {column.valueText}
-      </AppText>
+      </FittedText>
     );
   }
 
@@ -55,9 +55,9 @@ export function ColumnChart({ columns, threshold = null }: ColumnChartProps): Re
       frontColor: COLORS[column.color],
       topLabelComponent: () =>
         !hasInnerValue(column) && (
-          <AppText variant="tab" numberOfLines={1} className="rounded bg-background px-0.5">
+          <FittedText variant="tab" className="rounded bg-background px-0.5">
             {column.valueText}
-          </AppText>
+          </FittedText>
         ),
     };
   }

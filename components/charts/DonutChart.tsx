@@ -4,6 +4,7 @@ import { PieChart } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/common/AppText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { SplitRow } from '@/components/common/SplitRow';
 import { COLORS, type ColorToken } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
 
@@ -33,8 +34,9 @@ export function DonutChart({ slices }: { slices: readonly Slice[] }): ReactEleme
       {slices.map(({ label, value, valueText, color, onPress }) => (
         <Touchable key={label} onPress={onPress} className="flex-row items-center gap-2">
           <View className="h-4 w-4 rounded" style={{ backgroundColor: COLORS[color] }} />
-          <AppText className="flex-1">{`${label} · ${format.percent(value / total)}`}</AppText>
-          <AppText variant="strong">{valueText}</AppText>
+          <SplitRow className="flex-1" trailing={<AppText variant="strong">{valueText}</AppText>}>
+            <AppText>{`${label} · ${format.percent(value / total)}`}</AppText>
+          </SplitRow>
         </Touchable>
       ))}
     </View>

@@ -16,7 +16,7 @@ const VARIANT_CLASSES = {
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   /** Defaults to `secondary` for a caption and to `neutral` otherwise. */
   tone?: Tone;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { getInitials } from './getInitials';
+import { UnscaledText } from './UnscaledText';
 
 export function Avatar({ name }: { name: string }): ReactElement {
   return (
     <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-success-background">
-      <AppText variant="title" tone="success" allowFontScaling={false}>
+      <UnscaledText variant="title" tone="success">
         {getInitials(name)}
-      </AppText>
+      </UnscaledText>
     </View>
   );
 }

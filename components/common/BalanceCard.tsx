@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { type StatusTone, TONE_BACKGROUND_CLASSES } from './theme';
 
 interface BalanceCardProps {
@@ -18,9 +19,9 @@ export function BalanceCard({ label, amount, caption, tone }: BalanceCardProps):
       <AppText variant="strong" tone={tone} className="text-center">
         {label}
       </AppText>
-      <AppText variant="display" tone={tone} numberOfLines={1} adjustsFontSizeToFit className="text-center">
+      <FittedText variant="display" tone={tone} className="text-center">
         {amount}
-      </AppText>
+      </FittedText>
       {caption ? (
         <AppText variant="caption" className="text-center">
           {caption}

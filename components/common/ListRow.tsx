@@ -5,6 +5,7 @@ import type { SyncState } from '@/domain/entities';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { SplitRow } from './SplitRow';
 import { SyncMark } from './SyncMark';
 import { Touchable } from './Touchable';
 
@@ -41,7 +42,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <SplitRow trailing={trailing} className="flex-1">
         <View className="flex-row items-center gap-1.5">
           <AppText variant="strong" numberOfLines={3} className="shrink">
             {title}
@@ -49,8 +50,7 @@ export function ListRow({
           {syncState && <SyncMark syncState={syncState} />}
         </View>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-      </View>
-      {trailing ? <View className="max-w-[48%] items-end">{trailing}</View> : null}
+      </SplitRow>
       {hasChevron && <Icon name="chevron-right" tone="secondary" />}
     </>
   );

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { Touchable } from './Touchable';
 
 interface QuickActionProps {
@@ -10,10 +12,19 @@ interface QuickActionProps {
   children: ReactNode;
 }
 
-/** A round picture above its label. Siblings in a `flex-row` share the width equally. */
+export function QuickActionRow({ children }: { children: ReactNode }): ReactElement {
+  return <View className="-mx-2 flex-row flex-wrap gap-y-3">{children}</View>;
+}
+
+/** A round picture above its label, in a `QuickActionRow`. A narrow layout holds two per line. */
 export function QuickAction({ label, onPress, children }: QuickActionProps): ReactElement {
+  const widthClassName = useIsNarrowLayout() ? 'w-1/2 grow' : 'flex-1';
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} className="flex-1 items-center gap-1">
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      className={`items-center gap-1 px-px ${widthClassName}`}
+    >
       {children}
       <AppText variant="label" className="self-stretch text-center">
         {label}

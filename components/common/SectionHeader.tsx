@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Action } from './action';
 import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
 import { TextButton } from './TextButton';
 
 interface SectionHeaderProps {
@@ -12,11 +12,13 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
-    <View className={`flex-row items-center justify-between gap-3 ${action ? '-mb-3 -mt-1' : 'pt-2'}`}>
-      <AppText role="heading" variant="strong" className="flex-1">
+    <SplitRow
+      className={action ? '-mb-3 -mt-1' : 'pt-2'}
+      trailing={action && <TextButton {...action} className="justify-end" />}
+    >
+      <AppText role="heading" variant="strong">
         {title}
       </AppText>
-      {action && <TextButton {...action} className="max-w-[50%] justify-end" />}
-    </View>
+    </SplitRow>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { SummaryCard } from '@/components/common/SummaryCard';
 import type { ContractSummary } from '@/db/repositories/contractSummaries';
@@ -16,9 +17,9 @@ export function ContractValueCard({ contract, state }: ContractSummary): ReactEl
         <AppText tone="inverse">{t('contracts.fields.totalValue')}</AppText>
         <ContractStatusBadge status={state.status} />
       </View>
-      <AppText variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+      <FittedText variant="display" tone="inverse">
         {format.rupees(contract.totalValuePaise)}
-      </AppText>
+      </FittedText>
       <AppText variant="caption" tone="inverse">
         {state.billedPaise > 0
           ? t('contracts.billedAndDue', {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Columns } from '@/components/common/Columns';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { StatTile } from '@/components/common/StatTile';
 import { SummaryCard } from '@/components/common/SummaryCard';
@@ -30,9 +31,9 @@ export function BorrowingSummary({ assessment }: { assessment: CreditAssessment 
       </Columns>
       <SummaryCard>
         <AppText tone="inverse">{t('credit.power.title')}</AppText>
-        <AppText variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+        <FittedText variant="display" tone="inverse">
           {format.rupees(borrowingPowerPaise)}
-        </AppText>
+        </FittedText>
         <AppText variant="caption" tone="inverse">
           {explainBorrowingPower(assessment, localizer)}
         </AppText>

@@ -11,6 +11,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { COLORS, type StatusTone } from '@/components/common/theme';
+import { UnscaledText } from '@/components/common/UnscaledText';
 import { clampRatio } from '@/domain/ratio';
 
 const RADIUS = 100;
@@ -80,14 +81,14 @@ export function ScoreGauge({
             animatedProps={animatedProps}
           />
         </Svg>
-        <AppText
+        <UnscaledText
           variant="display"
-          allowFontScaling={false}
+
           style={{ fontSize: 48, lineHeight: 56 }}
           className="absolute inset-x-0 bottom-4 text-center"
         >
           {score}
-        </AppText>
+        </UnscaledText>
       </View>
       <View className="-mt-5 w-[248px] flex-row">
         <AppText variant="caption" className="mt-6 w-12 text-center">

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useFeedback } from '@/components/common/hooks/useFeedback';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useServices } from '@/components/common/hooks/useServices';
 import { IconDisc } from '@/components/common/IconDisc';
-import { QuickAction } from '@/components/common/QuickAction';
+import { QuickAction, QuickActionRow } from '@/components/common/QuickAction';
 import type { DriverBalance } from '@/db/repositories/drivers';
 
 export function DriverActions({ driver }: { driver: DriverBalance }): ReactElement {
@@ -17,7 +16,7 @@ export function DriverActions({ driver }: { driver: DriverBalance }): ReactEleme
   const { id: driverId, phone } = driver;
 
   return (
-    <View className="flex-row gap-1">
+    <QuickActionRow>
       <QuickAction
         label={t('terms.expenseCategories.wages')}
         onPress={() => navigation.navigate('WagesForm', { driverId })}
@@ -43,6 +42,6 @@ export function DriverActions({ driver }: { driver: DriverBalance }): ReactEleme
           <IconDisc icon="phone" size={52} />
         </QuickAction>
       )}
-    </View>
+    </QuickActionRow>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { SummaryCard } from '@/components/common/SummaryCard';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '@/domain/entities';
@@ -26,9 +27,9 @@ export function CostSummary({ costsByCategory, category }: CostSummaryProps): Re
       <AppText tone="inverse">
         {t(category ? `terms.expenseCategories.${category}` : 'expenses.total')}
       </AppText>
-      <AppText variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+      <FittedText variant="display" tone="inverse">
         {format.rupees(category ? costsByCategory[category] : totalPaise)}
-      </AppText>
+      </FittedText>
       {category ? (
         <AppText variant="caption" tone="inverse">
           {t('expenses.share', {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { SummaryCard } from '@/components/common/SummaryCard';
 import { describeCsvError } from '@/components/farmerImport/describeCsvError';
@@ -30,9 +31,9 @@ export function ImportSummary({ plan: { farmers, errors, table } }: { plan: Impo
     <>
       <SummaryCard>
         <AppText tone="inverse">{t('terms.adjustmentKinds.opening_due')}</AppText>
-        <AppText variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+        <FittedText variant="display" tone="inverse">
           {format.rupees(sumPaise(newFarmers.map((farmer) => farmer.openingDuePaise)))}
-        </AppText>
+        </FittedText>
         <AppText variant="label" tone="inverse">
           {t('farmerImport.newCount', { number: format.number(newFarmers.length) })}
         </AppText>

@@ -7,7 +7,7 @@ import { BalanceCard } from '@/components/common/BalanceCard';
 import { Banner } from '@/components/common/Banner';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { IconDisc } from '@/components/common/IconDisc';
-import { QuickAction } from '@/components/common/QuickAction';
+import { QuickAction, QuickActionRow } from '@/components/common/QuickAction';
 import { BALANCE_TONES } from '@/components/farmers/balanceTone';
 import { useFarmerContact } from '@/components/farmers/useFarmerContact';
 import type { FarmerBalance } from '@/db/repositories/farmerBalances';
@@ -62,13 +62,13 @@ export function LedgerSummary({ farmer }: { farmer: FarmerBalance }): ReactEleme
         caption={describeTotals(farmer, localizer)}
       />
       {farmer.archived && <Banner icon="archive-outline" message={t('farmers.archivedMessage')} />}
-      <View className="flex-row">
+      <QuickActionRow>
         {actions.map(({ icon, label, onPress }) => (
           <QuickAction key={icon} label={label} onPress={onPress}>
             <IconDisc icon={icon} size={56} />
           </QuickAction>
         ))}
-      </View>
+      </QuickActionRow>
     </View>
   );
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { IconAction } from '@/components/common/action';
 import { Banner } from '@/components/common/Banner';
 import { Columns } from '@/components/common/Columns';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { IconDisc } from '@/components/common/IconDisc';
-import { QuickAction } from '@/components/common/QuickAction';
+import { QuickAction, QuickActionRow } from '@/components/common/QuickAction';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { StatTile } from '@/components/common/StatTile';
@@ -45,13 +44,13 @@ export function TractorDetails({ tractor, monthProfit, latestAlert }: TractorRep
         <Banner icon="archive-outline" title={t('common.archived')} message={t('fleet.archivedMessage')} />
       )}
       <TractorProfitCard {...monthProfit} />
-      <View className="flex-row">
+      <QuickActionRow>
         {links.map(({ icon, ...action }) => (
           <QuickAction key={icon} {...action}>
             <IconDisc icon={icon} size={56} />
           </QuickAction>
         ))}
-      </View>
+      </QuickActionRow>
       <Columns>
         <StatTile label={t('fleet.hourMeter')} value={format.hours(tractor.hourMeter)} />
         <StatTile label={t('fleet.dieselUse')} value={formatConsumption(tractor.litresPerHour, localizer)} />

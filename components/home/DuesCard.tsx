@@ -2,31 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { SummaryCard } from '@/components/common/SummaryCard';
 import { Touchable } from '@/components/common/Touchable';
 import { ScoreRing } from '@/components/home/ScoreRing';
 import type { HomeSummary } from '@/db/reports/home';
 
-/** The longest amount, in characters, that fits beside the score at display size. */
-const MAX_DISPLAY_LENGTH = 10;
-
 export function DuesCard({ dues, fleetScore }: Pick<HomeSummary, 'dues' | 'fleetScore'>): ReactElement {
   const { t, format } = useLocalizer();
   const { navigate } = useNavigation();
-  const amount = format.rupees(dues.outstandingPaise);
   return (
     <SummaryCard className="flex-row items-center gap-2">
       <Touchable onPress={() => navigate('CollectionList')} className="flex-1">
         <AppText tone="inverse">{t('home.toCollect')}</AppText>
-        <AppText
-          variant={amount.length > MAX_DISPLAY_LENGTH ? 'heading' : 'display'}
-          tone="inverse"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {amount}
-        </AppText>
+        <FittedText variant="display" tone="inverse">
+          {format.rupees(dues.outstandingPaise)}
+        </FittedText>
         <AppText variant="caption" tone="inverse">
           {dues.farmerCount > 0 ? t('home.fromFarmers', { count: dues.farmerCount }) : t('home.nobodyOwes')}
         </AppText>

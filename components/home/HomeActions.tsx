@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { Illustration } from '@/components/common/Illustration';
-import { QuickAction } from '@/components/common/QuickAction';
+import { QuickAction, QuickActionRow } from '@/components/common/QuickAction';
 
 const ACTIONS = [
   { labelKey: 'home.actions.session', illustration: 'tractor', route: 'SessionForm' },
@@ -17,12 +16,12 @@ export function HomeActions(): ReactElement {
   const { t } = useLocalizer();
   const { navigate } = useNavigation();
   return (
-    <View className="flex-row gap-1">
+    <QuickActionRow>
       {ACTIONS.map(({ labelKey, illustration, route }) => (
         <QuickAction key={route} label={t(labelKey)} onPress={() => navigate(route)}>
           <Illustration name={illustration} size={60} />
         </QuickAction>
       ))}
-    </View>
+    </QuickActionRow>
   );
 }

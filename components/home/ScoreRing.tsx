@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { AppText } from '@/components/common/AppText';
 import { COLORS } from '@/components/common/theme';
+import { UnscaledText } from '@/components/common/UnscaledText';
 import { MAX_FLEET_SCORE } from '@/domain/fleetScore';
 
 const SIZE = 64;
@@ -26,9 +26,9 @@ export function ScoreRing({ score }: { score: number }): ReactElement {
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>
-      <AppText variant="heading" tone="inverse" allowFontScaling={false} className="absolute">
+      <UnscaledText variant="heading" tone="inverse" className="absolute">
         {score}
-      </AppText>
+      </UnscaledText>
     </View>
   );
 }

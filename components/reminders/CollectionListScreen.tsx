@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FilterChip } from '@/components/common/FilterChip';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
 import { PagedList } from '@/components/common/PagedList';
@@ -24,9 +25,9 @@ function CollectionSummary({ filters }: { filters: FarmerFilters }): ReactElemen
   return (
     <SummaryCard className="mb-1">
       <AppText tone="inverse">{t('reminders.collection.summary', { count: dues.farmerCount })}</AppText>
-      <AppText variant="display" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+      <FittedText variant="display" tone="inverse">
         {format.rupees(dues.outstandingPaise)}
-      </AppText>
+      </FittedText>
     </SummaryCard>
   );
 }

@@ -6,6 +6,7 @@ import { Badge } from '@/components/common/Badge';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { SummaryCard } from '@/components/common/SummaryCard';
+import { UnscaledText } from '@/components/common/UnscaledText';
 import { useHourlyPrice } from '@/components/timer/queries';
 import { useElapsedMs } from '@/components/timer/useElapsedMs';
 import { calculateHourlyAmountPaise } from '@/domain/money';
@@ -23,17 +24,17 @@ export function TimerCard({ timer }: { timer: WorkTimer }): ReactElement {
     <SummaryCard className="items-center gap-1 pt-6">
       <Badge label={t(isPaused ? 'timer.paused' : 'timer.running')} tone={isPaused ? 'warning' : 'success'} />
       {/* The digits already fill a 320 dp screen, so they ignore the font scale. */}
-      <AppText
+      <UnscaledText
         role="timer"
         variant="display"
         tone="inverse"
-        allowFontScaling={false}
         numberOfLines={1}
         adjustsFontSizeToFit
+
         style={{ fontSize: 56, lineHeight: 76, fontVariant: ['tabular-nums'] }}
       >
         {formatElapsedTime(elapsedMs)}
-      </AppText>
+      </UnscaledText>
       <AppText tone="inverse" className="text-center">
         {t('timer.startedAt', { time: format.relativeDateTime(new Date(timer.startedAt), today) })}
       </AppText>

@@ -1,4 +1,5 @@
 import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
+import { defaultScheduler, notifyManager } from '@tanstack/react-query';
 import { sql } from 'drizzle-orm';
 
 import type { RootRoutes } from '@/app/routes';
@@ -10,7 +11,8 @@ import { showControlPanel } from '@/dev/preview/controlPanel';
 import { createPreviewServices } from '@/dev/preview/createPreviewServices';
 import { previewOutputs, showOutput } from '@/dev/preview/outputs';
 import { previewStorage } from '@/dev/preview/phone';
-import { updatePreviewState } from '@/dev/preview/state';
+import { previewState, updatePreviewState } from '@/dev/preview/state';
+import { simulateTextSizing } from '@/dev/preview/textSize';
 import { createWasmDatabaseFiles } from '@/dev/preview/wasmDatabaseFiles';
 import { trackOpenLedger } from '@/dev/trackOpenLedger';
 import { toBusinessDate } from '@/domain/dates';
@@ -39,6 +41,10 @@ async function applyLaunchOptions({
 export async function startPreview(navigation: NavigationContainerRef<RootRoutes>): Promise<Services> {
   const options = consumeLaunchOptions();
   await applyLaunchOptions(options);
+  simulateTextSizing();
+  notifyManager.setScheduler((notify) => {
+    if (!previewState.areQueriesStalled) defaultScheduler(notify);
+  });
 
   const wasmDatabaseFiles = await createWasmDatabaseFiles();
   const services = createPreviewServices(options, wasmDatabaseFiles);

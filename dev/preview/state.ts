@@ -8,6 +8,8 @@ export interface PreviewState {
   /** An ISO timestamp that stops the clock, or `null` for the real time. */
   now: string | null;
   isOnline: boolean;
+  /** The system's text size: 1.3 is 130%. */
+  fontScale: number;
   /** The status of the camera, microphone, contacts and notification permissions. */
   permission: PermissionStatus;
   isSpeechAvailable: boolean;
@@ -20,11 +22,14 @@ export interface PreviewState {
   hasOpenFault: boolean;
   /** Every SELECT fails. */
   hasReadFault: boolean;
+  /** No query result reaches its screen, which keeps its skeleton. */
+  areQueriesStalled: boolean;
 }
 
 export const previewState: PreviewState = {
   now: null,
   isOnline: true,
+  fontScale: 1,
   permission: 'granted',
   isSpeechAvailable: true,
   speechTranscript: 'Ramesh rotavator 3 acre 1200',
@@ -33,6 +38,7 @@ export const previewState: PreviewState = {
   isDiskFull: false,
   hasOpenFault: false,
   hasReadFault: false,
+  areQueriesStalled: false,
 };
 
 export const previewStateChanges = createEmitter<Partial<PreviewState>>();

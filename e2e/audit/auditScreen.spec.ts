@@ -25,6 +25,31 @@ const DEFECTIVE_PAGES = [
     expected: 'horizontal overflow',
   },
   {
+    defect: 'an amount that wraps in its middle',
+    html: '<p style="width:50px;overflow-wrap:break-word">₹9,99,99,999</p>',
+    expected: 'broken word "₹9,99,99,999"',
+  },
+  {
+    defect: 'an ellipsis',
+    html: '<p style="width:30px;overflow:hidden;text-overflow:ellipsis">Statement</p>',
+    expected: 'truncated text: "Statement"',
+  },
+  {
+    defect: 'a placeholder wider than its field',
+    html: '<style>::placeholder{color:#000}</style><input aria-label="Search" placeholder="Name or village" style="width:48px;height:48px">',
+    expected: 'truncated text: "Name or village"',
+  },
+  {
+    defect: 'text taller than its container',
+    html: '<div style="height:20px;overflow:hidden"><p>Owes</p></div>',
+    expected: 'clipped text: "Owes"',
+  },
+  {
+    defect: 'overlapping text',
+    html: '<div style="height:4px">June</div><div>July</div>',
+    expected: 'overlapping text: "June" and "July"',
+  },
+  {
     defect: 'a console error',
     html: '<script>console.error("failure")</script>',
     expected: 'console error: failure',

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { findBrokenWords } from '@/e2e/audit/findBrokenWords';
+import { findClippedTexts } from '@/e2e/audit/findClippedTexts';
 import { findContrastDefects } from '@/e2e/audit/findContrastDefects';
 import { findControlDefects } from '@/e2e/audit/findControlDefects';
 import { findOverflowDefects } from '@/e2e/audit/findOverflowDefects';
+import { findOverlappingTexts } from '@/e2e/audit/findOverlappingTexts';
 import { CONTROL_SELECTOR } from '@/e2e/driver/AppDriver';
 
 /** Chromium logs every failed request, and the offline and error states fail theirs on purpose. */
@@ -17,8 +20,8 @@ export async function listConsoleErrors(page: Page): Promise<string[]> {
   return [...consoleErrors, ...uncaughtErrors].map((text) => `console error: ${text.slice(0, 500)}`);
 }
 
-/** Returns a line for each defect on the current screen. */
-export async function auditScreen(page: Page): Promise<string[]> {
+/** Returns a line for each defect on the current screen. Only a text containing `truncatableText` may be truncated. */
+export async function auditScreen(page: Page, truncatableText?: string): Promise<string[]> {
   const texts = page
     .getByText(/[\p{L}\p{N}]/u)
     .or(page.locator('input:not([type=checkbox]), textarea'))
@@ -31,10 +34,15 @@ export async function auditScreen(page: Page): Promise<string[]> {
 
   const defects = [
     ...(await texts.evaluateAll(findContrastDefects)),
+    ...(await texts.evaluateAll(findBrokenWords)),
+    ...(await texts.evaluateAll(findClippedTexts)),
+    ...(await texts.evaluateAll(findOverlappingTexts)),
     ...(await controls.evaluateAll(findControlDefects)),
     ...(await texts.or(controls).evaluateAll(findOverflowDefects)),
     ...(await listConsoleErrors(page)),
   ];
   if (formCount > 0 && adCount > 0) defects.push('ad banner on a form');
-  return [...new Set(defects)];
+  return [...new Set(defects)].filter(
+    (defect) => !(truncatableText && defect.startsWith('truncated text') && defect.includes(truncatableText)),
+  );
 }

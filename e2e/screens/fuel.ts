@@ -9,6 +9,12 @@ async function openFuelLog(app: AppDriver, fills: Partial<Payload<'fuelFill'>>[]
   await app.navigate('Fuel');
 }
 
+async function takeBillPhoto(app: AppDriver) {
+  await app.navigate('FuelFillForm');
+  await app.press(app.t('fuel.form.moreDetails'));
+  await app.press(app.t('fuel.photo.take'));
+}
+
 export const SCREEN_STATES: ScreenState[] = [
   { name: 'fuel-alert', arrange: (app) => app.navigate('Fuel') },
   { name: 'fuel-default', arrange: (app) => app.navigate('Fuel', { tractorId: DEMO_TRACTOR_IDS.mahindra }) },
@@ -73,10 +79,13 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: 'fuel-form-camera-denied',
     phone: { permission: 'denied' },
+    arrange: takeBillPhoto,
+  },
+  {
+    name: 'fuel-form-photo-attached',
     arrange: async (app) => {
-      await app.navigate('FuelFillForm');
-      await app.press(app.t('fuel.form.moreDetails'));
-      await app.press(app.t('fuel.photo.take'));
+      await takeBillPhoto(app);
+      await app.getControl(app.t('fuel.photo.remove')).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -21,6 +21,8 @@ function defineState(
 }
 
 export const SCREEN_STATES: ScreenState[] = [
+  { name: 'onboarding-language', ledger: 'none' },
+  defineState('onboarding-business', (app) => app.press(app.t('account.signIn.continueOffline'))),
   defineState('sign-in-empty'),
   { ...defineState('sign-in-offline'), phone: { isOnline: false } },
   defineState('sign-in-country', (app) => app.getText('+91').click()),
