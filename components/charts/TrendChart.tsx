@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { AppText } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { COLORS } from '@/components/common/theme';
 
 import { BARE_PLOT_PROPS, ChartFrame, type ChartPoint } from './ChartFrame';
@@ -44,7 +44,7 @@ export function TrendChart({ points }: { points: readonly ChartPoint[] }): React
         />
         <View className="flex-row">
           {points.map(({ key, value, valueText }) => (
-            <AppText
+            <FittedText
               key={key}
               variant="tab"
               tone={value < 0 ? 'danger' : 'neutral'}
@@ -52,7 +52,7 @@ export function TrendChart({ points }: { points: readonly ChartPoint[] }): React
               style={{ width: columnWidth }}
             >
               {valueText}
-            </AppText>
+            </FittedText>
           ))}
         </View>
       </>

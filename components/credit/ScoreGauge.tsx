@@ -1,15 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
+import { useAnimatedRatio } from '@/components/common/hooks/useAnimatedRatio';
 import { COLORS, type StatusTone } from '@/components/common/theme';
 import { UnscaledText } from '@/components/common/UnscaledText';
 import { clampRatio } from '@/domain/ratio';
@@ -25,12 +20,6 @@ const ARC_PROPS = {
   strokeWidth: STROKE_WIDTH,
   strokeLinecap: 'round',
 } as const;
-
-const ANIMATION_CONFIG = {
-  duration: 900,
-  easing: Easing.out(Easing.cubic),
-  reduceMotion: ReduceMotion.System,
-};
 
 const ARC_COLORS: Record<StatusTone, string> = {
   neutral: COLORS.primary,
@@ -61,13 +50,8 @@ export function ScoreGauge({
   tone,
   accessibilityLabel,
 }: ScoreGaugeProps): ReactElement {
-  const targetRatio = clampRatio((score - minScore) / (maxScore - minScore));
-  const ratio = useSharedValue(0);
+  const ratio = useAnimatedRatio(clampRatio((score - minScore) / (maxScore - minScore)));
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: ARC_LENGTH * (1 - ratio.get()) }));
-
-  useEffect(() => {
-    ratio.set(withTiming(targetRatio, ANIMATION_CONFIG));
-  }, [ratio, targetRatio]);
 
   return (
     <View accessible role="img" aria-label={accessibilityLabel} className="items-center pt-2">

@@ -6,9 +6,10 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { MonthStepper } from '@/components/common/MonthStepper';
 import { TextButton } from '@/components/common/TextButton';
-import { listMonthWeeks, WEEKDAYS } from '@/domain/calendar';
+import { listMonthWeeks } from '@/domain/calendar';
 import { getMonthRange, type BusinessDate } from '@/domain/dates';
 
+import { MonthGrid } from './MonthGrid';
 import { useWageDates } from './queries';
 import { WageDay, type WageDayState } from './WageDay';
 
@@ -47,32 +48,12 @@ export function WageCalendar({ driverId, selectedDates, onChange }: WageCalendar
   return (
     <View>
       <MonthStepper date={monthDate} onChange={setMonthDate} />
-      <View className="-mx-2.5 pt-2">
-        <View aria-hidden className="flex-row">
-          {WEEKDAYS.map((weekday) => (
-            <AppText
-              key={weekday}
-              variant="tab"
-              tone="secondary"
-              numberOfLines={1}
-              className="flex-1 text-center"
-            >
-              {t(`dates.weekdays.${weekday}`)}
-            </AppText>
-          ))}
-        </View>
-        {weeks.map((week) => (
-          <View key={week.join()} className="flex-row">
-            {week.map((date, dayIndex) => (
-              <View key={WEEKDAYS[dayIndex]} className="flex-1 flex-row">
-                {date !== null && (
-                  <WageDay date={date} state={getDayState(date)} onPress={() => toggleDate(date)} />
-                )}
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
+      <MonthGrid
+        weeks={weeks}
+        renderDay={(date, weekday) => (
+          <WageDay date={date} weekday={weekday} state={getDayState(date)} onPress={() => toggleDate(date)} />
+        )}
+      />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         {availableDates.length > 0 && (
           <TextButton

@@ -17,16 +17,15 @@ const APPEARANCES: Record<WageDayState, { className: string; tone: Tone }> = {
   future: { className: 'border-background bg-background', tone: 'secondary' },
 };
 
-/** Seven cells of the usual 48 dp do not fit a 320 dp screen. */
-const MIN_CELL_WIDTH = 44;
-
 interface WageDayProps {
   date: BusinessDate;
+  /** Shown above the day when the calendar has no weekday columns. */
+  weekday?: string;
   state: WageDayState;
   onPress: () => void;
 }
 
-export function WageDay({ date, state, onPress }: WageDayProps): ReactElement {
+export function WageDay({ date, weekday, state, onPress }: WageDayProps): ReactElement {
   const { format } = useLocalizer();
   const { className, tone } = APPEARANCES[state];
   return (
@@ -36,10 +35,14 @@ export function WageDay({ date, state, onPress }: WageDayProps): ReactElement {
       aria-checked={state === 'selected' || state === 'posted'}
       disabled={state === 'posted' || state === 'future'}
       onPress={() => onPress()}
-      style={{ minWidth: MIN_CELL_WIDTH }}
       className="flex-1 p-0.5"
     >
       <View className={`grow items-center justify-center rounded-xl border ${className}`}>
+        {weekday ? (
+          <AppText variant="tab" tone={tone}>
+            {weekday}
+          </AppText>
+        ) : null}
         <AppText variant={state === 'future' ? 'caption' : 'label'} tone={tone}>
           {Number(date.slice(8))}
         </AppText>
