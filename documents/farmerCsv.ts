@@ -5,6 +5,9 @@ import { removeDuplicates } from '@/domain/collections';
 import { buildIdentityKey, type ImportedFarmer } from '@/domain/importedFarmer';
 import type { Language } from '@/domain/language';
 
+/** Parsing a phone number and a date makes a row many times slower to process than a record. */
+const ROW_BATCH_SIZE = 50;
+
 /** A file may be imported only if `errors` is empty. */
 export interface FarmerCsvResult {
   farmers: ImportedFarmer[];
@@ -85,6 +88,11 @@ export async function parseFarmerTable(
   if (columnErrors.length > 0) return buildResult(columnErrors);
   const readRow = createRowReader(table, options);
   return buildResult(
-    await mapInBatches(listDataRowIndexes(table), (batch) => batch.flatMap(readRow), onProgress),
+    await mapInBatches(
+      listDataRowIndexes(table),
+      (batch) => batch.flatMap(readRow),
+      onProgress,
+      ROW_BATCH_SIZE,
+    ),
   );
 }

@@ -76,7 +76,8 @@ describe('exportLedgerCsv', () => {
   });
 
   it('writes every row of a sheet that spans batches', async () => {
-    runWrite(ledger, () => Array.from({ length: BATCH_SIZE + 1 }, () => addPayment(ledger, { farmerId })));
+    const dates = Array.from({ length: BATCH_SIZE + 1 }, (_, index) => `2026-06-0${1 + (index % 9)}`);
+    runWrite(ledger, () => dates.forEach((date) => addPayment(ledger, { farmerId, date })));
 
     expect(await exportDataLines('payments')).toHaveLength(BATCH_SIZE + 1);
   });

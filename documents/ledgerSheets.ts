@@ -19,14 +19,15 @@ export type SheetKind = (typeof SHEET_KINDS)[number];
 
 export type SheetRow = (string | null)[];
 type SheetRequest = PageRequest & { range: DateRange };
+type PageLoader<Item> = (ledger: Ledger, request: SheetRequest) => Page<Item>;
 
 interface Sheet {
   headings: string[];
-  loadRows: (ledger: Ledger, request: SheetRequest) => Page<SheetRow>;
+  loadRows: PageLoader<SheetRow>;
 }
 
 function defineSheet<Item>(
-  loadPage: (ledger: Ledger, request: SheetRequest) => Page<Item>,
+  loadPage: PageLoader<Item>,
   columns: [heading: string, getCell: (item: Item) => string | null][],
 ): Sheet {
   return {
@@ -36,6 +37,18 @@ function defineSheet<Item>(
       return { items: items.map((item) => columns.map(([, getCell]) => getCell(item))), nextCursor };
     },
   };
+}
+
+/**
+ * For lists that run newest first and whose cursor starts with a date. SQLite starts its index scan at `range.to`,
+ * not at the cursor, so reading every page of an unchanged range would take quadratic time.
+ */
+function limitRangeToCursor<Item>(loadPage: PageLoader<Item>): PageLoader<Item> {
+  return (ledger, { range, ...request }) =>
+    loadPage(ledger, {
+      ...request,
+      range: { from: range.from, to: String(request.cursor?.[0] ?? range.to) },
+    });
 }
 
 function getQuantity({ quantity, durationMinutes }: WorkSession): string {
@@ -52,7 +65,7 @@ export function buildSheets(localizer: Localizer): Record<SheetKind, Sheet> {
   const { t, language } = localizer;
   const formatAmount = (paise: number): string => formatRupeeInput(paise, language);
   return {
-    sessions: defineSheet(listSessions, [
+    sessions: defineSheet(limitRangeToCursor(listSessions), [
       [t('common.date'), (session) => session.date],
       [t('common.farmer'), (session) => session.farmerName],
       [t('common.village'), (session) => session.village],
@@ -69,7 +82,7 @@ export function buildSheets(localizer: Localizer): Record<SheetKind, Sheet> {
       [t('backup.export.columns.unpaid'), (session) => formatAmount(session.unpaidPaise)],
       [t('common.note'), (session) => session.note],
     ]),
-    payments: defineSheet(listReceiptEntries, [
+    payments: defineSheet(limitRangeToCursor(listReceiptEntries), [
       [t('common.date'), (receipt) => receipt.date],
       [t('common.farmer'), (receipt) => receipt.farmerName],
       [t('common.amount'), (receipt) => formatAmount(receipt.amountPaise)],
@@ -78,7 +91,7 @@ export function buildSheets(localizer: Localizer): Record<SheetKind, Sheet> {
       [t('common.driver'), (receipt) => receipt.driverName],
       [t('account.fields.contractId'), (receipt) => receipt.contractTitle],
     ]),
-    expenses: defineSheet(listCostEntries, [
+    expenses: defineSheet(limitRangeToCursor(listCostEntries), [
       [t('common.date'), (cost) => cost.date],
       [t('account.fields.kind'), (cost) => t(`terms.expenseCategories.${cost.category}`)],
       [t('common.amount'), (cost) => formatAmount(cost.costPaise)],
@@ -86,7 +99,7 @@ export function buildSheets(localizer: Localizer): Record<SheetKind, Sheet> {
       [t('common.driver'), (cost) => cost.driverName],
       [t('common.note'), (cost) => cost.note],
     ]),
-    otherEntries: defineSheet(listOtherAccountEntries, [
+    otherEntries: defineSheet(limitRangeToCursor(listOtherAccountEntries), [
       [t('common.date'), (entry) => entry.date],
       [t('common.farmer'), (entry) => entry.farmerName],
       [t('account.fields.kind'), (entry) => describeAccountEntry(entry, localizer).title],

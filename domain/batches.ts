@@ -16,12 +16,13 @@ export async function mapInBatches<Item, Result>(
   items: readonly Item[],
   mapBatch: (batch: Item[]) => Result[],
   onProgress?: ProgressListener,
+  batchSize = BATCH_SIZE,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
     onProgress?.({ completedCount: startIndex, totalCount: items.length });
     await yieldToEventLoop();
-    results.push(...mapBatch(items.slice(startIndex, startIndex + BATCH_SIZE)));
+    results.push(...mapBatch(items.slice(startIndex, startIndex + batchSize)));
   }
   return results;
 }
