@@ -17,15 +17,12 @@ interface SessionFormRedirectProps {
   extraction: SessionExtraction;
   /** Applies when no name was extracted. */
   defaultFarmerId?: string | null;
-  /** Called just before the form opens. */
-  onOpen?: () => void;
 }
 
 /** Replaces this screen with the prefilled session form. If the name is ambiguous, it first asks who is meant. */
 export function SessionFormRedirect({
   extraction,
   defaultFarmerId,
-  onOpen,
 }: SessionFormRedirectProps): ReactElement | null {
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -42,7 +39,6 @@ export function SessionFormRedirect({
     const params: SessionFormParams = farmerId
       ? { farmerId, prefill }
       : { prefill: { ...prefill, farmerName } };
-    onOpen?.();
     navigation.dispatch(StackActions.replace('SessionForm', params));
   }
 

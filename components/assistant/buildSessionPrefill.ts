@@ -46,7 +46,10 @@ function findImplementId(ledger: Ledger, kind: ImplementKind | undefined): strin
   return ids.find((id) => id === latestId) ?? ids[0];
 }
 
-export interface SessionExtraction extends Pick<SessionPrefill, 'source' | 'uncertainFields'> {
+export interface SessionExtraction extends Pick<
+  SessionPrefill,
+  'source' | 'transcriptId' | 'uncertainFields'
+> {
   extracted: ExtractedSession;
   /** The day on which it was spoken or scanned; "yesterday" counts from it. */
   capturedOn: BusinessDate;
@@ -54,7 +57,7 @@ export interface SessionExtraction extends Pick<SessionPrefill, 'source' | 'unce
 
 export function buildSessionPrefill(
   ledger: Ledger,
-  { extracted, capturedOn, source, uncertainFields = [] }: SessionExtraction,
+  { extracted, capturedOn, source, transcriptId, uncertainFields = [] }: SessionExtraction,
   localizer: Localizer,
 ): SessionPrefill {
   const date = extracted.date ?? addDays(capturedOn, -(extracted.daysAgo ?? 0));
@@ -63,6 +66,7 @@ export function buildSessionPrefill(
   if (extracted.quantity && !extracted.unit) assumedFields.push('unit');
   return {
     source,
+    transcriptId,
     uncertainFields: [...uncertainFields, ...assumedFields],
     implementId: findImplementId(ledger, extracted.implementKind),
     date: isFutureDate ? capturedOn : date,

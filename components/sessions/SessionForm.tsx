@@ -29,8 +29,9 @@ export function SessionForm({ draft, onSaved, onNext, onVoiceLog }: SessionFormP
   const ledger = useLedger();
   const { session, prefill } = draft;
   const form = useAppForm(createSessionSchema, draft.values);
-  const saveSession = useSaveSession(session, prefill?.source);
-  // The timer stays stored until its session is saved, so leaving loses only a dictated or scanned prefill.
+  const saveSession = useSaveSession(session, prefill);
+  // A timer or transcript stays stored until its session is saved, so leaving loses only a scanned prefill.
+  const hasUnsavedPrefill = prefill?.source === 'scan';
   const needsReview = prefill !== undefined && prefill.source !== 'timer';
 
   async function saveAndLeave(output: SessionOutput): Promise<SaveResult | null> {
@@ -68,7 +69,7 @@ export function SessionForm({ draft, onSaved, onNext, onVoiceLog }: SessionFormP
       deletion={deletion ?? undefined}
       headerAction={canDictate ? voiceAction : undefined}
       summary={<SessionTotal form={form} />}
-      hasUnsavedPrefill={needsReview}
+      hasUnsavedPrefill={hasUnsavedPrefill}
     >
       {needsReview && <Banner tone="warning" icon="eye-check-outline" message={t('sessions.form.review')} />}
       <SessionFields form={form} draft={draft} />

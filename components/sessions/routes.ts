@@ -9,6 +9,8 @@ export type UncertainSessionField = 'farmerId' | 'implementId' | 'unit' | 'quant
 /** Values from voice, a scan or the timer, which the owner checks before saving. */
 export interface SessionPrefill {
   source: Exclude<SessionSource, 'manual'> | 'timer';
+  /** The pending transcript that saving the session deletes. */
+  transcriptId?: string;
   /** A name that matched no farmer. It is offered as a new farmer. */
   farmerName?: string | null;
   /** `null` selects no implement; absent, the latest session's is selected. */

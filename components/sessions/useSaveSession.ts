@@ -6,6 +6,7 @@ import type { SessionPrefill } from '@/components/sessions/routes';
 import type { SessionOutput } from '@/components/sessions/sessionSchema';
 import { runWrite, updateRecord } from '@/db/records';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
+import { deletePendingTranscript } from '@/db/repositories/pendingTranscripts';
 import { listSessionPayments, saveSessionPayment } from '@/db/repositories/sessionPayments';
 import { saveSession } from '@/db/repositories/sessions';
 import { saveWorkTimer } from '@/db/repositories/workTimer';
@@ -21,13 +22,13 @@ export interface SavedSession {
 /** Returns a function that writes the form in one transaction. It resolves with `null` if the owner cancels. */
 export function useSaveSession(
   editedSession: WorkSession | null,
-  prefillSource?: SessionPrefill['source'],
+  prefill?: SessionPrefill,
 ): (output: SessionOutput) => Promise<SavedSession | null> {
   const { t, format } = useLocalizer();
   const ledger = useLedger();
   const requestConfirmation = useConfirmation();
   const confirmOverpayment = useOverpaymentConfirmation();
-  const newSessionSource = prefillSource === 'timer' ? undefined : prefillSource;
+  const newSessionSource = prefill?.source === 'timer' ? undefined : prefill?.source;
   const source = editedSession?.source ?? newSessionSource ?? 'manual';
 
   async function confirmReceivedAmount(output: SessionOutput): Promise<boolean> {
@@ -64,7 +65,8 @@ export function useSaveSession(
         ? saveSessionPayment(ledger, session, { amountPaise: receivedPaise, mode: paymentMode })
         : null;
       for (const { id } of movedPayments) updateRecord(ledger, 'payment', id, { farmerId: session.farmerId });
-      if (prefillSource === 'timer') saveWorkTimer(ledger, null);
+      if (prefill?.source === 'timer') saveWorkTimer(ledger, null);
+      if (prefill?.transcriptId) deletePendingTranscript(ledger, prefill.transcriptId);
       return { session, payment };
     });
   };

@@ -10,7 +10,6 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { type Deletion, useDeletion } from '@/components/common/hooks/useDeletion';
-import { useFeedback } from '@/components/common/hooks/useFeedback';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
@@ -40,8 +39,6 @@ function TranscriptStatus({
 }: TranscriptCardProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const ledger = useLedger();
-  const { runAction } = useFeedback();
   const isFocused = useIsFocused();
   const { data: extracted, error, isFetching, refetch } = useParsedTranscript(transcript, canParse);
 
@@ -61,9 +58,13 @@ function TranscriptStatus({
   if (!isSelected || !isFocused) return <Button label={t('voice.kept.review')} onPress={onSelect} />;
   return (
     <SessionFormRedirect
-      extraction={{ extracted, source: 'voice', capturedOn: transcript.spokenOn }}
+      extraction={{
+        extracted,
+        source: 'voice',
+        capturedOn: transcript.spokenOn,
+        transcriptId: transcript.id,
+      }}
       defaultFarmerId={defaultFarmerId}
-      onOpen={() => runAction(() => deletePendingTranscript(ledger, transcript.id))}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listPendingTranscripts } from '@/db/repositories/pendingTranscripts';
 import { listSessions } from '@/db/repositories/sessions';
 import { addFarmer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
@@ -98,6 +99,17 @@ it('keeps a transcript spoken offline across a restart', async () => {
   await renderApp({ services });
 
   expect(await screen.findByText('1 spoken job is not in the ledger yet')).toBeOnTheScreen();
+});
+
+it('keeps the transcript until its session is saved', async () => {
+  const { ledger } = await openVoiceLog();
+  await speakJob();
+  await screen.findByText('₹3,600');
+  expect(listPendingTranscripts(ledger)).toHaveLength(1);
+
+  await pressButton('Save');
+
+  expect(listPendingTranscripts(ledger)).toEqual([]);
 });
 
 it('offers a retry after a refusal', async () => {

@@ -13,7 +13,7 @@ const pendingTranscriptSchema = z.object({
   spokenOn: dateSchema,
 });
 
-/** A spoken job that has not reached the session form yet. It stays on this phone. */
+/** A spoken job that is not saved as a session yet. It stays on this phone. */
 export type PendingTranscript = z.output<typeof pendingTranscriptSchema>;
 
 const PENDING_TRANSCRIPTS = defineLocalValue('pendingTranscripts', z.array(pendingTranscriptSchema));
