@@ -26,6 +26,7 @@ import {
   loadExpenseValues,
   type ExpenseValues,
 } from './expenseForm';
+import { RecordedServiceBanner } from './RecordedServiceBanner';
 import { SettledCostsBanner } from './SettledCostsBanner';
 
 interface ExpenseFormProps {
@@ -82,6 +83,7 @@ function ExpenseForm({ initialValues, expenseId }: ExpenseFormProps): ReactEleme
         onLink={copyLinkedCost}
       />
       {!expenseId && <SettledCostsBanner date={date} category={category} />}
+      {!expenseId && category === 'service' && <RecordedServiceBanner date={date} />}
       {category === 'wages' && (
         <DriverField control={control} name="driverId" hint={t('expenses.wagesHint')} />
       )}

@@ -126,3 +126,19 @@ it('counts diesel once when its fill is entered after the settlement', async () 
   await screen.findByText('Saved');
   expect(listCostEntries(ledger).items).toMatchObject([{ sourceType: 'fuelFill', costPaise: 80_000 }]);
 });
+
+it("warns of the day's recorded servicing on a new servicing expense", async () => {
+  const { openRoute } = await renderApp({
+    seedLedger: (ledger) =>
+      addExpense(ledger, {
+        category: 'service',
+        amountPaise: 320_000,
+        date: '2026-11-18',
+        note: 'Engine oil',
+      }),
+  });
+
+  await openRoute('ExpenseForm', { category: 'service' });
+
+  expect(await screen.findByText('₹3,200 already counted · Engine oil')).toBeOnTheScreen();
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/common/Banner';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import type { BusinessDate } from '@/domain/dates';
+
+import { describeCost } from './describeCost';
+import { useLinkableCosts } from './queries';
+
+/** Lists the servicing expenses of `date`. The service form creates them, so the owner may not know of them. */
+export function RecordedServiceBanner({ date }: { date: BusinessDate }): ReactElement | null {
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
+  const { data: costs = [] } = useLinkableCosts({ date, category: 'service', targetTypes: ['expense'] });
+  if (costs.length === 0) return null;
+
+  const lines = costs.map((cost) =>
+    [t('expenses.alreadyCounted', { amount: format.rupees(cost.amountPaise) }), describeCost(cost, localizer)]
+      .filter(Boolean)
+      .join(' · '),
+  );
+  return <Banner tone="warning" title={t('expenses.link.question')} message={lines.join('\n')} />;
+}
