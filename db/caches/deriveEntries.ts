@@ -46,7 +46,7 @@ function deriveFromSession(session: WorkSession): DerivedEntries {
   const amountPaise = contractId === null ? session.amountPaise : 0;
   const references = { farmerId, sessionId, contractId, tractorId, implementId, driverId };
   const header = buildHeader('workSession', session);
-  return { account: [{ ...header, ...references, kind: 'session', amountPaise, unpaidPaise: 0, note }] };
+  return { account: [{ kind: 'session', amountPaise, unpaidPaise: 0, note, ...header, ...references }] };
 }
 
 function deriveFromPayment(payment: Payment): DerivedEntries {
@@ -54,7 +54,7 @@ function deriveFromPayment(payment: Payment): DerivedEntries {
   const references = { farmerId, sessionId, milestoneId, contractId };
   const header = buildHeader('payment', payment);
   return {
-    account: [{ ...header, ...references, kind: 'payment', amountPaise, unpaidPaise: 0, mode, note }],
+    account: [{ kind: 'payment', amountPaise, unpaidPaise: 0, mode, note, ...header, ...references }],
   };
 }
 
