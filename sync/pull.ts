@@ -6,6 +6,7 @@ import { getLocalValue, setLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { findStoredRecords, runWrite, upsertRecords } from '@/db/records';
 import { convertToLedgerRecord, type VersionedSyncRecord } from '@/db/syncRecords';
 import { deferAggregates } from '@/db/write';
+import { BATCH_SIZE } from '@/domain/batches';
 import type { EntityType, RecordMetadata } from '@/domain/entities';
 import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { storeConflict } from '@/sync/conflicts';
@@ -45,8 +46,11 @@ function applyServerRecords(
   upsertRecords(ledger, entityType, replacements);
 }
 
+/** A page, or a part of one. Only the last part has the cursor: storing the others again changes nothing. */
+type PulledPage = Omit<ApiSchemas['PullResponse'], 'nextCursor'> & { nextCursor?: string };
+
 /** Stores `page` and its cursor in one transaction, so an interrupted download resumes without a gap. */
-export function applyPulledPage(ledger: Ledger, page: ApiSchemas['PullResponse']): void {
+export function applyPulledPage(ledger: Ledger, page: PulledPage): void {
   function applyPage(): void {
     // Later pages touch the same farmers and days, so refreshing those per page would take quadratic time.
     if (page.hasMore || hasQueuedAggregates(ledger.database)) {
@@ -55,13 +59,25 @@ export function applyPulledPage(ledger: Ledger, page: ApiSchemas['PullResponse']
     for (const [entityType, records] of groupByEntityType(page.records.map(parseServerRecord))) {
       applyServerRecords(ledger, entityType, records);
     }
-    setLocalValue(ledger, SYNC_CURSOR, page.nextCursor);
+    if (page.nextCursor !== undefined) {
+      setLocalValue(ledger, SYNC_CURSOR, page.nextCursor);
+    }
   }
 
   // A write makes every screen reload, which an empty page does not warrant.
   if (page.records.length > 0) {
     runWrite(ledger, applyPage, 'remote');
   }
+}
+
+/** A full page in one transaction would block the thread for over 50 ms on a large ledger. */
+async function applyPageInBatches(ledger: Ledger, page: PulledPage): Promise<void> {
+  const records = [...page.records];
+  while (records.length > BATCH_SIZE) {
+    applyPulledPage(ledger, { records: records.splice(0, BATCH_SIZE), hasMore: true });
+    await yieldToEventLoop();
+  }
+  applyPulledPage(ledger, { ...page, records });
 }
 
 async function downloadPages(
@@ -76,12 +92,12 @@ async function downloadPages(
     nextPage.catch(() => undefined);
     await yieldToEventLoop();
 
-    applyPulledPage(ledger, page);
+    await applyPageInBatches(ledger, page);
     recordCount += page.records.length;
     onProgress?.(recordCount);
     page = await nextPage;
   }
-  applyPulledPage(ledger, page);
+  await applyPageInBatches(ledger, page);
 }
 
 async function refreshDeferredAggregates(ledger: Ledger): Promise<void> {

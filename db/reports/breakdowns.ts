@@ -82,16 +82,27 @@ export function loadProfitByTractor(
 
 /** Lists the implement with the most revenue first. The rows sum to the revenue of `range`. */
 export function loadRevenueByImplement({ database }: Ledger, range: DateRange): ImplementRevenue[] {
+  // Summing before the join looks up each implement once, not once per entry.
+  const sums = database
+    .select({
+      implementId: accountEntries.implementId,
+      revenuePaise: REVENUE_PAISE.as('revenue_paise'),
+      sessionCount: sumIntegers(eq(kind, 'session')).as('session_count'),
+    })
+    .from(accountEntries)
+    .where(and(inArray(kind, [...BILLED_KINDS, 'discount']), filterByRange(accountEntries.date, range)))
+    .groupBy(accountEntries.implementId)
+    .as('sums');
+  const revenuePaise = sumIntegers(sums.revenuePaise);
   return database
     .select({
       implement: { id: farmImplements.id, kind: farmImplements.kind, name: farmImplements.name },
-      revenuePaise: REVENUE_PAISE,
-      sessionCount: sumIntegers(eq(kind, 'session')),
+      revenuePaise,
+      sessionCount: sumIntegers(sums.sessionCount),
     })
-    .from(accountEntries)
-    .leftJoin(farmImplements, eq(farmImplements.id, accountEntries.implementId))
-    .where(and(inArray(kind, [...BILLED_KINDS, 'discount']), filterByRange(accountEntries.date, range)))
+    .from(sums)
+    .leftJoin(farmImplements, eq(farmImplements.id, sums.implementId))
     .groupBy(farmImplements.id)
-    .orderBy(desc(REVENUE_PAISE))
+    .orderBy(desc(revenuePaise))
     .all();
 }
