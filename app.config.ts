@@ -57,6 +57,8 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   ios: {
@@ -67,13 +69,17 @@ const config: ExpoConfig = {
     infoPlist: { ...englishPrompts.ios, CFBundleAllowMixedLocalizations: true },
   },
   plugins: [
+    './plugins/withAndroidTheme',
     './plugins/withLedgerBackup',
+    './plugins/withOptionalHardware',
+    './plugins/withoutPushEntitlement',
     '@react-native-community/datetimepicker',
     ['expo-camera', { barcodeScannerEnabled: false }],
     'expo-contacts',
     'expo-font',
     'expo-image-picker',
-    'expo-localization',
+    // All ten languages run left to right, also on a phone that is set to Urdu.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-speech-recognition',
@@ -82,7 +88,7 @@ const config: ExpoConfig = {
       { image: './assets/brand/splash.png', imageWidth: 192, backgroundColor: BRAND_COLOR },
     ],
     'expo-sqlite',
-    ['react-native-share', { android: ['com.whatsapp', 'com.whatsapp.w4b'], ios: ['whatsapp'] }],
+    ['react-native-share', { android: ['com.whatsapp', 'com.whatsapp.w4b'] }],
     ...(googleServices.isConfigured ? firebasePlugins : []),
   ],
 };
