@@ -87,6 +87,7 @@ module.exports = defineConfig([
         ),
         { object: 'Intl', property: 'NumberFormat', message: 'Its output varies by OS. Use domain/money.' },
         { property: 'toLocaleString', message: 'Its output varies by OS. Use domain/money.' },
+        { property: 'toSorted', message: 'Not every Hermes release implements it. Sort a copy.' },
         { property: 'formatToParts', message: 'Hermes does not implement it on iOS.' },
       ],
     },

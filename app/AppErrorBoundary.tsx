@@ -13,10 +13,17 @@ interface AppErrorBoundaryProps {
 
 /** Reports a rendering error and offers a retry. It wraps the app, and each screen so that the others stay usable. */
 export function AppErrorBoundary({ children, hasBackButton = false }: AppErrorBoundaryProps): ReactElement {
-  const { crashReporter } = useServices();
+  const { crashReporter, splashScreen } = useServices();
+
+  function handleError(error: unknown): void {
+    crashReporter.reportError(error);
+    // After an error during start-up, the splash screen would cover the fallback.
+    splashScreen.hide();
+  }
+
   return (
     <ErrorBoundary
-      onError={crashReporter.reportError}
+      onError={handleError}
       renderFallback={(retry) => (
         <SafeScreen>
           {hasBackButton && <Header title="" />}

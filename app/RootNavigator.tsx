@@ -8,6 +8,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement, Ref } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useServices } from '@/components/common/hooks/useServices';
 import { COLORS } from '@/components/common/theme';
 import { SIGNED_IN_ONBOARDING_SCREENS, SIGNED_OUT_ONBOARDING_SCREENS } from '@/components/onboarding/routes';
 import { useAppSelector } from '@/store';
@@ -36,12 +37,13 @@ interface RootNavigatorProps {
 }
 
 export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactElement {
+  const { splashScreen } = useServices();
   const hasFinishedOnboarding = useAppSelector((state) => state.preferences.hasFinishedOnboarding);
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const onboardingScreens = isSignedIn ? SIGNED_IN_ONBOARDING_SCREENS : SIGNED_OUT_ONBOARDING_SCREENS;
   const isMotionReduced = useReducedMotion();
   return (
-    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
+    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} onReady={splashScreen.hide}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

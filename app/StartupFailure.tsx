@@ -1,7 +1,8 @@
 import type { ParseKeys } from 'i18next';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { useServices } from '@/components/common/hooks/useServices';
 import { SafeScreen } from '@/components/common/SafeScreen';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { ErrorState } from '@/components/common/states/ErrorState';
@@ -20,6 +21,11 @@ function getMessageKey(error: unknown): ParseKeys {
 
 export function StartupFailure({ error, onRetry }: StartupFailureProps): ReactElement {
   const { t } = useLocalizer();
+  const { splashScreen } = useServices();
+  useEffect(() => {
+    splashScreen.hide();
+  }, [splashScreen]);
+
   return (
     <SafeScreen>
       <ScrollBody>

@@ -18,6 +18,7 @@ import type { Pdf } from '@/services/pdf/Pdf';
 import type { Photos } from '@/services/photos/Photos';
 import type { Sharing } from '@/services/sharing/Sharing';
 import type { Speech } from '@/services/speech/Speech';
+import type { SplashScreen } from '@/services/splashScreen/SplashScreen';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import type { WebSockets } from '@/services/webSockets/WebSockets';
 
@@ -49,5 +50,6 @@ export interface Services {
   settingsStorage: KeyValueStorage;
   sharing: Sharing;
   speech: Speech;
+  splashScreen: SplashScreen;
   webSockets: WebSockets;
 }

@@ -23,6 +23,7 @@ import { expoPhotos } from '@/services/photos/expoPhotos';
 import type { Services } from '@/services/Services';
 import { nativeSharing } from '@/services/sharing/nativeSharing';
 import { expoSpeech } from '@/services/speech/expoSpeech';
+import { createExpoSplashScreen } from '@/services/splashScreen/expoSplashScreen';
 import { asyncSettingsStorage } from '@/services/storage/asyncSettingsStorage';
 import { expoSecureStorage } from '@/services/storage/expoSecureStorage';
 import { standardWebSockets } from '@/services/webSockets/standardWebSockets';
@@ -59,6 +60,7 @@ export function createDeviceServices({ apiBaseUrl, hasFirebaseConfig }: DeviceSe
     settingsStorage: asyncSettingsStorage,
     sharing: nativeSharing,
     speech: expoSpeech,
+    splashScreen: createExpoSplashScreen(),
     webSockets: standardWebSockets,
   };
 }

@@ -1,5 +1,14 @@
+import { rmSync } from 'node:fs';
+
 import { configure } from '@testing-library/react-native';
 
+import { DATABASE_DIRECTORY } from '@/test/native/nativeModules';
+
+afterAll(() => rmSync(DATABASE_DIRECTORY, { recursive: true, force: true }));
+
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('@/test/native/NativeModal').NativeModal,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -7,6 +16,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// jest-expo reports Expo Go, where some packages skip their native module.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+
+// In development, expo-sqlite connects to Metro's developer tools.
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 
 // The React Native build of axios needs XMLHttpRequest, which Jest lacks.
 jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { Action } from './action';
 import { Fab } from './Fab';
@@ -14,6 +15,8 @@ interface ScreenProps extends HeaderProps {
   fab?: Action;
   /** True on list screens only. */
   hasAdBanner?: boolean;
+  /** Ends the body above the keyboard. True on screens with a `SearchBox`. */
+  avoidsKeyboard?: boolean;
 }
 
 /** A header above a body that does not scroll by itself: put a `ScrollBody` or a `PagedList` in it. */
@@ -22,16 +25,26 @@ export function Screen({
   footer,
   fab,
   hasAdBanner = false,
+  avoidsKeyboard = false,
   ...headerProps
 }: ScreenProps): ReactElement {
   const { AdBanner } = useServices();
+  const body = (
+    <View className="flex-1">
+      {children}
+      {fab && <Fab {...fab} />}
+    </View>
+  );
   return (
     <SafeScreen>
       <Header {...headerProps} />
-      <View className="flex-1">
-        {children}
-        {fab && <Fab {...fab} />}
-      </View>
+      {avoidsKeyboard ? (
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {body}
+        </KeyboardAvoidingView>
+      ) : (
+        body
+      )}
       {hasAdBanner && <AdBanner />}
       {footer ? <Footer>{footer}</Footer> : null}
     </SafeScreen>

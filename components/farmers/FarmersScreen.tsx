@@ -65,7 +65,7 @@ export function FarmersScreen(): ReactElement {
 
   if (isLedgerEmpty) {
     return (
-      <Screen title={t('farmers.title')} hasBackButton={false}>
+      <Screen title={t('farmers.title')} avoidsKeyboard hasBackButton={false}>
         <ScrollBody>
           <EmptyState
             illustration="farmer"

@@ -32,7 +32,7 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('common.search')}>
+    <Screen title={t('common.search')} avoidsKeyboard>
       <View className="px-4 pb-1">
         <SearchBox autoFocus placeholder={t('search.placeholder')} onSearch={setQuery} />
       </View>

@@ -40,6 +40,7 @@ export function SessionsScreen(): ReactElement {
   return (
     <Screen
       title={t('common.tabs.sessions')}
+      avoidsKeyboard
       hasBackButton={false}
       headerAction={{
         icon: 'timer-outline',

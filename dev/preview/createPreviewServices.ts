@@ -58,6 +58,7 @@ export function createPreviewServices(
     settingsStorage: previewStorage,
     sharing: previewSharing,
     speech: previewSpeech,
+    splashScreen: { hide: () => undefined },
     webSockets: standardWebSockets,
   };
 }

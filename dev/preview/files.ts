@@ -28,8 +28,6 @@ export const previewFiles: Files = {
   readText: async (uri) => (await readBlob(uri)).text(),
   readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
   writeCacheFile: async ({ name, mimeType, text }) => createTextFile(name, mimeType, text),
-  appendToFormData: async (formData, fieldName, file) =>
-    formData.append(fieldName, await readBlob(file.uri), file.name),
 };
 
 export const previewPdf: Pdf = {

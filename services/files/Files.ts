@@ -17,6 +17,4 @@ export interface Files {
   readBytes: (uri: string) => Promise<Uint8Array>;
   /** Writes `text` as UTF-8 to the cache directory, replacing any file called `name`. */
   writeCacheFile: (file: { name: string; mimeType: string; text: string }) => Promise<LocalFile>;
-  /** Appends `file` to a multipart request body as the part `fieldName`. */
-  appendToFormData: (formData: FormData, fieldName: string, file: LocalFile) => Promise<void>;
 }

@@ -27,8 +27,4 @@ export const expoFiles: Files = {
     file.write(text);
     return { uri: file.uri, name: fileName, mimeType };
   },
-  appendToFormData: async (formData, fieldName, { uri, name, mimeType }) => {
-    // React Native's FormData streams a file from this descriptor; the DOM typings know only Blob.
-    formData.append(fieldName, { uri, name, type: mimeType } as unknown as Blob);
-  },
 };

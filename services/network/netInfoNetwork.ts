@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { nativeAppLifecycle } from '@/services/appLifecycle/nativeAppLifecycle';
 import type { Network } from '@/services/network/Network';
 import { createEmitter } from '@/services/subscription';
 
@@ -9,7 +10,10 @@ export function createNetInfoNetwork(apiBaseUrl: string): Network {
     reachabilityUrl: `${apiBaseUrl}/healthz`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
+    reachabilityShouldRun: () => apiBaseUrl !== '',
   });
+  // iOS sends no network event to an app in the background.
+  nativeAppLifecycle.subscribeToForeground(() => void NetInfo.refresh());
 
   const changes = createEmitter<boolean>();
   let isOnline = true;

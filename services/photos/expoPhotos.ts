@@ -68,6 +68,8 @@ export const expoPhotos: Photos = {
       fieldName: 'image',
       mimeType: 'image/jpeg',
       headers,
+      // An iOS background session, the default, waits for a connection instead of failing.
+      sessionType: 'foreground',
     });
     return status;
   },

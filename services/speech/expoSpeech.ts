@@ -43,6 +43,7 @@ async function startRecognition(options: RecognitionOptions): Promise<Recognitio
   let finalText = '';
   let transcript = '';
   let errorCode: SpeechErrorCode = 'noSpeech';
+  let isStopped = false;
 
   const subscriptions = [
     recognizer.addListener('result', ({ isFinal, results }) => {
@@ -57,6 +58,10 @@ async function startRecognition(options: RecognitionOptions): Promise<Recognitio
       options.onTranscript(transcript);
     }),
     recognizer.addListener('error', ({ error }) => {
+      // Android can answer a stop with a client error (jamsch/expo-speech-recognition#165).
+      if (isStopped && error === 'client') {
+        return;
+      }
       errorCode = ERROR_CODES[error] ?? 'unavailable';
     }),
     // `end` is always the last event, also after `error` and `nomatch`.
@@ -82,7 +87,10 @@ async function startRecognition(options: RecognitionOptions): Promise<Recognitio
   });
 
   return {
-    stop: () => recognizer.stop(),
+    stop: () => {
+      isStopped = true;
+      recognizer.stop();
+    },
     cancel: () => {
       removeListeners();
       recognizer.abort();

@@ -60,6 +60,7 @@ export function createHeadlessServices(options: FakeServicesOptions = {}) {
     settingsStorage: createFakeStorage(),
     sharing: createFakeSharing(),
     speech: createFakeSpeech(),
+    splashScreen: { hide: (): void => undefined },
     webSockets: createFakeWebSockets(),
   };
 }

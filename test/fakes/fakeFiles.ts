@@ -24,10 +24,6 @@ export function createFakeFiles() {
     readBytes: async (uri: string) => new Uint8Array(getContent(uri)),
     writeCacheFile: async (file: { name: string; mimeType: string; text: string }) =>
       storeFile(file.name, file.mimeType, file.text),
-    appendToFormData: async (formData: FormData, fieldName: string, file: LocalFile) => {
-      const content = new Uint8Array(contentByUri.get(file.uri) ?? []);
-      formData.append(fieldName, new Blob([content], { type: file.mimeType }), file.name);
-    },
     /** Sets the file that the picker returns. Until then, the picker is cancelled. */
     setNextDocument: (name: string, mimeType: string, content: string | Uint8Array) => {
       nextDocument = { ...storeFile(name, mimeType, content), sizeBytes: Buffer.byteLength(content) };

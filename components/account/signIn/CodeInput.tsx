@@ -26,6 +26,11 @@ export function CodeInput({ code, hasError, isDisabled, onChange }: CodeInputPro
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused && !isDisabled ? code.length : null;
 
+  // `readOnly` would close the keyboard, and a wrong code would then need a tap to reopen it.
+  function changeText(text: string): void {
+    if (!isDisabled) onChange(toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH));
+  }
+
   return (
     <View>
       <View aria-hidden className="flex-row gap-2">
@@ -41,10 +46,9 @@ export function CodeInput({ code, hasError, isDisabled, onChange }: CodeInputPro
       <TextInput
         aria-label={t('account.code.label')}
         value={code}
-        onChangeText={(text) => onChange(toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        readOnly={isDisabled}
         autoFocus
         caretHidden
         inputMode="numeric"

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const ANIMATION_MILLISECONDS = 180;
+/** react-native-modal replaces a duration of 0 with its default. */
+const MIN_ANIMATION_MILLISECONDS = 1;
 
 interface AppModalProps {
   isOpen: boolean;
@@ -16,8 +18,9 @@ interface AppModalProps {
 }
 
 export function AppModal({ isOpen, animation, onClose, onHidden, children }: AppModalProps): ReactElement {
-  // react-native-modal replaces a duration of 0 with its default, so the shortest duration is 1 ms.
-  const duration = useReducedMotion() ? 1 : ANIMATION_MILLISECONDS;
+  const duration = useReducedMotion() ? MIN_ANIMATION_MILLISECONDS : ANIMATION_MILLISECONDS;
+  // `onModalHide` fires before iOS has dismissed the view controller, and Android never fires `onDismiss`.
+  const hiddenHandler = Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
   return (
     <Modal
       isVisible={isOpen}
@@ -26,12 +29,13 @@ export function AppModal({ isOpen, animation, onClose, onHidden, children }: App
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
-      backdropTransitionOutTiming={duration}
+      // A longer fade restarts from transparent, which flickers (react-native-modal/react-native-modal#268).
+      backdropTransitionOutTiming={MIN_ANIMATION_MILLISECONDS}
       backdropOpacity={0.55}
       deviceHeight={Dimensions.get('screen').height}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...hiddenHandler}
       statusBarTranslucent
       style={{ margin: 0 }}
     >

@@ -1,0 +1,43 @@
+import { act } from '@testing-library/react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { type ModalProps, Platform, View } from 'react-native';
+
+let isPresenting = false;
+
+/** UIKit ignores a presentation until the previous one is dismissed. Here that fails the test. */
+function usePresentationLock(isPresented: boolean) {
+  useEffect(() => {
+    if (!isPresented) return;
+    if (isPresenting) throw new Error('iOS cannot present a modal until the previous modal is dismissed');
+    isPresenting = true;
+    return () => {
+      isPresenting = false;
+    };
+  }, [isPresented]);
+}
+
+/** Follows RCTModalHostViewComponentView.mm: the dismissal is asynchronous, and ends with `onDismiss`. */
+function IosModal({ visible = true, onDismiss, ...props }: ModalProps) {
+  const [isPresented, setIsPresented] = useState(false);
+  if (visible && !isPresented) setIsPresented(true);
+  usePresentationLock(isPresented);
+
+  const finishDismissal = useEffectEvent(() => {
+    act(() => setIsPresented(false));
+    act(() => onDismiss?.());
+  });
+
+  useEffect(() => {
+    if (visible || !isPresented) return;
+    const timeout = setTimeout(() => finishDismissal());
+    return () => clearTimeout(timeout);
+  }, [isPresented, visible]);
+
+  return isPresented ? <View {...props} /> : null;
+}
+
+function AndroidModal({ visible = true, ...props }: ModalProps) {
+  return visible ? <View {...props} /> : null;
+}
+
+export const NativeModal = Platform.OS === 'ios' ? IosModal : AndroidModal;
