@@ -1,5 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { openLedger } from '@/db/ledger';
@@ -8,6 +6,7 @@ import { getProfile, updateProfile } from '@/db/repositories/profile';
 import { farmImplements } from '@/db/schema';
 import { addSession } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
+import { createTemporaryDirectory } from '@/test/temporaryDirectory';
 
 const listImplementRows = () => createTestLedger().database.select().from(farmImplements).all();
 
@@ -29,8 +28,7 @@ it('keeps an edited default when the ledger opens again', () => {
 });
 
 it('keeps records and balances after the file is closed', () => {
-  const directory = mkdtempSync(path.join(tmpdir(), 'halbahi-test-'));
-  const filePath = path.join(directory, 'ledger.db');
+  const filePath = path.join(createTemporaryDirectory(), 'ledger.db');
   const ledger = createTestLedger({ filePath });
   const { farmerId } = addSession(ledger);
   ledger.close();
@@ -38,7 +36,6 @@ it('keeps records and balances after the file is closed', () => {
   const reopenedLedger = createTestLedger({ filePath });
   const farmer = findFarmerBalance(reopenedLedger, farmerId);
   reopenedLedger.close();
-  rmSync(directory, { recursive: true });
 
   expect(farmer?.balancePaise).toBe(240_000);
 });
