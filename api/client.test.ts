@@ -53,6 +53,15 @@ describe('the API client', () => {
     expect(onUnauthorized).toHaveBeenCalledTimes(1);
   });
 
+  it('ignores a 401 for a request without a token', async () => {
+    const onUnauthorized = jest.fn();
+    api.setResponse('/devices', buildErrorResponse(401, 'unauthorized'));
+
+    await listDevices(createClient({ getToken: () => null, onUnauthorized })).catch(() => undefined);
+
+    expect(onUnauthorized).not.toHaveBeenCalled();
+  });
+
   it('ignores a 401 for a token that has since been replaced', async () => {
     const onUnauthorized = jest.fn();
     let token = 'old-token';

@@ -33,7 +33,11 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
 
   function wasSentWithCurrentToken(error: unknown): boolean {
     const { Authorization } = buildAuthorizationHeaders(getToken());
-    return isAxiosError(error) && error.config?.headers.Authorization === Authorization;
+    return (
+      Authorization !== undefined &&
+      isAxiosError(error) &&
+      error.config?.headers.Authorization === Authorization
+    );
   }
 
   client.interceptors.request.use((config) => {

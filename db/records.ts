@@ -8,6 +8,7 @@ import { findStoredRecord } from '@/db/findRecords';
 import type { Ledger } from '@/db/ledger';
 import { defineLocalValue, getLocalValue, setLocalValue } from '@/db/localValues';
 import { parsePayload, type PayloadInput } from '@/db/payloads';
+import { getBaseVersion } from '@/db/pinnedVersions';
 import { syncIssues } from '@/db/schema';
 import { upsertRows } from '@/db/statements';
 import { appendToWriteLog, runWrite } from '@/db/write';
@@ -69,6 +70,7 @@ function storeEdit<Type extends EntityType>(
     ...edited,
     updatedAt: getTimestampAfter(ledger, Date.parse(edited.updatedAt)),
     syncState: edited.syncState === 'conflict' ? 'conflict' : 'pending',
+    version: getBaseVersion(ledger, edited),
   };
   runWrite(ledger, () => {
     if (edited.syncState === 'rejected') {

@@ -461,6 +461,11 @@ components:
       properties:
         token: { type: string }
         ownerId: { $ref: '#/components/schemas/Id' }
+        restoredAt:
+          description: When the database was last restored from a dump. On a new value, push every record again.
+          type: string
+          format: date-time
+          x-go-type: string
     RefreshResponse:
       type: object
       required: [token]

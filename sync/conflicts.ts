@@ -2,6 +2,7 @@ import type { Ledger } from '@/db/ledger';
 import { parsePayload } from '@/db/payloads';
 import { findStoredRecord, getTimestampAfter, runWrite, upsertRecords } from '@/db/records';
 import { deleteSyncIssue, findSyncIssue, saveSyncIssue } from '@/db/repositories/syncIssues';
+import type { ConflictingRecord } from '@/db/schema';
 import {
   convertToLedgerRecord,
   convertToSyncRecord,
@@ -68,7 +69,7 @@ function mergeFirstProfile(conflict: Conflict): Conflict {
 }
 
 /** Keeps `serverRecord` beside the local edit until the user picks one. Equal versions need no choice. */
-export function storeConflict(ledger: Ledger, serverRecord: VersionedSyncRecord): void {
+export function storeConflict(ledger: Ledger, serverRecord: ConflictingRecord): void {
   const localRecord = findLocalRecord(ledger, serverRecord);
   if (!localRecord) {
     return;
@@ -85,4 +86,11 @@ export function storeConflict(ledger: Ledger, serverRecord: VersionedSyncRecord)
   const { id, entityType } = serverRecord;
   upsertRecords(ledger, entityType, [convertToLedgerRecord(conflict.local, 'conflict')]);
   saveSyncIssue(ledger, { recordId: id, entityType, serverRecord: conflict.server, error: null });
+}
+
+/** Replaces the server's side with a pulled version. An unsent side stays; the push after the choice conflicts again. */
+export function refreshConflict(ledger: Ledger, serverRecord: VersionedSyncRecord): void {
+  if (!findSyncIssue(ledger, serverRecord.id)?.serverRecord?.isUnsent) {
+    storeConflict(ledger, serverRecord);
+  }
 }

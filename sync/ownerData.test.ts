@@ -18,42 +18,33 @@ import { FARMER_CSV, importCsvText, listBalances, restoreBackupText } from '@/te
 import { addFuelFill, addPayment } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import { createHeadlessServices } from '@/test/fakes/createHeadlessServices';
-import { type DevServer, SERVER_START_TIMEOUT_MS, startDevServer } from '@/test/server/devServer';
 import { createHttpPhotos } from '@/test/server/httpPhotos';
-import { openTestDevice, type TestDevice } from '@/test/server/testDevice';
+import { setUpDevServer } from '@/test/server/setUpDevServer';
+import type { TestDevice } from '@/test/server/testDevice';
 import { addRecordOfType } from '@/test/simulation/entityOperations';
-import { buildContentKey, listAllRecords } from '@/test/simulation/ledgerContent';
+import { buildContentKey, listAllRecords } from '@/test/ledgerContent';
 import { waitUntil } from '@/test/waitUntil';
 
 const JPEG_URI = 'data:image/jpeg;base64,/9j/4AAQSkZJRgABAQAAAQABAAD/2Q==';
 
-const openDevices: TestDevice[] = [];
-let server: DevServer;
+const { getServer, openDevice } = setUpDevServer();
 let phone: string;
 let firstDevice: TestDevice;
 let secondDevice: TestDevice;
 
-async function openDevice() {
-  const services = { ...createHeadlessServices({ apiBaseUrl: server.baseUrl }), photos: createHttpPhotos() };
-  const device = await openTestDevice(server, services);
-  openDevices.push(device);
-  return device;
+function openDeviceWithPhotos() {
+  return openDevice({
+    ...createHeadlessServices({ apiBaseUrl: getServer().baseUrl }),
+    photos: createHttpPhotos(),
+  });
 }
 
-beforeAll(async () => {
-  server = await startDevServer();
-}, SERVER_START_TIMEOUT_MS);
-
-afterAll(() => server.stop());
-
 beforeEach(async () => {
-  phone = server.createPhone();
-  firstDevice = await openDevice();
-  secondDevice = await openDevice();
+  phone = getServer().createPhone();
+  firstDevice = await openDeviceWithPhotos();
+  secondDevice = await openDeviceWithPhotos();
   await firstDevice.signIn(phone);
 });
-
-afterEach(() => Promise.all(openDevices.splice(0).map((device) => device.manager.close())));
 
 describe('an import on two phones', () => {
   beforeEach(async () => {
@@ -179,7 +170,7 @@ describe('a bill photo', () => {
     const photoId = await addFillWithPhoto();
     await waitUntilPhotosSynced(firstDevice);
 
-    await secondDevice.signIn(server.createPhone());
+    await secondDevice.signIn(getServer().createPhone());
 
     expect(await openPhoto(secondDevice, photoId)).toBeNull();
   });
@@ -211,7 +202,7 @@ describe('a bill photo', () => {
     const photoId = await addFillWithPhoto();
     await waitUntilPhotosSynced(firstDevice);
     await firstDevice.manager.deleteAccount();
-    const newPhone = server.createPhone();
+    const newPhone = getServer().createPhone();
 
     await firstDevice.signIn(newPhone, async () => true);
     await waitUntilPhotosSynced(firstDevice);

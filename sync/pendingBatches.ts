@@ -1,9 +1,9 @@
 import { MAX_PUSH_RECORD_COUNT } from '@/api/sync';
 import type { Ledger } from '@/db/ledger';
 import type { Cursor, Page } from '@/db/page';
-import { listPendingRecords } from '@/db/repositories/syncQueue';
+import { listPendingEntityTypes, listPendingRecords } from '@/db/repositories/syncQueue';
 import { convertToSyncRecord, type SyncRecord } from '@/db/syncRecords';
-import { ENTITY_TYPES, type EntityType, type LedgerRecord } from '@/domain/entities';
+import type { EntityType, LedgerRecord } from '@/domain/entities';
 
 export interface PendingRecord extends SyncRecord {
   baseVersion: number;
@@ -12,7 +12,7 @@ export interface PendingRecord extends SyncRecord {
 /** Reads the pending records lazily, in full batches. A record that is edited meanwhile can be read again. */
 export function* readPendingBatches(ledger: Ledger): Generator<PendingRecord[]> {
   let batch: PendingRecord[] = [];
-  for (const entityType of ENTITY_TYPES) {
+  for (const entityType of listPendingEntityTypes(ledger)) {
     let cursor: Cursor | null = null;
     do {
       const limit = MAX_PUSH_RECORD_COUNT - batch.length;

@@ -2,19 +2,17 @@ import { createApiClient } from '@/api/client';
 import { createWorkload } from '@/bench/workload/createWorkload';
 import { type Ledger, openLedger } from '@/db/ledger';
 import { getLocalValue, SYNC_CURSOR } from '@/db/localValues';
+import { pinBaseVersions } from '@/db/pinnedVersions';
 import { findRecord, updateRecord } from '@/db/records';
-import { sumUnpaidPaise } from '@/db/reports/dues';
-import { loadMonthlyReport } from '@/db/reports/totals';
-import { listDrivers } from '@/db/repositories/drivers';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { resetRecordVersions } from '@/db/repositories/syncQueue';
-import { farmerBalances, fuelIntervals } from '@/db/schema';
 import type { Farmer } from '@/domain/entities';
 import { findConflict, storeConflict } from '@/sync/conflicts';
 import { readPendingBatches } from '@/sync/pendingBatches';
 import { applyPulledPage, pullChanges } from '@/sync/pull';
 import { addFarmer, addSession } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
+import { readDerivedTables } from '@/test/derivedTables';
 import { startStubApi, type StubApi } from '@/test/server/stubApi';
 import { buildPulledPage, buildServerRecord } from '@/test/syncBuilders';
 
@@ -55,6 +53,37 @@ describe('applyPulledPage', () => {
       name: 'Mahesh',
       syncState: 'pending',
       version: 1,
+    });
+  });
+
+  it('bases the edit of an open form on the version that the form loaded', () => {
+    pullFarmer();
+    pinBaseVersions(ledger);
+
+    pullFarmer({ name: 'Suresh', version: 2 });
+    pullFarmer({ name: 'Dinesh', version: 3 });
+
+    expect(updateRecord(ledger, 'farmer', farmer.id, { name: 'Mahesh' }).version).toBe(1);
+  });
+
+  it('bases an edit on the pulled version once the form has closed', () => {
+    pullFarmer();
+    const closeForm = pinBaseVersions(ledger);
+    pullFarmer({ name: 'Suresh', version: 2 });
+
+    closeForm();
+
+    expect(updateRecord(ledger, 'farmer', farmer.id, { name: 'Mahesh' }).version).toBe(2);
+  });
+
+  it("never decreases a record's updatedAt", () => {
+    pullFarmer({ updatedAt: '2034-06-01T00:00:00.000Z' });
+
+    pullFarmer({ name: 'Suresh', version: 2, updatedAt: '2019-01-01T00:00:00.000Z' });
+
+    expect(findRecord(ledger, 'farmer', farmer.id)).toMatchObject({
+      name: 'Suresh',
+      updatedAt: '2034-06-01T00:00:00.000Z',
     });
   });
 
@@ -141,26 +170,19 @@ describe('pullChanges', () => {
     ]);
   });
 
-  it('derives the same balances, totals and fuel intervals from many pages as the phone that wrote them', async () => {
+  it('derives the same tables from many pages as the phone that wrote them', async () => {
     const source = createTestLedger();
-    const { range } = createWorkload(source, { recordCount: 2_000, seed: 7 });
+    createWorkload(source, { recordCount: 2_000, seed: 7 });
     resetRecordVersions(source);
     const batches = [...readPendingBatches(source)];
     api.setResponse('/sync/pull', () => {
       const records = (batches.pop() ?? []).map((record) => ({ ...record, version: 1 }));
       return { json: buildPulledPage(records, { hasMore: batches.length > 0 }) };
     });
-    const loadAggregates = (target: Ledger) => ({
-      farmers: target.database.select().from(farmerBalances).orderBy(farmerBalances.farmerId).all(),
-      fuelIntervals: target.database.select().from(fuelIntervals).orderBy(fuelIntervals.toFillId).all(),
-      drivers: listDrivers(target).map((driver) => driver.balancePaise),
-      months: loadMonthlyReport(target, range),
-      unpaidPaise: sumUnpaidPaise(target, range),
-    });
 
     await runPull();
 
-    expect(loadAggregates(ledger)).toEqual(loadAggregates(source));
+    expect(readDerivedTables(ledger)).toEqual(readDerivedTables(source));
   });
 
   it('updates the balances for the pages that arrived before a failure', async () => {

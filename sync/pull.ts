@@ -3,13 +3,14 @@ import { pullRecords } from '@/api/sync';
 import { hasQueuedAggregates, refreshQueuedAggregates } from '@/db/caches/aggregates';
 import type { Ledger } from '@/db/ledger';
 import { getLocalValue, setLocalValue, SYNC_CURSOR } from '@/db/localValues';
+import { trackReplacedVersion } from '@/db/pinnedVersions';
 import { findStoredRecords, runWrite, upsertRecords } from '@/db/records';
 import { convertToLedgerRecord, type VersionedSyncRecord } from '@/db/syncRecords';
 import { deferAggregates } from '@/db/write';
 import { BATCH_SIZE } from '@/domain/batches';
 import type { EntityType, RecordMetadata } from '@/domain/entities';
 import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
-import { storeConflict } from '@/sync/conflicts';
+import { refreshConflict } from '@/sync/conflicts';
 import type { SyncContext } from '@/sync/context';
 import { groupByEntityType, parseServerRecord } from '@/sync/serverRecords';
 
@@ -22,6 +23,16 @@ function shouldReplace(localRecord: RecordMetadata, serverRecord: VersionedSyncR
     localRecord.version === serverRecord.version &&
     Date.parse(localRecord.updatedAt) === Date.parse(serverRecord.updatedAt);
   return localRecord.syncState === 'synced' && !isAlreadyStored;
+}
+
+/** The server orders one device's edits by `updatedAt`. If it decreased, a late push could undo the next edit. */
+function keepLaterUpdatedAt(
+  { updatedAt }: RecordMetadata,
+  serverRecord: VersionedSyncRecord,
+): VersionedSyncRecord {
+  return Date.parse(updatedAt) > Date.parse(serverRecord.updatedAt)
+    ? { ...serverRecord, updatedAt }
+    : serverRecord;
 }
 
 function applyServerRecords(
@@ -37,10 +48,13 @@ function applyServerRecords(
   const replacements = [];
   for (const serverRecord of serverRecords) {
     const localRecord = localRecordsById.get(serverRecord.id);
-    if (localRecord?.syncState === 'conflict') {
-      storeConflict(ledger, serverRecord);
-    } else if (!localRecord || shouldReplace(localRecord, serverRecord)) {
+    if (!localRecord) {
       replacements.push(convertToLedgerRecord(serverRecord, 'synced'));
+    } else if (localRecord.syncState === 'conflict') {
+      refreshConflict(ledger, serverRecord);
+    } else if (shouldReplace(localRecord, serverRecord)) {
+      trackReplacedVersion(ledger, localRecord);
+      replacements.push(convertToLedgerRecord(keepLaterUpdatedAt(localRecord, serverRecord), 'synced'));
     }
   }
   upsertRecords(ledger, entityType, replacements);

@@ -1,22 +1,14 @@
-import { ne, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
-import { ENTITY_TABLES } from '@/db/entityTables';
 import type { Ledger } from '@/db/ledger';
-import { deleteRecord, runWrite, saveRecord, upsertRecords, type PayloadInput } from '@/db/records';
+import { deleteRecord, saveRecord, type PayloadInput } from '@/db/records';
 import { loadOutstandingDues } from '@/db/reports/dues';
-import { loadTotals } from '@/db/reports/totals';
-import * as schema from '@/db/schema';
-import {
-  ADJUSTMENT_KINDS,
-  DRIVER_ENTRY_KINDS,
-  ENTITY_TYPES,
-  PAYMENT_MODES,
-  type EntityType,
-} from '@/domain/entities';
+import { farmerBalances } from '@/db/schema';
+import { ADJUSTMENT_KINDS, DRIVER_ENTRY_KINDS, PAYMENT_MODES, type EntityType } from '@/domain/entities';
 import { deriveId } from '@/domain/ids';
 import { sumPaise } from '@/domain/money';
 import { createTestLedger } from '@/test/createTestLedger';
+import { readDerivedTables, recomputeDerivedTables } from '@/test/derivedTables';
 
 const DATES = ['2026-05-30', '2026-06-01', '2026-06-02'];
 
@@ -158,41 +150,9 @@ function assertForRandomLedgers(seed: number, checkLedger: (ledger: Ledger) => v
   fc.assert(property, { seed, numRuns: 20, endOnFailure: true });
 }
 
-/** Stores the final records in an empty ledger, which computes every cache from scratch. */
-function recomputeLedger(source: Ledger) {
-  const target = createTestLedger();
-  runWrite(target, () => {
-    for (const entityType of ENTITY_TYPES) {
-      upsertRecords(target, entityType, source.database.select().from(ENTITY_TABLES[entityType]).all());
-    }
-  });
-  return target;
-}
-
-function readCaches(ledger: Ledger) {
-  const { database } = ledger;
-  const tables = [
-    schema.accountEntries,
-    schema.costEntries,
-    schema.driverAccountEntries,
-    schema.entryLinks,
-    schema.farmerBalances,
-  ];
-  return {
-    rows: tables.map((table) => database.all(sql`select * from ${table} order by 1`)),
-    searchKeys: [schema.farmerSearchKeys, schema.sessionSearchKeys].map((table) =>
-      database.all(sql`select record_id, keys from ${table} order by 1`),
-    ),
-    driverBalances: database.all(
-      sql`select * from ${schema.driverBalances} where ${ne(schema.driverBalances.balancePaise, 0)} order by 1`,
-    ),
-    dailyTotals: DATES.map((day) => loadTotals(ledger, { from: day, to: day })),
-  };
-}
-
 it('keeps every cache equal to a full recomputation', () => {
   assertForRandomLedgers(1, (ledger) =>
-    expect(readCaches(ledger)).toEqual(readCaches(recomputeLedger(ledger))),
+    expect(readDerivedTables(ledger)).toEqual(recomputeDerivedTables(ledger)),
   );
 });
 
@@ -200,7 +160,7 @@ it('keeps the outstanding dues equal to the sum of positive balances', () => {
   assertForRandomLedgers(2, (ledger) => {
     for (const number of ['1', '2'])
       saveRecord(ledger, 'farmer', { name: 'Ramesh', archived: false }, deriveId('farmer', number));
-    const balances = ledger.database.select().from(schema.farmerBalances).all();
+    const balances = ledger.database.select().from(farmerBalances).all();
 
     expect(loadOutstandingDues(ledger).outstandingPaise).toBe(
       sumPaise(balances.map(({ balancePaise }) => Math.max(balancePaise, 0))),

@@ -38,11 +38,16 @@ const getCountStatement = memoizePerDatabase((database, entityType: EntityType) 
   database.select({ rowCount: count() }).from(ENTITY_TABLES[entityType]).where(IS_PENDING).prepare(),
 );
 
+function countPendingOfType(ledger: Ledger, entityType: EntityType): number {
+  return getCountStatement(ledger.database, entityType).get()?.rowCount ?? 0;
+}
+
+export function listPendingEntityTypes(ledger: Ledger): EntityType[] {
+  return ENTITY_TYPES.filter((entityType) => countPendingOfType(ledger, entityType) > 0);
+}
+
 export function countPendingRecords(ledger: Ledger): number {
-  return ENTITY_TYPES.reduce(
-    (total, entityType) => total + (getCountStatement(ledger.database, entityType).get()?.rowCount ?? 0),
-    0,
-  );
+  return ENTITY_TYPES.reduce((total, entityType) => total + countPendingOfType(ledger, entityType), 0);
 }
 
 /** Stores each new version. A record that was edited again since it was sent remains pending. */

@@ -9,11 +9,17 @@ export const localValues = sqliteTable('local_values', {
   json: text('json').notNull(),
 });
 
+/** The other side of a conflict. */
+export interface ConflictingRecord extends VersionedSyncRecord {
+  /** A merge of two files displaced this edit before it was pushed, so this is its only copy. */
+  isUnsent?: boolean;
+}
+
 /** One row per record in state `conflict` (with `serverRecord`) or `rejected` (with `error`). */
 export const syncIssues = sqliteTable('sync_issues', {
   recordId: text('record_id').primaryKey(),
   entityType: text('entity_type').$type<EntityType>().notNull(),
-  serverRecord: text('server_record', { mode: 'json' }).$type<VersionedSyncRecord>(),
+  serverRecord: text('server_record', { mode: 'json' }).$type<ConflictingRecord>(),
   error: text('error'),
 });
 

@@ -4,33 +4,20 @@ import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { updateProfile } from '@/db/repositories/profile';
 import { PROFILE_ID } from '@/domain/ids';
 import { loadCredentials } from '@/sync/account/credentials';
-import { findConflict } from '@/sync/conflicts';
+import { type Conflict, findConflict, resolveConflict } from '@/sync/conflicts';
 import { addFarmer, addFuelFill, addPayment } from '@/test/builders';
 import type { HeadlessServices } from '@/test/fakes/createHeadlessServices';
 import { createFakeDatabaseFiles } from '@/test/fakes/fakeDatabaseFiles';
 import { FAKE_IMAGE } from '@/test/fakes/fakePhotos';
 import { createFakeStorage } from '@/test/fakes/fakeStorage';
-import { type DevServer, SERVER_START_TIMEOUT_MS, startDevServer } from '@/test/server/devServer';
-import { openTestDevice, type TestDevice } from '@/test/server/testDevice';
+import { setUpDevServer } from '@/test/server/setUpDevServer';
+import type { TestDevice } from '@/test/server/testDevice';
 import { waitUntil } from '@/test/waitUntil';
 
-const openDevices: TestDevice[] = [];
-let server: DevServer;
+const { getServer, openDevice, openSignedInDevice } = setUpDevServer();
 let phone: string;
 let device: TestDevice;
 let farmerId: string;
-
-async function openDevice(services?: HeadlessServices) {
-  const openedDevice = await openTestDevice(server, services);
-  openDevices.push(openedDevice);
-  return openedDevice;
-}
-
-async function openSignedInDevice(ownerPhone = phone) {
-  const openedDevice = await openDevice();
-  await openedDevice.signIn(ownerPhone);
-  return openedDevice;
-}
 
 async function restartDevice(replacedServices: Partial<HeadlessServices> = {}) {
   await device.manager.close();
@@ -39,28 +26,20 @@ async function restartDevice(replacedServices: Partial<HeadlessServices> = {}) {
 
 const findFarmer = ({ ledger }: TestDevice, id = farmerId) => findRecord(ledger, 'farmer', id);
 
-beforeAll(async () => {
-  server = await startDevServer();
-}, SERVER_START_TIMEOUT_MS);
-
-afterAll(() => server?.stop());
-
 beforeEach(async () => {
-  phone = server.createPhone();
+  phone = getServer().createPhone();
   device = await openDevice();
   farmerId = addFarmer(device.ledger).id;
   await device.signIn(phone);
 });
 
-afterEach(() => Promise.all(openDevices.splice(0).map(({ manager }) => manager.close())));
-
 describe('signing in', () => {
   it('adds an unowned ledger to the account', async () => {
-    expect(findFarmer(await openSignedInDevice())).not.toBeNull();
+    expect(findFarmer(await openSignedInDevice(phone))).not.toBeNull();
   });
 
   it('totals payments of ₹300 and ₹200 from two phones as ₹500', async () => {
-    const secondDevice = await openSignedInDevice();
+    const secondDevice = await openSignedInDevice(phone);
     addPayment(device.ledger, { farmerId, amountPaise: 30_000 });
     addPayment(secondDevice.ledger, { farmerId, amountPaise: 20_000 });
 
@@ -103,7 +82,7 @@ describe('a missing or refused token', () => {
   });
 
   it('asks for sign-in after another phone revoked this one', async () => {
-    const { client } = (await openSignedInDevice()).manager;
+    const { client } = (await openSignedInDevice(phone)).manager;
     const otherDevices = (await listDevices(client)).filter(({ isCurrent }) => !isCurrent);
     await Promise.all(otherDevices.map(({ id }) => revokeDevice(client, id)));
 
@@ -125,7 +104,7 @@ describe('a missing or refused token', () => {
     await restartDevice({ secureStorage: createFakeStorage() });
     const pendingFarmer = addFarmer(device.ledger);
 
-    await device.signIn(server.createPhone());
+    await device.signIn(getServer().createPhone());
 
     expect([findFarmer(device), findFarmer(device, pendingFarmer.id)]).toEqual([null, null]);
   });
@@ -188,6 +167,49 @@ describe('signing out', () => {
   });
 });
 
+describe('merging the file of a signed-out user', () => {
+  const listProfileChoices = () =>
+    Object.values(findConflict(device.ledger, PROFILE_ID) ?? {}).map((side) => side.payload.businessName);
+
+  it("offers the owner's unsent edit, and then another phone's edit", async () => {
+    updateProfile(device.ledger, { businessName: 'Unsent' });
+    await device.manager.signOut();
+    updateProfile(device.ledger, { businessName: 'Signed out' });
+    const secondDevice = await openDevice();
+    updateProfile(secondDevice.ledger, { businessName: 'Second phone' });
+    await secondDevice.signIn(phone);
+
+    await device.signIn(phone);
+    expect(listProfileChoices()).toEqual(['Signed out', 'Unsent']);
+
+    resolveConflict(device.ledger, findConflict(device.ledger, PROFILE_ID) as Conflict, 'server');
+    await device.manager.syncNow();
+    expect(listProfileChoices()).toEqual(['Unsent', 'Second phone']);
+  });
+
+  it('refuses a save that would miss the merge', async () => {
+    await device.manager.signOut();
+    const saveDuringSwitch = jest.fn(async () => expect(() => addFarmer(device.ledger)).toThrow('readonly'));
+    device.services.notifier.cancelAllNotifications = saveDuringSwitch;
+
+    await device.signIn(phone);
+
+    expect(saveDuringSwitch).toHaveBeenCalledTimes(1);
+  });
+
+  it('never opens the merged file again if the app stopped before deleting it', async () => {
+    await device.manager.signOut();
+    const { id } = addFarmer(device.ledger);
+    jest.spyOn(device.services.databaseFiles, 'delete').mockResolvedValueOnce();
+    await device.signIn(phone);
+    await restartDevice();
+
+    await device.manager.signOut();
+
+    expect(findFarmer(device, id)).toBeNull();
+  });
+});
+
 describe('deleting the account', () => {
   it('keeps the ledger as one that was never backed up', async () => {
     await device.manager.deleteAccount();
@@ -201,7 +223,7 @@ describe('deleting the account', () => {
 
     await device.signIn(phone, async () => true);
 
-    expect(findFarmer(await openSignedInDevice())).not.toBeNull();
+    expect(findFarmer(await openSignedInDevice(phone))).not.toBeNull();
   });
 
   it('leaves the kept ledger out of a new account without consent, and shows it after signing out', async () => {
@@ -215,7 +237,7 @@ describe('deleting the account', () => {
   });
 
   it('asks for consent on a second phone that missed the deletion', async () => {
-    await (await openSignedInDevice()).manager.deleteAccount();
+    await (await openSignedInDevice(phone)).manager.deleteAccount();
     await device.manager.syncNow();
     const confirmMove = jest.fn(async () => true);
 

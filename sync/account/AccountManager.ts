@@ -14,10 +14,12 @@ import {
 } from '@/sync/account/credentials';
 import {
   createLedgerFile,
+  deleteLedgerFiles,
   type LedgerFile,
   type LedgerFileServices,
   openActiveLedgerFile,
-  saveActiveFileName,
+  runReadOnly,
+  saveFileNames,
 } from '@/sync/account/ledgerFiles';
 import { detachLedger, getOwner } from '@/sync/account/ownership';
 import {
@@ -98,13 +100,17 @@ export class AccountManager {
   /** Verifies `code`, opens that owner's file and starts to sync it. Rejects with `ApiError` for a refused code. */
   async signIn(phone: string, code: string, confirmMove: ConfirmLedgerMove): Promise<void> {
     const { clock, device, secureStorage } = this.services;
-    const { token, ownerId } = await verifyOtp(this.client, { phone, code, deviceName: device.deviceName });
+    const { token, ownerId, restoredAt } = await verifyOtp(this.client, {
+      phone,
+      code,
+      deviceName: device.deviceName,
+    });
     const credentials = { token, ownerId, phone, issuedAt: clock.getNow().toISOString() };
 
     await this.stopSync();
-    const selection = await selectOwnerFile(this.services, this.file, credentials, confirmMove);
     await saveCredentials(secureStorage, credentials);
-    await this.activateFile(selection);
+    const account = { ownerId, phone, restoredAt };
+    await this.activateFile(await selectOwnerFile(this.services, this.file, account, confirmMove));
     this.startSync(credentials);
     this.publishSignInState();
   }
@@ -176,14 +182,20 @@ export class AccountManager {
 
   private async activateFile({ file, obsoleteFileNames }: FileSelection): Promise<void> {
     const previousFile = this.file;
-    if (file !== previousFile) {
-      await saveActiveFileName(this.services, file.name);
-      await this.services.notifier.cancelAllNotifications();
+    const fileNames = { activeFileName: file.name, obsoleteFileNames };
+    if (file === previousFile) {
+      await saveFileNames(this.services, fileNames);
+    } else {
+      // The screens still show `previousFile`, but a record saved there now would miss the merge.
+      await runReadOnly(previousFile, async () => {
+        await this.services.notifier.cancelAllNotifications();
+        await saveFileNames(this.services, fileNames);
+      });
       this.file = file;
       this.listeners.onFileChange(file);
       previousFile.close();
     }
-    await Promise.all(obsoleteFileNames.map((name) => this.services.databaseFiles.delete(name)));
+    await deleteLedgerFiles(this.services, obsoleteFileNames);
   }
 
   private async renewToken(): Promise<void> {

@@ -1,10 +1,17 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+
 import { type Ledger, openLedger } from '@/db/ledger';
 import type { Services } from '@/services/Services';
 
 /** The file of a fresh install. Later files have random names; each file stores its own owner. */
 const FIRST_LEDGER_FILE_NAME = 'ledger.db';
 
-const ACTIVE_FILE_NAME_KEY = 'activeLedgerFileName';
+/** One setting holds both fields, so a file becomes obsolete in the same write that replaces it. */
+const FILE_NAMES_KEY = 'ledgerFileNames';
+const fileNamesSchema = z.object({ activeFileName: z.string(), obsoleteFileNames: z.array(z.string()) });
+
+type FileNames = z.output<typeof fileNamesSchema>;
 
 export type LedgerFileServices = Pick<
   Services,
@@ -39,14 +46,36 @@ export function createLedgerFile(services: LedgerFileServices): Promise<LedgerFi
   return openLedgerFile(services, `ledger-${services.ids.createId()}.db`);
 }
 
-/** Opens the file that the app showed last. */
-export async function openActiveLedgerFile(services: LedgerFileServices): Promise<LedgerFile> {
-  const name = await services.settingsStorage.getItem(ACTIVE_FILE_NAME_KEY);
-  return openLedgerFile(services, name ?? FIRST_LEDGER_FILE_NAME);
+async function loadFileNames({ settingsStorage }: LedgerFileServices): Promise<FileNames> {
+  const json = await settingsStorage.getItem(FILE_NAMES_KEY);
+  return json === null
+    ? { activeFileName: FIRST_LEDGER_FILE_NAME, obsoleteFileNames: [] }
+    : fileNamesSchema.parse(JSON.parse(json));
 }
 
-export function saveActiveFileName(services: LedgerFileServices, name: string): Promise<void> {
-  return services.settingsStorage.setItem(ACTIVE_FILE_NAME_KEY, name);
+export function saveFileNames({ settingsStorage }: LedgerFileServices, fileNames: FileNames): Promise<void> {
+  return settingsStorage.setItem(FILE_NAMES_KEY, JSON.stringify(fileNames));
+}
+
+/** Opens the file that the app showed last. */
+export async function openActiveLedgerFile(services: LedgerFileServices): Promise<LedgerFile> {
+  const { activeFileName } = await loadFileNames(services);
+  return openLedgerFile(services, activeFileName);
+}
+
+export async function deleteLedgerFiles(services: LedgerFileServices, names: string[]): Promise<void> {
+  await Promise.all(names.map((name) => services.databaseFiles.delete(name)));
+}
+
+/** Makes every write to `file` fail until `task` has settled. */
+export async function runReadOnly(file: LedgerFile, task: () => Promise<void>): Promise<void> {
+  const { database } = file.ledger;
+  database.run(sql`pragma query_only = on`);
+  try {
+    await task();
+  } finally {
+    database.run(sql`pragma query_only = off`);
+  }
 }
 
 /** Opens every file except `activeFile`. One that cannot be opened is reported and left untouched. */
@@ -54,6 +83,10 @@ export async function openInactiveLedgerFiles(
   services: LedgerFileServices,
   activeFile: LedgerFile,
 ): Promise<LedgerFile[]> {
+  // A merged file outlives a kill during sign-in, and its records must not join a second account.
+  const { obsoleteFileNames } = await loadFileNames(services);
+  await deleteLedgerFiles(services, obsoleteFileNames);
+
   const names = (await services.databaseFiles.list()).filter((name) => name !== activeFile.name);
   const files: LedgerFile[] = [];
   for (const name of names) {

@@ -21,7 +21,11 @@ function copyRecords(target: Ledger, entityType: EntityType, records: readonly S
   );
   // Only a derived id, such as the profile's, can exist in both files. The user picks between those versions.
   for (const record of replacedRecords.filter((replaced) => !isUntouchedDefault(replaced))) {
-    storeConflict(target, { ...convertToSyncRecord(entityType, record), version: record.version });
+    storeConflict(target, {
+      ...convertToSyncRecord(entityType, record),
+      version: record.version,
+      isUnsent: record.syncState !== 'synced',
+    });
   }
 }
 

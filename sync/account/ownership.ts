@@ -13,6 +13,7 @@ export interface Owner {
 }
 
 const OWNER_PHONE = defineLocalValue('ownerPhone', z.string());
+const SERVER_RESTORED_AT = defineLocalValue('serverRestoredAt', z.string());
 const IS_DETACHED = defineLocalValue('isDetached', z.boolean());
 
 export function getOwner(ledger: Ledger): Owner | null {
@@ -28,14 +29,31 @@ export function assignOwner(ledger: Ledger, { ownerId, phone }: Owner): void {
   });
 }
 
+/** Makes every record and photo new to any server, and the next pull start from the first record. */
+function resetSyncProgress(ledger: Ledger): void {
+  resetRecordVersions(ledger);
+  resetSyncedPhotos(ledger);
+  setLocalValue(ledger, SYNC_CURSOR, null);
+  setLocalValue(ledger, LAST_SYNCED_AT, null);
+}
+
+/** A restored server lacks acknowledged records and reuses their versions, so each new `restoredAt` resends all. */
+export function applyServerRestore(ledger: Ledger, restoredAt: string): void {
+  if (restoredAt === getLocalValue(ledger, SERVER_RESTORED_AT)) {
+    return;
+  }
+  runWrite(ledger, () => {
+    resetSyncProgress(ledger);
+    setLocalValue(ledger, SERVER_RESTORED_AT, restoredAt);
+  });
+}
+
 /** Turns the ledger of a deleted account into an unowned one that was never backed up. */
 export function detachLedger(ledger: Ledger): void {
   runWrite(ledger, () => {
-    resetRecordVersions(ledger);
-    resetSyncedPhotos(ledger);
-    for (const localValue of [OWNER_ID, OWNER_PHONE, SYNC_CURSOR, LAST_SYNCED_AT]) {
-      setLocalValue(ledger, localValue, null);
-    }
+    resetSyncProgress(ledger);
+    setLocalValue(ledger, OWNER_ID, null);
+    setLocalValue(ledger, OWNER_PHONE, null);
     setLocalValue(ledger, IS_DETACHED, true);
   });
 }

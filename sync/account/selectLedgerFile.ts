@@ -1,3 +1,4 @@
+import { runWrite } from '@/db/records';
 import {
   createLedgerFile,
   type LedgerFile,
@@ -5,10 +6,22 @@ import {
   openInactiveLedgerFiles,
 } from '@/sync/account/ledgerFiles';
 import { mergeLedgers } from '@/sync/account/mergeLedgers';
-import { assignOwner, detachLedger, getOwner, isDetached, type Owner } from '@/sync/account/ownership';
+import {
+  applyServerRestore,
+  assignOwner,
+  detachLedger,
+  getOwner,
+  isDetached,
+  type Owner,
+} from '@/sync/account/ownership';
 
 /** Asks whether the ledger of a deleted account may move to the account that is signing in. */
 export type ConfirmLedgerMove = () => Promise<boolean>;
+
+interface Account extends Owner {
+  /** When the server's database was last restored from a dump. */
+  restoredAt?: string;
+}
 
 export interface FileSelection {
   file: LedgerFile;
@@ -37,24 +50,31 @@ async function listJoiningFiles(files: LedgerFile[], confirmMove: ConfirmLedgerM
   return hasDetachedFile && (await confirmMove()) ? unownedFiles : neverOwnedFiles;
 }
 
-/** Finds or creates the file of `owner`. Unowned ledgers join it; the files of other owners are left alone. */
+function joinAccount({ ledger }: LedgerFile, account: Account, joiningFiles: LedgerFile[]): void {
+  runWrite(ledger, () => {
+    if (account.restoredAt) {
+      applyServerRestore(ledger, account.restoredAt);
+    }
+    joiningFiles.forEach((file) => mergeLedgers(file.ledger, ledger));
+    assignOwner(ledger, account);
+  });
+}
+
+/** Finds or creates the file of `account`. Unowned ledgers join it; the files of other owners are left alone. */
 export async function selectOwnerFile(
   services: LedgerFileServices,
   activeFile: LedgerFile,
-  owner: Owner,
+  account: Account,
   confirmMove: ConfirmLedgerMove,
 ): Promise<FileSelection> {
   const inactiveFiles = await openInactiveLedgerFiles(services, activeFile);
   const files = [activeFile, ...inactiveFiles];
-  let ownerFile = files.find(({ ledger }) => getOwner(ledger)?.ownerId === owner.ownerId);
+  let ownerFile = files.find(({ ledger }) => getOwner(ledger)?.ownerId === account.ownerId);
   try {
-    detachDeletedAccounts(files, owner);
+    detachDeletedAccounts(files, account);
     const joiningFiles = await listJoiningFiles(files, confirmMove);
     ownerFile ??= joiningFiles.shift() ?? (await createLedgerFile(services));
-    for (const { ledger } of joiningFiles) {
-      mergeLedgers(ledger, ownerFile.ledger);
-    }
-    assignOwner(ownerFile.ledger, owner);
+    joinAccount(ownerFile, account, joiningFiles);
     return { file: ownerFile, obsoleteFileNames: joiningFiles.map((file) => file.name) };
   } finally {
     closeFilesExcept(inactiveFiles, ownerFile);

@@ -18,7 +18,7 @@ import { planRestore, restoreBackup } from '@/sync/backup/restoreBackup';
 import { importCsvText, listBalances, restoreBackupText } from '@/test/backupHelpers';
 import { addFarmer, addPayment } from '@/test/builders';
 import { createTestLedger, type TestLedger } from '@/test/createTestLedger';
-import { buildContentKey, listAllRecords } from '@/test/simulation/ledgerContent';
+import { buildContentKey, listAllRecords } from '@/test/ledgerContent';
 import { createSimulatedUser } from '@/test/simulation/simulatedUser';
 
 let source: TestLedger;

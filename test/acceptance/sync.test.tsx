@@ -4,19 +4,14 @@ import { updateProfile } from '@/db/repositories/profile';
 import { addFarmer } from '@/test/builders';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { renderApp } from '@/test/renderApp';
-import { type DevServer, SERVER_START_TIMEOUT_MS, startDevServer } from '@/test/server/devServer';
+import { setUpDevServer } from '@/test/server/setUpDevServer';
 import { enterCode, requestCode } from '@/test/signInActions';
 import { fillField, openTab, pressButton } from '@/test/userActions';
 
-let server: DevServer;
-
-beforeAll(async () => {
-  server = await startDevServer();
-}, SERVER_START_TIMEOUT_MS);
-
-afterAll(() => server?.stop());
+const { getServer } = setUpDevServer();
 
 it('acceptance check 9: two offline edits show as synced after reconnecting, and appear on a second device', async () => {
+  const server = getServer();
   const phone = server.createPhone();
   const { services, seeded, openRoute, view } = await renderApp({
     services: createFakeServices({ apiBaseUrl: server.baseUrl }),

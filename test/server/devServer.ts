@@ -28,9 +28,14 @@ function waitForBaseUrl(child: ChildProcessWithoutNullStreams) {
   });
 }
 
-async function dropDatabase(name: string) {
-  const client = new Client({ connectionString: ADMIN_DATABASE_URL });
+async function connectToDatabase(connectionString: string) {
+  const client = new Client({ connectionString });
   await client.connect();
+  return client;
+}
+
+async function dropDatabase(name: string) {
+  const client = await connectToDatabase(ADMIN_DATABASE_URL);
   await client.query(`drop database ${name} with (force)`).finally(() => client.end());
 }
 
@@ -43,17 +48,31 @@ export async function startDevServer() {
   const databaseName = `halbahi_app_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = Object.assign(new URL(ADMIN_DATABASE_URL), { pathname: databaseName }).href;
   // The server keeps uploaded photos under TMPDIR, so they are removed with the executable.
-  const child = spawn(executablePath, {
-    env: { ...process.env, PORT: '0', DATABASE_URL: databaseUrl, TMPDIR: outputDirectory },
-  });
-
+  const spawnServer = (port: string) =>
+    spawn(executablePath, {
+      env: { ...process.env, PORT: port, DATABASE_URL: databaseUrl, TMPDIR: outputDirectory },
+    });
+  let child = spawnServer('0');
+  const baseUrl = await waitForBaseUrl(child);
   let phoneCount = 0;
+
+  async function killProcess() {
+    if (child.kill('SIGKILL')) await once(child, 'close');
+  }
+
   return {
-    baseUrl: await waitForBaseUrl(child),
+    baseUrl,
     /** Returns a test login that has no account on this server yet. */
     createPhone: () => `+9199999${String((phoneCount += 1)).padStart(5, '0')}`,
+    connectToDatabase: () => connectToDatabase(databaseUrl),
+    killProcess,
+    /** Replaces a killed process, on the same port and database. */
+    restartProcess: async () => {
+      child = spawnServer(new URL(baseUrl).port);
+      await waitForBaseUrl(child);
+    },
     stop: async () => {
-      if (child.kill('SIGKILL')) await once(child, 'close');
+      await killProcess();
       await Promise.all([dropDatabase(databaseName), rm(outputDirectory, { recursive: true })]);
     },
   };

@@ -12,7 +12,7 @@ async function failOnConsentRequest(): Promise<boolean> {
 
 /** Starts the app without its screens. Opening it again with the same `services` is a restart. */
 export async function openTestDevice(
-  server: DevServer,
+  server: Pick<DevServer, 'baseUrl'>,
   services: HeadlessServices = createHeadlessServices({ apiBaseUrl: server.baseUrl }),
 ) {
   let file: LedgerFile;

@@ -1,14 +1,14 @@
-import { loadOutstandingDues } from '@/db/reports/dues';
+import { countPendingRecords } from '@/db/repositories/syncQueue';
 import { createRandom } from '@/dev/demo/random';
 import { ENTITY_TYPES } from '@/domain/entities';
 import { deriveId } from '@/domain/ids';
-import { countUnsyncedRecords } from '@/sync/status';
-import { addExpense } from '@/test/builders';
+import { addLoan } from '@/test/builders';
+import { readDerivedTables } from '@/test/derivedTables';
 import { createHeadlessServices } from '@/test/fakes/createHeadlessServices';
+import { listAllRecords } from '@/test/ledgerContent';
 import type { DevServer } from '@/test/server/devServer';
 import { openTestDevice } from '@/test/server/testDevice';
 import { createFaultyNetwork } from '@/test/simulation/faultyNetwork';
-import { listAllRecords } from '@/test/simulation/ledgerContent';
 import { createSimulatedUser } from '@/test/simulation/simulatedUser';
 
 const STEP_COUNT = 150;
@@ -58,7 +58,7 @@ export async function runSimulation(server: DevServer, seed: number) {
       () => user.toggleDeletion(ledger),
       () => user.resolveConflicts(ledger),
       network.deliverLateRequest,
-      syncOnce,
+      () => user.editInForm(ledger, syncOnce),
       syncOnce,
       syncOnce,
     ]);
@@ -70,7 +70,7 @@ export async function runSimulation(server: DevServer, seed: number) {
     let hadChanges = false;
     for (const { ledger, syncOnce } of devices) {
       user.resolveConflicts(ledger);
-      hadChanges ||= countUnsyncedRecords(ledger).pendingCount > 0;
+      hadChanges ||= countPendingRecords(ledger) > 0;
       await syncOnce();
     }
     return hadChanges;
@@ -80,7 +80,7 @@ export async function runSimulation(server: DevServer, seed: number) {
     for (const { manager, ledger } of devices)
       network.attachClient(manager.client, () => user.editRecord(ledger));
     // The app accepts a NUL character, which PostgreSQL cannot store.
-    const unacceptableId = addExpense(random.pickItem(devices).ledger, { note: 'Nut\u0000bolt' }).id;
+    const unacceptableId = addLoan(random.pickItem(devices).ledger, { lender: 'Gramin\u0000Bank' }).id;
     for (const entityType of ENTITY_TYPES) user.addRecord(random.pickItem(devices).ledger, entityType);
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) await runRandomStep();
 
@@ -92,10 +92,10 @@ export async function runSimulation(server: DevServer, seed: number) {
       unacceptableId,
       injectedFaults: network.injectedFaults,
       resolvedConflictCount: user.getResolvedConflictCount(),
-      savedPaymentIds: [...user.paymentIds].sort(),
+      savedPaymentIds: [...user.paymentIds],
       devices: devices.map(({ ledger, services }) => ({
         records: listAllRecords(ledger),
-        dues: loadOutstandingDues(ledger),
+        derivedTables: readDerivedTables(ledger),
         // The rejected record rightly stays on the one device that wrote it.
         lostVersions: user.listLostVersions(ledger).filter((key) => !key.includes(unacceptableId)),
         reportedErrors: services.crashReporter.reportedErrors,

@@ -1,5 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
+
+import { pinBaseVersions } from '@/db/pinnedVersions';
 
 import type { IconAction } from '../action';
 import { Banner } from '../Banner';
@@ -7,6 +9,7 @@ import { Button, type ButtonVariant } from '../Button';
 import { Columns } from '../Columns';
 import type { HeaderProps } from '../Header';
 import { type Deletion, useDeletion } from '../hooks/useDeletion';
+import { useLedger } from '../hooks/useLedger';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { KeyboardScreen } from './KeyboardScreen';
 import type { AppForm } from './useAppForm';
@@ -42,8 +45,11 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...headerProps
 }: FormScreenProps<Values, Output>): ReactElement {
   const { t } = useLocalizer();
+  const ledger = useLedger();
   const requestDeletion = useDeletion();
   const { submitForm, finishForm, failureMessage } = useFormSubmission(form, hasUnsavedPrefill);
+
+  useLayoutEffect(() => pinBaseVersions(ledger), [ledger]);
 
   const deleteAction: IconAction | undefined = deletion && {
     icon: 'trash-can-outline',

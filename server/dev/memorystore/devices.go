@@ -11,7 +11,7 @@ import (
 	"halbahi/server/internal/recordsync"
 )
 
-func (s *Store) CreateDevice(_ context.Context, phone string, device auth.Device) (string, error) {
+func (s *Store) CreateDevice(_ context.Context, phone string, device auth.Device) (auth.Owner, error) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	ownerID, isFound := s.ownerIDsByPhone[phone]
@@ -22,7 +22,7 @@ func (s *Store) CreateDevice(_ context.Context, phone string, device auth.Device
 		s.records[ownerID] = map[string]recordsync.Record{}
 	}
 	s.devices[ownerID] = append(s.devices[ownerID], device)
-	return ownerID, nil
+	return auth.Owner{ID: ownerID}, nil
 }
 
 func (s *Store) FindDevice(_ context.Context, ownerID, deviceID string) (auth.Device, bool, error) {

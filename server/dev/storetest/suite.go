@@ -41,9 +41,9 @@ func (s *Suite) SetupTest() {
 
 func (s *Suite) createDevice(phone string, createdAt time.Time) (ownerID, deviceID string) {
 	device := auth.Device{ID: uuid.NewString(), Name: "Redmi 9", CreatedAt: createdAt, LastSeenAt: createdAt}
-	ownerID, err := s.store.CreateDevice(s.T().Context(), phone, device)
+	owner, err := s.store.CreateDevice(s.T().Context(), phone, device)
 	s.Require().NoError(err)
-	return ownerID, device.ID
+	return owner.ID, device.ID
 }
 
 func runConcurrently(run func()) {

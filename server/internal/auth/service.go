@@ -94,12 +94,16 @@ func (s *Service) VerifyPhone(ctx context.Context, phoneInput, code, clientAddre
 func (s *Service) SignInDevice(ctx context.Context, verifiedPhone, deviceName string) (api.SignInResponse, error) {
 	now := s.Now()
 	device := Device{ID: uuid.NewString(), Name: deviceName, CreatedAt: now, LastSeenAt: now}
-	ownerID, err := s.Store.CreateDevice(ctx, verifiedPhone, device)
+	owner, err := s.Store.CreateDevice(ctx, verifiedPhone, device)
 	if err != nil {
 		return api.SignInResponse{}, fmt.Errorf("create device: %w", err)
 	}
-	token, err := s.issueToken(httpapi.Identity{OwnerID: ownerID, DeviceID: device.ID})
-	return api.SignInResponse{Token: token, OwnerID: ownerID}, err
+	token, err := s.issueToken(httpapi.Identity{OwnerID: owner.ID, DeviceID: device.ID})
+	response := api.SignInResponse{Token: token, OwnerID: owner.ID}
+	if owner.RestoredAt != nil {
+		response.RestoredAt = new(api.FormatTimestamp(*owner.RestoredAt))
+	}
+	return response, err
 }
 
 func (s *Service) normalizePhone(phoneInput string) (string, error) {

@@ -20,7 +20,7 @@ type deviceRow struct {
 func (deviceRow) TableName() string { return "devices" }
 
 // CreateDevice implements auth.Store.
-func (s *Store) CreateDevice(ctx context.Context, phone string, device auth.Device) (string, error) {
+func (s *Store) CreateDevice(ctx context.Context, phone string, device auth.Device) (auth.Owner, error) {
 	owner := ownerRow{ID: uuid.NewString(), Phone: phone, CreatedAt: device.CreatedAt, FormatVersion: recordsync.InitialFormatVersion}
 	err := s.orm.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := lockOrCreateRow(tx, "phone", &owner); err != nil {
@@ -28,7 +28,7 @@ func (s *Store) CreateDevice(ctx context.Context, phone string, device auth.Devi
 		}
 		return tx.Create(&deviceRow{Device: device, OwnerID: owner.ID}).Error
 	})
-	return owner.ID, err
+	return auth.Owner{ID: owner.ID, RestoredAt: owner.RestoredAt}, err
 }
 
 // FindDevice implements auth.Store.

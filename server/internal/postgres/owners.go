@@ -17,6 +17,7 @@ type ownerRow struct {
 	CreatedAt     time.Time
 	FormatVersion int
 	LastSyncedAt  time.Time
+	RestoredAt    *time.Time
 }
 
 func (ownerRow) TableName() string { return "owners" }
