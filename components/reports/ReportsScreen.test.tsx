@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addFarmer, addSession } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
@@ -24,10 +24,14 @@ async function openReports() {
   return app;
 }
 
+/** The previous period's figure stays on the screen until the next one has loaded. */
+const expectRevenue = (expected) =>
+  waitFor(() => expect(screen.getByRole('button', { name: 'Work billed' })).toHaveTextContent(expected));
+
 it('starts with the last six months', async () => {
   await openReports();
 
-  expect(await screen.findByRole('button', { name: 'Work billed' })).toHaveTextContent(/₹4,000/);
+  await expectRevenue(/₹4,000/);
 });
 
 it('counts the year from 1 April', async () => {
@@ -35,7 +39,7 @@ it('counts the year from 1 April', async () => {
 
   await openTab('This year');
 
-  expect(await screen.findByRole('button', { name: 'Work billed' })).toHaveTextContent(/₹6,000/);
+  await expectRevenue(/₹6,000/);
 });
 
 it('counts a custom period from its first day', async () => {
@@ -44,7 +48,7 @@ it('counts a custom period from its first day', async () => {
   await openTab('Custom');
   await pickDate('From', '2026-03-31');
 
-  expect(await screen.findByRole('button', { name: 'Work billed' })).toHaveTextContent(/₹7,000/);
+  await expectRevenue(/₹7,000/);
 });
 
 it('opens only the farmers of an aging bucket', async () => {
