@@ -16,8 +16,7 @@ export interface FarmerBalance extends Farmer, AccountSummary {
   lastEntryDate: BusinessDate | null;
 }
 
-export const FARMER_SORTS = ['balance', 'name', 'recent', 'oldestDue', 'village', 'latestPromise'] as const;
-export type FarmerSort = (typeof FARMER_SORTS)[number];
+export type FarmerSort = 'balance' | 'name' | 'recent' | 'oldestDue' | 'village' | 'latestPromise';
 
 const {
   farmerId,

@@ -179,4 +179,3 @@ export const dailyTotals = sqliteTable('daily_totals', {
 
 export type AccountEntry = typeof accountEntries.$inferSelect;
 export type CostEntry = typeof costEntries.$inferSelect;
-export type DriverAccountEntry = typeof driverAccountEntries.$inferSelect;
