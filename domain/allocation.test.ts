@@ -83,6 +83,28 @@ describe('allocateCredits', () => {
     ).toEqual([2400, 0, 0]);
   });
 
+  it('reopens the old charge, not a later one that has its own linked payment', () => {
+    expect(
+      listUnpaidRupees(
+        buildEntry('session', 2400),
+        buildEntry('payment', 2400),
+        buildEntry('session', 3000, { sessionId: 'later' }),
+        buildEntry('payment', 3000, { sessionId: 'later' }),
+        buildEntry('refund', 2400),
+      ),
+    ).toEqual([2400, 0, 0, 0, 0]);
+  });
+
+  it('reopens a linked charge when its payment is the only one to refund', () => {
+    expect(
+      listUnpaidRupees(
+        buildEntry('session', 3000, { sessionId: 'only' }),
+        buildEntry('payment', 3000, { sessionId: 'only' }),
+        buildEntry('refund', 1000),
+      ),
+    ).toEqual([1000, 0, 0]);
+  });
+
   it('keeps the part of a refund that exceeds the earlier credits as a charge', () => {
     expect(listUnpaidRupees(buildEntry('payment', 1000), buildEntry('refund', 1500))).toEqual([0, 500]);
   });

@@ -67,32 +67,57 @@ function offsetRemainders(source: { paise: number }, targets: readonly Remainder
   }
 }
 
-/** Returns what remains of each entry after refunds and linked credits are applied. */
-export function applyRefundsAndLinks<Entry extends AllocatableEntry>(
-  entries: readonly Entry[],
-): Record<'remainders' | 'charges' | 'credits', Remainder<Entry>[]> {
-  const remainders = entries.map((entry) => ({ entry, paise: entry.amountPaise }));
+const isCredit = ({ entry }: Remainder): boolean => !isCharge(entry.kind);
+
+function applyLinks(remainders: readonly Remainder[]): void {
+  const credits = remainders.filter(isCredit);
   const charges = remainders.filter(({ entry }) => isCharge(entry.kind));
-
-  const credits: Remainder<Entry>[] = [];
-  for (const remainder of remainders) {
-    if (remainder.entry.kind === 'refund') offsetRemainders(remainder, [...credits].reverse());
-    else if (!isCharge(remainder.entry.kind)) credits.push(remainder);
-  }
-
   for (const field of LINK_FIELDS) {
     for (const credit of credits.filter(({ entry }) => entry[field] !== null)) {
       const linkedCharges = charges.filter(({ entry }) => entry[field] === credit.entry[field]);
       offsetRemainders(credit, linkedCharges);
     }
   }
-  return { remainders, charges, credits };
+}
+
+/** Cancels earlier credits, the latest first. Money that pays a linked charge is returned only when no other is left. */
+function applyRefunds(remainders: readonly Remainder[]): void {
+  for (const [index, refund] of remainders.entries()) {
+    if (refund.entry.kind !== 'refund') continue;
+
+    const unlinkedParts = remainders.map((whole) => ({ ...whole, whole }));
+    applyLinks(unlinkedParts);
+    const earlierParts = unlinkedParts.slice(0, index).filter(isCredit).reverse();
+    for (const { paise, whole } of earlierParts) {
+      const returnedPaise = Math.min(refund.paise, paise);
+      refund.paise -= returnedPaise;
+      whole.paise -= returnedPaise;
+    }
+    offsetRemainders(
+      refund,
+      earlierParts.map(({ whole }) => whole),
+    );
+  }
+}
+
+/** Returns what remains of each entry after refunds and linked credits are applied. */
+export function applyRefundsAndLinks<Entry extends AllocatableEntry>(
+  entries: readonly Entry[],
+): Record<'remainders' | 'charges' | 'credits', Remainder<Entry>[]> {
+  const remainders = entries.map((entry) => ({ entry, paise: entry.amountPaise }));
+  applyRefunds(remainders);
+  applyLinks(remainders);
+  return {
+    remainders,
+    charges: remainders.filter(({ entry }) => isCharge(entry.kind)),
+    credits: remainders.filter(isCredit),
+  };
 }
 
 /**
  * Applies one farmer's credits to their charges. `entries` must be oldest first, and the result keeps that order.
- * A refund cancels the latest credits before it, a linked credit covers what it links, and the rest covers the
- * oldest charge first.
+ * A refund cancels credits before it, a linked credit covers what it links, and the rest covers the oldest
+ * charge first.
  */
 export function allocateCredits<Entry extends AllocatableEntry>(
   entries: readonly Entry[],
