@@ -5,7 +5,7 @@ import type { components } from '@/api/schema.gen';
 type ErrorBody = components['schemas']['ApiError'];
 
 /** `unreachable`: no response arrived, or it did not come from our server. */
-export type ApiErrorCode = ErrorBody['code'] | 'unreachable';
+type ApiErrorCode = ErrorBody['code'] | 'unreachable';
 
 type ApiErrorDetails = Omit<ErrorBody, 'code' | 'message'>;
 

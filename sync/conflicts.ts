@@ -1,6 +1,5 @@
 import type { Ledger } from '@/db/ledger';
-import { parsePayload } from '@/db/payloads';
-import { findStoredRecord, getTimestampAfter, runWrite, upsertRecords } from '@/db/records';
+import { findStoredRecord, runWrite, upsertRecords } from '@/db/records';
 import { deleteSyncIssue, findSyncIssue, saveSyncIssue } from '@/db/repositories/syncIssues';
 import type { ConflictingRecord } from '@/db/schema';
 import {
@@ -9,12 +8,13 @@ import {
   type SyncRecord,
   type VersionedSyncRecord,
 } from '@/db/syncRecords';
+import { fillBlankFields, getSupersedingTimestamp, hasSameContent } from '@/sync/recordContent';
 import { isRepeatedImport } from '@/sync/repeatedImport';
 
 /** Two versions of one record, edited without knowledge of each other. */
 export interface Conflict {
   local: VersionedSyncRecord;
-  server: VersionedSyncRecord;
+  server: ConflictingRecord;
 }
 
 export type ConflictSide = keyof Conflict;
@@ -41,22 +41,11 @@ export function getNewerSide({ local, server }: Conflict): ConflictSide {
 export function resolveConflict(ledger: Ledger, conflict: Conflict, chosenSide: ConflictSide): void {
   const { local, server } = conflict;
   const { payload, deleted } = conflict[chosenSide];
-  const latestEditTime = Math.max(Date.parse(local.updatedAt), Date.parse(server.updatedAt));
-  const edit = { ...server, payload, deleted, updatedAt: getTimestampAfter(ledger, latestEditTime) };
+  const edit = { ...server, payload, deleted, updatedAt: getSupersedingTimestamp(ledger, [local, server]) };
   runWrite(ledger, () => {
     upsertRecords(ledger, edit.entityType, [convertToLedgerRecord(edit, 'pending')]);
     deleteSyncIssue(ledger, edit.id);
   });
-}
-
-/** Parsing gives both payloads the same key order. */
-function serializeContent({ entityType, payload, deleted }: SyncRecord): string {
-  return JSON.stringify([deleted, parsePayload(entityType, payload)]);
-}
-
-function fillBlankFields(record: VersionedSyncRecord, source: SyncRecord): VersionedSyncRecord {
-  const filledFields = Object.entries(record.payload).filter(([, value]) => value !== null);
-  return { ...record, payload: { ...source.payload, ...Object.fromEntries(filledFields) } };
 }
 
 /** A profile from onboarding never saw the account's, so a field that is blank on one side was not erased. */
@@ -65,7 +54,10 @@ function mergeFirstProfile(conflict: Conflict): Conflict {
   if (local.entityType !== 'profile' || local.version > 0) {
     return conflict;
   }
-  return { local: fillBlankFields(local, server), server: fillBlankFields(server, local) };
+  return {
+    local: { ...local, payload: fillBlankFields(local.payload, server.payload) },
+    server: { ...server, payload: fillBlankFields(server.payload, local.payload) },
+  };
 }
 
 /** Keeps `serverRecord` beside the local edit until the user picks one. Equal versions need no choice. */
@@ -75,7 +67,7 @@ export function storeConflict(ledger: Ledger, serverRecord: ConflictingRecord): 
     return;
   }
   const conflict = mergeFirstProfile({ local: localRecord, server: serverRecord });
-  if (serializeContent(conflict.local) === serializeContent(conflict.server)) {
+  if (hasSameContent(conflict.local, conflict.server)) {
     resolveConflict(ledger, conflict, 'local');
     return;
   }

@@ -2,7 +2,7 @@ import { calculateBackoffMs } from '@/sync/backoff';
 
 export type RunOutcome = 'done' | 'retry';
 
-export interface Scheduler {
+interface Scheduler {
   /** Resolves after a run that started after this call. Calls during a run share one follow-up run. */
   runNow: () => Promise<void>;
   /** Runs after `delayMs`, unless a run or a retry is already scheduled. */

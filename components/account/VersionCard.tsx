@@ -50,6 +50,7 @@ export function VersionCard({
   const { t, format } = useLocalizer();
   const today = useToday();
   const { updatedAt, deleted } = conflict[side];
+  const isFromThisDevice = side === 'local' || conflict.server.isUnsent;
 
   return (
     <Touchable
@@ -67,7 +68,7 @@ export function VersionCard({
         />
         <View className="flex-1">
           <AppText variant="strong">
-            {t(side === 'local' ? 'account.thisPhone' : 'account.otherPhone')}
+            {t(isFromThisDevice ? 'account.thisPhone' : 'account.otherPhone')}
           </AppText>
           <AppText variant="caption">{format.relativeDateTime(new Date(updatedAt), today)}</AppText>
         </View>

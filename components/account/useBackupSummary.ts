@@ -7,7 +7,6 @@ import { type BackupState, getBackupState } from '@/sync/backupState';
 import { countUnsyncedRecords, type UnsyncedCounts } from '@/sync/status';
 
 export interface BackupSummary {
-  state: BackupState;
   icon: IconName;
   tone: StatusTone;
   title: string;
@@ -47,7 +46,6 @@ export function useBackupSummary(): BackupSummary | null {
   const isWaitingOffline = state === 'offline' && counts.pendingCount > 0;
   return {
     ...APPEARANCES[state],
-    state,
     title: t(isWaitingOffline ? 'account.states.offline.waitingTitle' : `account.states.${state}.title`, {
       pendingTotal,
     }),

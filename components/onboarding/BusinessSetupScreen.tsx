@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { z } from 'zod';
 
+import { AppText } from '@/components/common/AppText';
 import { FormScreen } from '@/components/common/form/FormScreen';
+import { TextField } from '@/components/common/form/TextField';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
-import { TextField } from '@/components/common/form/TextField';
 import { Illustration } from '@/components/common/Illustration';
 import type { ScreenProps } from '@/components/common/navigation';
 import { UpiIdField } from '@/components/settings/UpiIdField';

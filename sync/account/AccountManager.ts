@@ -32,7 +32,7 @@ import { startSyncEngine, type SyncEngine, type SyncServices } from '@/sync/engi
 import { startPhotoSync } from '@/sync/photos/photoSync';
 import { INITIAL_SYNC_STATUS, type SyncStatus } from '@/sync/status';
 
-export type AccountServices = LedgerFileServices &
+type AccountServices = LedgerFileServices &
   SyncServices &
   Pick<Services, 'device' | 'notifier' | 'photos' | 'secureStorage'>;
 
@@ -40,7 +40,7 @@ export type AccountServices = LedgerFileServices &
 export type SignInState =
   { status: 'signedOut'; phone: null } | { status: 'signedIn' | 'expired'; phone: string };
 
-export interface AccountListeners {
+interface AccountListeners {
   onFileChange: (file: LedgerFile) => void;
   onSignInChange: (state: SignInState) => void;
   onSyncStatusChange: (status: SyncStatus) => void;

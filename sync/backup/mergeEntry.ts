@@ -1,9 +1,9 @@
 import { DEFAULT_TIMESTAMP, isUntouchedDefault } from '@/db/defaults';
 import type { Ledger } from '@/db/ledger';
-import { parsePayload } from '@/db/payloads';
-import { getTimestampAfter } from '@/db/records';
+import { convertToSyncRecord } from '@/db/syncRecords';
 import type { EntityType, LedgerRecord } from '@/domain/entities';
 import type { BackupEntry } from '@/sync/backup/parseBackup';
+import { fillBlankFields, getSupersedingTimestamp, hasSameContent } from '@/sync/recordContent';
 
 type AnyRecord = LedgerRecord<EntityType>;
 
@@ -12,10 +12,6 @@ export interface MergePolicy {
   isOtherOwner: boolean;
   /** The ledger was started without the backup's history, so its profile is only what onboarding asked for. */
   isFreshLedger: boolean;
-}
-
-function serializeContent(entityType: EntityType, record: AnyRecord): string {
-  return JSON.stringify([record.deleted, parsePayload(entityType, record)]);
 }
 
 function chooseRecord(
@@ -27,12 +23,10 @@ function chooseRecord(
   if (stored.syncState === 'conflict' || stored.syncState === 'rejected') return stored;
   if (isUntouchedDefault(stored)) return record;
   if (entityType === 'profile' && policy.isFreshLedger) {
-    const filledFields = Object.entries(record).filter(([, value]) => value !== null);
-    const updatedAt = getTimestampAfter(
-      ledger,
-      Math.max(Date.parse(stored.updatedAt), Date.parse(record.updatedAt)),
-    );
-    return { ...stored, ...Object.fromEntries(filledFields), updatedAt };
+    return {
+      ...fillBlankFields(record, stored),
+      updatedAt: getSupersedingTimestamp(ledger, [stored, record]),
+    };
   }
   // The profile and the built-in implements have the same ids in every ledger. Another owner's must not replace ours.
   if (policy.isOtherOwner && stored.createdAt === DEFAULT_TIMESTAMP) return stored;
@@ -48,7 +42,8 @@ export function mergeEntry(
 ): AnyRecord | null {
   const { entityType } = entry;
   const chosen = chooseRecord(ledger, entry, stored, policy);
-  if (chosen === stored || serializeContent(entityType, chosen) === serializeContent(entityType, stored))
-    return null;
-  return { ...chosen, syncState: 'pending', version: stored.version };
+  const isUnchanged =
+    chosen === stored ||
+    hasSameContent(convertToSyncRecord(entityType, chosen), convertToSyncRecord(entityType, stored));
+  return isUnchanged ? null : { ...chosen, syncState: 'pending', version: stored.version };
 }

@@ -9,7 +9,7 @@ import { BACKUP_FORMAT } from '@/sync/backup/createBackup';
 
 export const MAX_BACKUP_MEGABYTES = 150;
 
-export type BackupRejection = 'notBackup' | 'damaged' | 'newerFormat';
+type BackupRejection = 'notBackup' | 'damaged' | 'newerFormat';
 
 export class InvalidBackupError extends Error {
   override name = 'InvalidBackupError';

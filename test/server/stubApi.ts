@@ -7,7 +7,7 @@ import type { ApiSchemas } from '@/api/client';
 
 export const STUB_OWNER = { ownerId: '7d0e5c1a-52b4-4d7e-9a3c-1f6b8e2d4c90', phone: '+919876543210' };
 
-export interface StubRequest {
+interface StubRequest {
   path: string;
   query: Record<string, string>;
   headers: IncomingHttpHeaders;

@@ -3,7 +3,7 @@ import { AxiosError, type AxiosResponse, getAdapter, type InternalAxiosRequestCo
 import type { ApiClient } from '@/api/client';
 import type { Random } from '@/dev/demo/random';
 
-export const FAULTS = [
+const FAULTS = [
   'droppedRequest',
   'droppedResponse',
   'lateRequest',
@@ -12,7 +12,7 @@ export const FAULTS = [
   'serverError',
   'unauthorized',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 const FAULT_PROBABILITY = 0.4;
 

@@ -1,6 +1,6 @@
 import type { RecordDescription } from '@/components/account/records/describeRecord';
 
-export interface ComparedField {
+interface ComparedField {
   key: string;
   label: string;
   /** `null` where that version leaves the field blank. */

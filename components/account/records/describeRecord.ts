@@ -16,7 +16,7 @@ import type { EntityType } from '@/domain/entities';
 import type { Localizer } from '@/i18n/localizer';
 
 /** A `SyncRecord`, or an entity type with a stored row as `payload`. */
-export interface DescribableRecord {
+interface DescribableRecord {
   entityType: EntityType;
   payload: object;
 }
