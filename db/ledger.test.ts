@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { openLedger } from '@/db/ledger';
+import { openLedger, runWithoutFsync } from '@/db/ledger';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { getProfile, updateProfile } from '@/db/repositories/profile';
 import { farmImplements } from '@/db/schema';
@@ -38,4 +38,13 @@ it('keeps records and balances after the file is closed', () => {
   reopenedLedger.close();
 
   expect(farmer?.balancePaise).toBe(240_000);
+});
+
+it('makes commits durable again after runWithoutFsync throws', () => {
+  const SYNCHRONOUS_FULL = 2;
+  const ledger = createTestLedger();
+
+  expect(() => runWithoutFsync(ledger, () => addSession(ledger, { date: 'invalid' }))).toThrow();
+
+  expect(ledger.database.get('pragma synchronous')).toEqual({ synchronous: SYNCHRONOUS_FULL });
 });

@@ -6,6 +6,7 @@ import { pinBaseVersions } from '@/db/pinnedVersions';
 import { findRecord, updateRecord } from '@/db/records';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { resetRecordVersions } from '@/db/repositories/syncQueue';
+import { BATCH_SIZE } from '@/domain/batches';
 import type { Farmer } from '@/domain/entities';
 import { findConflict, storeConflict } from '@/sync/conflicts';
 import { readPendingBatches } from '@/sync/pendingBatches';
@@ -193,6 +194,16 @@ describe('pullChanges', () => {
     await expect(runPull()).rejects.toMatchObject({ code: 'unreachable' });
 
     expect(findFarmerBalance(ledger, farmer.id)?.balancePaise).toBe(240_000);
+  });
+
+  it('stores no cursor when the last batch of a page fails', async () => {
+    const records = Array(BATCH_SIZE).fill(buildServerRecord('farmer', farmer));
+    const unknownRecord = { ...buildServerRecord('farmer', farmer), entityType: 'invoice' };
+    api.setResponse('/sync/pull', () => ({ json: buildPulledPage([...records, unknownRecord]) }));
+
+    await expect(runPull()).rejects.toMatchObject({ code: 'upgrade_required' });
+
+    expect(getLocalValue(ledger, SYNC_CURSOR)).toBeNull();
   });
 
   it('updates the balances at the next start when the app was closed between pages', () => {

@@ -1,7 +1,7 @@
 import type { ApiSchemas } from '@/api/client';
 import { pullRecords } from '@/api/sync';
 import { hasQueuedAggregates, refreshQueuedAggregates } from '@/db/caches/aggregates';
-import type { Ledger } from '@/db/ledger';
+import { type Ledger, runWithoutFsync } from '@/db/ledger';
 import { getLocalValue, setLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { trackReplacedVersion } from '@/db/pinnedVersions';
 import { findStoredRecords, runWrite, upsertRecords } from '@/db/records';
@@ -60,6 +60,11 @@ function applyServerRecords(
   upsertRecords(ledger, entityType, replacements);
 }
 
+/** A power loss can undo such a write, together with its cursor or its queued aggregates, so it is repeated. */
+function runDownloadWrite(ledger: Ledger, callback: () => void): void {
+  runWithoutFsync(ledger, () => runWrite(ledger, callback, 'remote'));
+}
+
 /** A page, or a part of one. Only the last part has the cursor: storing the others again changes nothing. */
 type PulledPage = Omit<ApiSchemas['PullResponse'], 'nextCursor'> & { nextCursor?: string };
 
@@ -80,7 +85,7 @@ export function applyPulledPage(ledger: Ledger, page: PulledPage): void {
 
   // A write makes every screen reload, which an empty page does not warrant.
   if (page.records.length > 0) {
-    runWrite(ledger, applyPage, 'remote');
+    runDownloadWrite(ledger, applyPage);
   }
 }
 
@@ -117,7 +122,7 @@ async function downloadPages(
 async function refreshDeferredAggregates(ledger: Ledger): Promise<void> {
   while (hasQueuedAggregates(ledger.database)) {
     await yieldToEventLoop();
-    runWrite(ledger, () => refreshQueuedAggregates(ledger.database), 'remote');
+    runDownloadWrite(ledger, () => refreshQueuedAggregates(ledger.database));
   }
 }
 
