@@ -16,8 +16,8 @@ beforeEach(() => {
   farmerId = addFarmer(ledger, { name: 'रमेश', village: 'Wadgaon', phone: '+919876543210' }).id;
 });
 
-const exportText = (kind: SheetKind, { range = null, localizer = getLocalizer('en') } = {}) =>
-  exportLedgerCsv(ledger, { kind, range }, localizer);
+const exportText = async (kind: SheetKind, { range = null, localizer = getLocalizer('en') } = {}) =>
+  (await exportLedgerCsv(ledger, { kind, range }, localizer))?.join('') ?? null;
 const exportDataLines = async (...parameters: Parameters<typeof exportText>) =>
   (await exportText(...parameters)).split('\r\n').slice(1, -1);
 

@@ -28,13 +28,13 @@ function serializeRows(rows: SheetRow[], language: Language): string {
   return Papa.unparse(rows, { delimiter, newline: LINE_END, escapeFormulae: FORMULA_PREFIX }) + LINE_END;
 }
 
-/** Returns the CSV text of one sheet, or `null` if it has no rows. */
+/** Returns the CSV text of one sheet in chunks, or `null` if it has no rows. */
 export async function exportLedgerCsv(
   ledger: Ledger,
   { kind, range }: CsvExportRequest,
   localizer: Localizer,
   onProgress?: ProgressListener,
-): Promise<string | null> {
+): Promise<string[] | null> {
   const { headings, loadRows } = buildSheets(localizer)[kind];
   const chunks = [BYTE_ORDER_MARK, serializeRows([headings], localizer.language)];
   let rowCount = 0;
@@ -47,5 +47,5 @@ export async function exportLedgerCsv(
     cursor = nextCursor;
     onProgress?.({ completedCount: rowCount, totalCount: null });
   } while (cursor !== null);
-  return rowCount === 0 ? null : chunks.join('');
+  return rowCount === 0 ? null : chunks;
 }

@@ -11,10 +11,15 @@ import { listPendingPhotos } from '@/db/repositories/photos';
 import { toBusinessDate } from '@/domain/dates';
 import { ENTITY_TYPES } from '@/domain/entities';
 import { getOwner } from '@/sync/account/ownership';
-import { createBackup } from '@/sync/backup/createBackup';
 import { loadPhotoUri } from '@/sync/photos/transferPhoto';
 import { countUnsyncedRecords } from '@/sync/status';
-import { FARMER_CSV, importCsvText, listBalances, restoreBackupText } from '@/test/backupHelpers';
+import {
+  createBackupText,
+  FARMER_CSV,
+  importCsvText,
+  listBalances,
+  restoreBackupText,
+} from '@/test/backupHelpers';
 import { addFuelFill, addPayment } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import { createHeadlessServices } from '@/test/fakes/createHeadlessServices';
@@ -84,7 +89,7 @@ describe('a backup file', () => {
   it('makes no conflict when the phone that restored it signs in', async () => {
     for (const entityType of ENTITY_TYPES) addRecordOfType(firstDevice.ledger, entityType);
     await firstDevice.manager.syncNow();
-    await restoreBackupText(secondDevice.ledger, await createBackup(firstDevice.ledger));
+    await restoreBackupText(secondDevice.ledger, await createBackupText(firstDevice.ledger));
 
     await secondDevice.signIn(phone);
 

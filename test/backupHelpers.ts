@@ -3,6 +3,7 @@ import { UNLIMITED } from '@/db/page';
 import { listFarmerBalances } from '@/db/repositories/farmerBalances';
 import { importFarmers, planFarmerImport } from '@/db/repositories/farmerImport';
 import { parseFarmerCsv } from '@/documents/farmerCsv';
+import { createBackup } from '@/sync/backup/createBackup';
 import { parseBackup } from '@/sync/backup/parseBackup';
 import { planRestore, restoreBackup } from '@/sync/backup/restoreBackup';
 
@@ -14,6 +15,10 @@ Anil More,,,
 
 export async function importCsvText(ledger: Ledger, text = FARMER_CSV) {
   return importFarmers(ledger, await planFarmerImport(ledger, parseFarmerCsv(text, 'en').farmers));
+}
+
+export async function createBackupText(ledger: Ledger) {
+  return (await createBackup(ledger)).join('');
 }
 
 export async function restoreBackupText(ledger: Ledger, text: string) {

@@ -15,6 +15,7 @@ const DERIVED_TABLES = [
   schema.driverBalances,
   schema.entryLinks,
   schema.farmerBalances,
+  schema.contractStatuses,
   schema.farmerNameKeys,
   schema.farmerSearchKeys,
   schema.fuelFillPositions,

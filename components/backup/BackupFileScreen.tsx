@@ -34,7 +34,7 @@ export function BackupFileScreen({ navigation }: ScreenProps<'BackupFile'>): Rea
     const file = await files.writeCacheFile({
       name: `${BACKUP_FORMAT}-${toBusinessDate(startedAt)}.json`,
       mimeType: 'application/json',
-      text: await createBackup(ledger, await startPhase('writing')),
+      chunks: await createBackup(ledger, await startPhase('writing')),
     });
     await sharing.shareFile({ file, title: t('backup.file.title') });
     recordBackupFile(ledger, startedAt.toISOString());

@@ -45,12 +45,12 @@ export function CsvExportScreen(): ReactElement {
   }
 
   async function shareCsv(startPhase: StartPhase): Promise<void> {
-    const text = await exportLedgerCsv(ledger, { kind, range }, localizer, await startPhase('writing'));
-    if (text === null) return showError(t('backup.export.empty'));
+    const chunks = await exportLedgerCsv(ledger, { kind, range }, localizer, await startPhase('writing'));
+    if (chunks === null) return showError(t('backup.export.empty'));
     const title = t(`backup.export.kinds.${kind}`);
     const name = `${title} ${range ? `${range.from} ${range.to}` : today}.csv`;
     await sharing.shareFile({
-      file: await files.writeCacheFile({ name, mimeType: 'text/csv', text }),
+      file: await files.writeCacheFile({ name, mimeType: 'text/csv', chunks }),
       title,
     });
   }

@@ -2,8 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecord, findRecord } from '@/db/records';
 import { updateProfile } from '@/db/repositories/profile';
-import { createBackup } from '@/sync/backup/createBackup';
-import { listBalances } from '@/test/backupHelpers';
+import { createBackupText, listBalances } from '@/test/backupHelpers';
 import { addPayment } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
@@ -68,7 +67,7 @@ describe('the restore screen', () => {
     const source = createTestLedger();
     updateProfile(source, { businessName });
     addPayment(source);
-    const text = alterText(await createBackup(source));
+    const text = alterText(await createBackupText(source));
     const app = await renderApp({
       seedLedger: (ledger) => updateProfile(ledger, { businessName: 'Patil Tractors' }),
     });

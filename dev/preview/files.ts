@@ -27,7 +27,7 @@ export const previewFiles: Files = {
   },
   readText: async (uri) => (await readBlob(uri)).text(),
   readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
-  writeCacheFile: async ({ name, mimeType, text }) => createTextFile(name, mimeType, text),
+  writeCacheFile: async ({ name, mimeType, chunks }) => createTextFile(name, mimeType, chunks.join('')),
 };
 
 export const previewPdf: Pdf = {

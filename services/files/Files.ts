@@ -15,6 +15,6 @@ export interface Files {
   /** Reads the file at `uri` as UTF-8. */
   readText: (uri: string) => Promise<string>;
   readBytes: (uri: string) => Promise<Uint8Array>;
-  /** Writes `text` as UTF-8 to the cache directory, replacing any file called `name`. */
-  writeCacheFile: (file: { name: string; mimeType: string; text: string }) => Promise<LocalFile>;
+  /** Writes the text of `chunks` as UTF-8 to the cache directory, replacing any file called `name`. */
+  writeCacheFile: (file: { name: string; mimeType: string; chunks: string[] }) => Promise<LocalFile>;
 }

@@ -1,8 +1,14 @@
 import { expoFiles } from '@/services/files/expoFiles';
 import { documentPickerModule } from '@/test/native/nativeModules';
 
-const writeCsv = (text: string) =>
-  expoFiles.writeCacheFile({ name: 'किसान.csv', mimeType: 'text/csv', text });
+const writeCsv = (...chunks: string[]) =>
+  expoFiles.writeCacheFile({ name: 'किसान.csv', mimeType: 'text/csv', chunks });
+
+test('a cache file holds its chunks in order', async () => {
+  const { uri } = await writeCsv('रमेश,', 'Sunil');
+
+  expect(await expoFiles.readText(uri)).toBe('रमेश,Sunil');
+});
 
 test('a cache file replaces an earlier file of the same name', async () => {
   await writeCsv('a longer first version');

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { sanitizeFileName } from '@/services/files/fileName';
 import type { Files } from '@/services/files/Files';
 
@@ -20,11 +21,14 @@ export const expoFiles: Files = {
   },
   readText: (uri) => new File(uri).text(),
   readBytes: (uri) => new File(uri).bytes(),
-  writeCacheFile: async ({ name, mimeType, text }) => {
+  writeCacheFile: async ({ name, mimeType, chunks }) => {
     const fileName = sanitizeFileName(name);
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    file.write(text);
+    for (const chunk of chunks) {
+      file.write(chunk, { append: true });
+      await yieldToEventLoop();
+    }
     return { uri: file.uri, name: fileName, mimeType };
   },
 };

@@ -1,8 +1,7 @@
 import { upsertRecords } from '@/db/records';
 import type { Farmer } from '@/domain/entities';
 import { isBackupOverdue, recordBackupFile } from '@/sync/backup/backupAge';
-import { createBackup } from '@/sync/backup/createBackup';
-import { restoreBackupText } from '@/test/backupHelpers';
+import { createBackupText, restoreBackupText } from '@/test/backupHelpers';
 import { addFarmer } from '@/test/builders';
 import { createTestLedger, type TestLedger } from '@/test/createTestLedger';
 
@@ -41,7 +40,7 @@ describe('isBackupOverdue', () => {
   it('is false on a new phone that restored a file', async () => {
     const newLedger = createTestLedger({ now: '2026-09-01' });
 
-    await restoreBackupText(newLedger, await createBackup(ledger));
+    await restoreBackupText(newLedger, await createBackupText(ledger));
 
     expect(isBackupOverdue(newLedger)).toBe(false);
   });

@@ -9,8 +9,8 @@ import { ENTITY_TYPES } from '@/domain/entities';
 
 export const BACKUP_FORMAT = 'halbahi-backup';
 
-/** Returns the JSON text of a `BackupFile`. Records are serialized batch by batch, one per line. */
-export async function createBackup(ledger: Ledger, onProgress?: ProgressListener): Promise<string> {
+/** Returns the JSON text of a `BackupFile`, one record per line, in chunks: joining them would block the thread. */
+export async function createBackup(ledger: Ledger, onProgress?: ProgressListener): Promise<string[]> {
   const header: Omit<ApiSchemas['BackupFile'], 'records'> = {
     format: BACKUP_FORMAT,
     formatVersion: FORMAT_VERSION,
@@ -18,13 +18,15 @@ export async function createBackup(ledger: Ledger, onProgress?: ProgressListener
     ownerId: getLocalValue(ledger, OWNER_ID),
   };
   const totalCount = countWrittenRecords(ledger);
-  const recordLines: string[] = [];
+  const chunks = [`{${JSON.stringify(header).slice(1, -1)},"records":[`];
+  let completedCount = 0;
   for (const entityType of ENTITY_TYPES) {
     await scanRecords(ledger, entityType, (records) => {
-      recordLines.push(...records.map((record) => JSON.stringify(convertToSyncRecord(entityType, record))));
-      onProgress?.({ completedCount: recordLines.length, totalCount });
+      const lines = records.map((record) => JSON.stringify(convertToSyncRecord(entityType, record)));
+      chunks.push(`${completedCount > 0 ? ',' : ''}\n${lines.join(',\n')}`);
+      completedCount += records.length;
+      onProgress?.({ completedCount, totalCount });
     });
   }
-  const headerMembers = JSON.stringify(header).slice(1, -1);
-  return `{${headerMembers},"records":[\n${recordLines.join(',\n')}\n]}\n`;
+  return [...chunks, '\n]}\n'];
 }

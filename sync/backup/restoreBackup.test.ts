@@ -12,10 +12,9 @@ import { ALL_TIME } from '@/domain/aging';
 import { BATCH_SIZE } from '@/domain/batches';
 import { deriveImplementId } from '@/domain/ids';
 import { assignOwner } from '@/sync/account/ownership';
-import { createBackup } from '@/sync/backup/createBackup';
 import { parseBackup } from '@/sync/backup/parseBackup';
 import { planRestore, restoreBackup } from '@/sync/backup/restoreBackup';
-import { importCsvText, listBalances, restoreBackupText } from '@/test/backupHelpers';
+import { createBackupText, importCsvText, listBalances, restoreBackupText } from '@/test/backupHelpers';
 import { addFarmer, addPayment } from '@/test/builders';
 import { createTestLedger, type TestLedger } from '@/test/createTestLedger';
 import { buildContentKey, listAllRecords } from '@/test/ledgerContent';
@@ -29,7 +28,7 @@ beforeEach(() => {
   target = createTestLedger({ now: '2026-07-01' });
 });
 
-const restoreSource = async () => restoreBackupText(target, await createBackup(source));
+const restoreSource = async () => restoreBackupText(target, await createBackupText(source));
 
 function readLedgerState(ledger: Ledger) {
   return {
@@ -52,7 +51,7 @@ describe('restoring a backup', () => {
       for (const action of actions) user[action](original);
       addPayment(original, { farmerId: listBalances(original)[0]?.id ?? addFarmer(original).id });
 
-      await restoreBackupText(restored, await createBackup(original));
+      await restoreBackupText(restored, await createBackupText(original));
 
       expect(readLedgerState(restored)).toEqual(readLedgerState(original));
     });
@@ -100,7 +99,7 @@ describe('restoring a backup', () => {
     const { id } = addPayment(source);
     await restoreSource();
     updateRecord(source, 'payment', id, { amountPaise: 700 });
-    const plan = await planRestore(target, await parseBackup(await createBackup(source)));
+    const plan = await planRestore(target, await parseBackup(await createBackupText(source)));
     updateRecord(target, 'payment', id, { amountPaise: 900 });
 
     restoreBackup(target, plan);
@@ -133,7 +132,7 @@ describe('restoring a backup', () => {
   it('keeps a newer profile in the ledger that the file came from', async () => {
     addFarmer(source);
     updateProfile(source, { upiId: 'old@ybl' });
-    const text = await createBackup(source);
+    const text = await createBackupText(source);
     updateProfile(source, { upiId: 'new@ybl' });
 
     await restoreBackupText(source, text);
@@ -162,7 +161,7 @@ describe('restoring a backup', () => {
 
   it('accepts a file that an editor reformatted', async () => {
     addPayment(source);
-    const text = `\ufeff${JSON.stringify(JSON.parse(await createBackup(source)), null, 2).replaceAll('\n', '\r\n')}`;
+    const text = `\ufeff${JSON.stringify(JSON.parse(await createBackupText(source)), null, 2).replaceAll('\n', '\r\n')}`;
 
     expect(await restoreBackupText(target, text)).toMatchObject({ addedCount: 2 });
   });
@@ -178,7 +177,7 @@ describe('restoring a backup', () => {
   ])('rejects %s and changes nothing', async (_, alterText, reason) => {
     addPayment(source);
 
-    await expect(restoreBackupText(target, alterText(await createBackup(source)))).rejects.toMatchObject({
+    await expect(restoreBackupText(target, alterText(await createBackupText(source)))).rejects.toMatchObject({
       reason,
     });
     expect(listBalances(target)).toEqual([]);

@@ -22,8 +22,8 @@ export function createFakeFiles() {
     pickDocument: async () => nextDocument,
     readText: async (uri: string) => getContent(uri).toString('utf8'),
     readBytes: async (uri: string) => new Uint8Array(getContent(uri)),
-    writeCacheFile: async (file: { name: string; mimeType: string; text: string }) =>
-      storeFile(file.name, file.mimeType, file.text),
+    writeCacheFile: async (file: { name: string; mimeType: string; chunks: string[] }) =>
+      storeFile(file.name, file.mimeType, file.chunks.join('')),
     /** Sets the file that the picker returns. Until then, the picker is cancelled. */
     setNextDocument: (name: string, mimeType: string, content: string | Uint8Array) => {
       nextDocument = { ...storeFile(name, mimeType, content), sizeBytes: Buffer.byteLength(content) };

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 
 import { DiskFullError } from '@/db/errors';
-import { createBackup } from '@/sync/backup/createBackup';
 import { addExpense } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import {
@@ -10,7 +9,7 @@ import {
   listRecordIds,
   setUpFaultTest,
 } from '@/test/faults/setUpFaultTest';
-import { restoreBackupText } from '@/test/backupHelpers';
+import { createBackupText, restoreBackupText } from '@/test/backupHelpers';
 import type { TestDevice } from '@/test/server/testDevice';
 
 const { openOwnerDevice, pushManyRecords, expectRecovery } = setUpFaultTest();
@@ -51,7 +50,7 @@ describe('a disk that fills', () => {
 
   it('in a restore changes nothing, and the restore succeeds once there is space', async () => {
     const source = addManyRecords(createTestLedger());
-    const backupText = await createBackup(source);
+    const backupText = await createBackupText(source);
     const earlierIds = listRecordIds(device.ledger);
     const expectedIds = listRecordIds(device.ledger, source);
 

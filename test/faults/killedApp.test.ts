@@ -2,7 +2,6 @@ import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { loadCredentials } from '@/sync/account/credentials';
-import { createBackup } from '@/sync/backup/createBackup';
 import { addPayment } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import type { AppProcessOptions } from '@/test/faults/appProcess';
@@ -12,7 +11,7 @@ import {
   listRecordIds,
   setUpFaultTest,
 } from '@/test/faults/setUpFaultTest';
-import { restoreBackupText } from '@/test/backupHelpers';
+import { createBackupText, restoreBackupText } from '@/test/backupHelpers';
 import type { TestDevice } from '@/test/server/testDevice';
 import { createTemporaryDirectory } from '@/test/temporaryDirectory';
 
@@ -76,7 +75,7 @@ describe('an app that is killed', () => {
 
   it('in a restore holds none of the backup, and can restore it again', async () => {
     const source = addManyRecords(createTestLedger());
-    const backupText = await createBackup(source);
+    const backupText = await createBackupText(source);
 
     await killAndRestartApp({
       action: 'restore',
