@@ -46,18 +46,6 @@ func (bill FuelBill) ListUnconfirmedFields(confirmed FuelBill) []string {
 	return appendIfUnconfirmed(names, "date", bill.Date, confirmed.Date)
 }
 
-// ListUnconfirmedFields returns the JSON names of the stated fields that differ in confirmed.
-func (session Session) ListUnconfirmedFields(confirmed Session) []string {
-	names := appendIfUnconfirmed([]string{}, "farmerName", session.FarmerName, confirmed.FarmerName)
-	names = appendIfUnconfirmed(names, "implementKind", session.ImplementKind, confirmed.ImplementKind)
-	names = appendIfUnconfirmed(names, "unit", session.Unit, confirmed.Unit)
-	names = appendIfUnconfirmed(names, "quantity", session.Quantity, confirmed.Quantity)
-	names = appendIfUnconfirmed(names, "durationMinutes", session.DurationMinutes, confirmed.DurationMinutes)
-	names = appendIfUnconfirmed(names, "ratePaise", session.RatePaise, confirmed.RatePaise)
-	names = appendIfUnconfirmed(names, "totalPaise", session.TotalPaise, confirmed.TotalPaise)
-	return appendIfUnconfirmed(names, "date", session.Date, confirmed.Date)
-}
-
 func appendIfUnconfirmed[Value comparable](names []string, name string, value, confirmedValue Value) []string {
 	var zero Value
 	if value == zero || value == confirmedValue {

@@ -74,3 +74,15 @@ func (session Session) IsComplete() bool {
 func (session Session) CountFields() int {
 	return len(session.ListUnconfirmedFields(Session{}))
 }
+
+// ListUnconfirmedFields returns the JSON names of the stated fields that differ in confirmed.
+func (session Session) ListUnconfirmedFields(confirmed Session) []string {
+	names := appendIfUnconfirmed([]string{}, "farmerName", session.FarmerName, confirmed.FarmerName)
+	names = appendIfUnconfirmed(names, "implementKind", session.ImplementKind, confirmed.ImplementKind)
+	names = appendIfUnconfirmed(names, "unit", session.Unit, confirmed.Unit)
+	names = appendIfUnconfirmed(names, "quantity", session.Quantity, confirmed.Quantity)
+	names = appendIfUnconfirmed(names, "durationMinutes", session.DurationMinutes, confirmed.DurationMinutes)
+	names = appendIfUnconfirmed(names, "ratePaise", session.RatePaise, confirmed.RatePaise)
+	names = appendIfUnconfirmed(names, "totalPaise", session.TotalPaise, confirmed.TotalPaise)
+	return appendIfUnconfirmed(names, "date", session.Date, confirmed.Date)
+}

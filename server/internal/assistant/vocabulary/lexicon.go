@@ -47,6 +47,7 @@ func (lexicon *Lexicon) lookUpWord(word string) []Entry {
 	}{
 		{exactKeys, lexicon.exact.findWord},
 		{exactKeys, lexicon.exact.findCompound},
+		{exactKeys, lexicon.findInflectedNamePart},
 		{phoneticKeys, lexicon.phonetic.findWord},
 		{phoneticKeys, lexicon.phonetic.findCompound},
 		{foldedKeys, lexicon.findFolded},

@@ -63,6 +63,19 @@ func (lexicon *Lexicon) StripHonorific(name string) (string, bool) {
 	return rewriteEnding(name, lexicon.nameRules.honorifics)
 }
 
+// findInflectedNamePart recognises an honorific or a listed name with a case suffix, such as "ताईंचे".
+// Their stems are often too short for findInflected.
+func (lexicon *Lexicon) findInflectedNamePart(word string) []Entry {
+	stem, hasSuffix := lexicon.StripNameSuffix(word)
+	if !hasSuffix {
+		return nil
+	}
+	if entry, isListed := lexicon.findListedWord(stem); isListed && (entry.Kind == Honorific || entry.Kind == Unknown) {
+		return []Entry{entry}
+	}
+	return nil
+}
+
 func rewriteEnding(name string, rules []rewriteRule) (string, bool) {
 	for _, rule := range rules {
 		stem, hasEnding := strings.CutSuffix(name, rule.pattern)

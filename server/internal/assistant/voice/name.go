@@ -95,7 +95,9 @@ func (terms sentence) scoreNameCandidate(candidate nameCandidate, hasSuffix bool
 	if hasSuffix || next.hasKind(vocabulary.Postposition, vocabulary.Honorific) || previous.hasKind(vocabulary.Preposition, vocabulary.Honorific) {
 		score += scoreCaseMarker
 	}
-	if !slices.ContainsFunc(terms[:candidate.start], func(earlier *term) bool { return !earlier.hasKind(vocabulary.Day, vocabulary.Filler) }) {
+	isFirstWord := !slices.ContainsFunc(terms[:candidate.start], func(earlier *term) bool { return !earlier.hasKind(vocabulary.Day, vocabulary.Filler) })
+	precedesCapitalizedName := terms[candidate.start].startsWith(unicode.IsLower) && terms.hasLaterCapitalizedName(candidate)
+	if isFirstWord && !precedesCapitalizedName {
 		score += scoreFirstWord
 	}
 	// The first word is capitalised whatever it is.

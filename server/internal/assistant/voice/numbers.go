@@ -135,7 +135,7 @@ func (reader *numberReader) readCoefficient() (decimal.Decimal, bool) {
 	return reader.readInteger() + first.Value, true
 }
 
-// readInteger reads one number and joins "twenty five", "treinta y cinco" and "eight fifty" (850).
+// readInteger reads one number and joins "twenty five", "treinta y cinco" and "four twenty five" (425).
 func (reader *numberReader) readInteger() decimal.Decimal {
 	first := reader.peekToken(0)
 	reader.index++
@@ -148,9 +148,9 @@ func (reader *numberReader) readInteger() decimal.Decimal {
 		reader.index += tokenCount
 		return first.Value + next.Value
 	}
-	if first.Value >= decimal.One && first.Value < twenty && next.Value == fifty && tokenCount == 1 {
-		reader.index++
-		return first.Value*100 + fifty
+	omitsHundred := first.Value < twenty && first.Value%decimal.One == 0 && next.Value >= twenty && next.Value < hundred
+	if omitsHundred && tokenCount == 1 && reader.peekToken(1).Kind != vocabulary.Multiplier {
+		return first.Value*100 + reader.readInteger()
 	}
 	return first.Value
 }

@@ -46,6 +46,10 @@ func (parser *Parser) ParseVoice(_ context.Context, request assistant.VoiceReque
 	terms.markCurrencyAmounts()
 	terms.extractMeasure(&session)
 	terms.extractPrices(&session)
+	// Several languages have one word for "in total" and "as a lump sum".
+	if session.TotalPaise > 0 && session.RatePaise == 0 && session.Unit == "" && session.Quantity == "" {
+		session.Unit = assistant.UnitFixed
+	}
 	session.FarmerName = terms.findFarmerName(lexicon)
 	return session, nil
 }

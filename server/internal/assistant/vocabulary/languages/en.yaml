@@ -5,6 +5,7 @@ counting:
   - zero/jiro, one/van, two/tu, three, four/fore, five/faiv, six/siks, seven/sevan, eight/eit, nine/nain
   - ten, eleven/ilevan, twelve/tvelv, thirteen/thartin, fourteen/fortin, fifteen, sixteen/sikstin, seventeen/sevantin, eighteen/etin, nineteen/naintin
 numbers:
+  2: couple of
   0.25: ¼, 1/4, quarter, quarter of an, quarter of a
   0.5: ½, 1/2, half, half a, half an, haaf
   0.75: ¾, 3/4, three quarters, three quarter, three fourth, three fourths, three quarters of an
@@ -41,8 +42,8 @@ tasks:
   plough: ploughing, ploughed, plowing, plowed
   cultivator: cultivating, cultivated, cultivation
   laser_leveler: levelling, leveling, levelled, leveled, levaling, level, leval
-  harvester: harvesting, harvested, harvest
-  trolley: transport, haulage, hauled, hauling, carting
+  harvester: harvesting, harvested, harvest, reaped, reaping
+  trolley: transport, haulage, hauled, hauling, carting, transported, transporting, carted
 units:
   acre: acre, acres, ac, acer, acers, aker, ekar, ekars, ekad, ekkar
   hour: hour, hours, hr, hrs, avar, avars, hourly
@@ -54,7 +55,7 @@ units:
   kanal: kanal, kanals, canal, canals
   quintal: quintal, quintals, qtl, kvintal, kuintal, kuntal
   bale: bale, bales, bail, bails, bel, bels, bundle, bundles, bandal
-  fixed: fixed, fix, fiks, fiksd, lump sum, lumpsum, lamsam, flat, fixed price, fixed rate
+  fixed: fixed, fix, fiks, fiksd, lump sum, lumpsum, lamsam, flat, fixed price, fixed rate, contract, package
 words:
   decimalPoint: point, paint, payint, dot
   conjunction: and, end
@@ -64,14 +65,15 @@ words:
   currency: ₹, /-, rs, inr, rupee, rupees, rupis, bucks
   per: /, per, each, every, apiece
   rate: '@, at, rate, ret, rate of, at the rate of'
-  total: =, total, totally, totalling, altogether, in all, all together, overall, amount, amt, bill, whole job, comes to
+  total: =, total, totally, totalling, altogether, in all, all together, overall, amount, amt, bill, whole job, comes to, all in, all inclusive, for everything, entire job, whole field, the lot
   payment: advance, advans, edvans, paid, received, balance
   daysAgo: days ago, day ago, days back
   preposition: for, to, name, farmer, customer, party
   postposition: s
-  honorific: mr, mrs, shri, sri, smt, sir, ji, bhai, uncle, garu, sahab, saab, saheb
+  honorific: mr, mrs, shri, sri, smt, sir, ji, bhai, uncle, garu, sahab, saab, saheb, ms, dr, madam, aunty, sardar, akka, amma, bhau
   place: village
   otherName: driver, from, son of, near, operator, father
+  name: Kisan
   filler: >-
     i, we, he, she, they, it, me, my, our, his, her, him, their, the, this, that, of, on, in, with, by, is, was, were, are, has, have, had,
     did, done, doing, work, worked, job, field, fields, farm, land, plot, tractor, trektar, traktar, machine, mashin, ran, run, used, using,
@@ -80,7 +82,9 @@ words:
     wheat, paddy, rice, maize, soybean, cotton, sugarcane, cane, straw, hay, sand, soil, bricks, manure, mustard, crop, took, went, made,
     make, came, tilled, tilling, gave, got, drove, spent, start, started, save, book, place, house, hey, hello, well, like, so,
     carried, delivered, cut, will, should, pay, later, owes, account, date, implement, quantity, qty, area, time, duration, slip,
-    service, services, sign, signature, mobile, mob, phone, thanks, thank, you
+    service, services, sign, signature, mobile, mob, phone, thanks, thank, you,
+    kindly, sowing, tillage, fee, deal, agreed, groundnut, gram, millet, jowar, bajra, ragi, potato, onion, stubble, fodder, gravel, stones, mud, grain, market, sorry
+nameHonorifics: bhai
 keywords:
   suitability: suit, suits, suitable, size, fit, fits, match, pull, handle, hp, horsepower, implement, feet, overload, enough, attach, pair
   choice: which, best, right, buy, run, can

@@ -60,7 +60,7 @@ units:
   kanal: kanales, canales
   quintal: quintal, quintales
   bale: paca, pacas, fardo, fardos, bala, balas, alpaca, alpacas
-  fixed: precio fijo, fijo, precio cerrado, tanto alzado, destajo
+  fixed: precio fijo, fijo, precio cerrado, tanto alzado, destajo, suma global, monto global, tarifa fija, tarifa plana, precio único, pago único
 words:
   decimalPoint: coma, punto
   conjunction: y
@@ -68,18 +68,19 @@ words:
   currency: rupia, rupias, peso, pesos, euro, euros, $, €
   per: por, cada, la, el
   rate: tarifa, precio, a razón de
-  total: total, en total, por todo, todo, importe, suma
+  total: total, en total, por todo, todo, importe, suma, todo incluido, por el trabajo completo
   payment: anticipo, adelanto, pagó, pagado
   daysAgo: hace
   preposition: para, nombre, agricultor, cliente, donde
-  honorific: don, doña, señor, señora, sr, sra, tío, compadre
+  honorific: don, doña, señor, señora, sr, sra, tío, compadre, tía, comadre, señorita, vecino, vecina
   place: pueblo, aldea
   otherName: conductor, tractorista, hijo de
   filler: >-
     a, de, del, al, en, con, los, las, lo, le, les, se, me, mi, su, yo, que, es, son, fue, fueron, era, he, hemos, hice, hicimos, hizo, hecho, trabajo, trabajé, trabajamos, trabajó, trabajando, estuve, estuvimos,
     pasé, pasamos, pasada, usé, usamos, llevé, llevamos, di, dimos, eché, saqué, terminé, terminamos, cobré, cobro, cobrar, cobramos, cobrando, cóbrale, debe, sale, salió, quedó, anota, anotar, anótale, apunta, apúntale,
     registra, registrar, agrega, añade, pon, ponle, por favor, campo, finca, parcela, terreno, tierra, tierras, rancho, lote, tractor, máquina, trigo, maíz, arroz, caña, paja, arena, abono, cebada, grano,
-    mañana, tarde, noche, día, días, bueno, pues, oye, vale, eh, este, unos, unas, como, más, cuenta, servicio, fecha, cantidad, ver
+    mañana, tarde, noche, día, días, bueno, pues, oye, vale, eh, este, unos, unas, como, más, cuenta, servicio, fecha, cantidad, ver,
+    monto, sorgo, soja, soya, avena, frijol, alfalfa, heno, rastrojo, grava, leña, estiércol, ladrillos, huerta, potrero, chacra, milpa
 verbStems: trabaj, cobr, anot, apunt, registr, termin, llev, estuv, hicim, pasam, transport, acarre, realiz, utiliz, acab
 keywords:
   suitability: tamaño, apero, aperos, implemento, adecuado, adecuada, caballos, potencia, cv, tirar, jalar, arrastrar
