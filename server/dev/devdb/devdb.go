@@ -2,7 +2,6 @@
 package devdb
 
 import (
-	"cmp"
 	"context"
 	"crypto/rand"
 	"errors"
@@ -16,17 +15,28 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
-// LocalServerURL is the default PostgreSQL server, without a database name.
-const LocalServerURL = "postgres://postgres@127.0.0.1:5432/"
-
 const (
 	maintenanceDatabase = "postgres"
 	connectTimeout      = 10 * time.Second
 
+	invalidRoleCode       = "28000"
 	undefinedDatabaseCode = "3D000"
 	duplicateDatabaseCode = "42P04"
 	uniqueViolationCode   = "23505"
 )
+
+// ResolveURL returns the environment variable variableName or, if it is empty, the URL of database on the local server.
+// The role is postgres or, where that role does not exist (Homebrew), the operating system's user.
+func ResolveURL(ctx context.Context, variableName, database string) string {
+	if databaseURL := os.Getenv(variableName); databaseURL != "" {
+		return databaseURL
+	}
+	localURL := url.URL{Scheme: "postgres", User: url.User("postgres"), Host: "127.0.0.1:5432", RawQuery: "sslmode=disable"}
+	if err := executeStatement(ctx, replaceDatabase(localURL, maintenanceDatabase), "SELECT 1"); getErrorCode(err) == invalidRoleCode {
+		localURL.User = nil
+	}
+	return replaceDatabase(localURL, database)
+}
 
 // CreateIfMissing creates the database that databaseURL names, unless it exists.
 func CreateIfMissing(ctx context.Context, databaseURL string) error {
@@ -48,14 +58,14 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 
 // CreateTemporary creates an empty database on the server of TEST_DATABASE_URL.
 func CreateTemporary(ctx context.Context) (databaseURL string, dropDatabase func() error, err error) {
-	serverURL, err := parseURL(cmp.Or(os.Getenv("TEST_DATABASE_URL"), LocalServerURL+maintenanceDatabase))
+	serverURL, err := parseURL(ResolveURL(ctx, "TEST_DATABASE_URL", maintenanceDatabase))
 	if err != nil {
 		return "", nil, fmt.Errorf("TEST_DATABASE_URL: %w", err)
 	}
 	name := "halbahi_test_" + strings.ToLower(rand.Text())
 	databaseURL = replaceDatabase(*serverURL, name)
 	if err := CreateIfMissing(ctx, databaseURL); err != nil {
-		return "", nil, fmt.Errorf("start PostgreSQL or set TEST_DATABASE_URL: %w", err)
+		return "", nil, fmt.Errorf("start PostgreSQL, or set PGPASSWORD or TEST_DATABASE_URL: %w", err)
 	}
 	dropDatabase = func() error {
 		return executeStatement(context.WithoutCancel(ctx), serverURL.String(), "DROP DATABASE "+name+" WITH (FORCE)")

@@ -3,7 +3,6 @@
 package main
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"os"
@@ -25,11 +24,11 @@ func main() {
 }
 
 func run(ctx context.Context) error {
-	databaseURL := cmp.Or(os.Getenv("DATABASE_URL"), devdb.LocalServerURL+"halbahi_dev")
+	databaseURL := devdb.ResolveURL(ctx, "DATABASE_URL", "halbahi_dev")
 	if err := devdb.CreateIfMissing(ctx, databaseURL); err != nil {
 		// pgx reports each connection attempt on its own line.
 		lines := strings.Split(err.Error(), "\n")
-		return fmt.Errorf("cannot reach PostgreSQL; start it or set DATABASE_URL: %s", strings.TrimSpace(lines[len(lines)-1]))
+		return fmt.Errorf("cannot reach PostgreSQL; start it, or set PGPASSWORD or DATABASE_URL: %s", strings.TrimSpace(lines[len(lines)-1]))
 	}
 	store, err := postgres.Open(ctx, databaseURL, maxConnections)
 	if err != nil {

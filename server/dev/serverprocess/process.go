@@ -68,7 +68,7 @@ func (c *Cluster) IssueToken(ctx context.Context, phone string) (string, error) 
 func (c *Cluster) StartProcess(ctx context.Context) (*Process, error) {
 	command := exec.CommandContext(ctx, c.binaryPath)
 	command.Env = []string{
-		"PATH=" + os.Getenv("PATH"), "PORT=0", "METRICS_ADDRESS=127.0.0.1:0",
+		"PATH=" + os.Getenv("PATH"), "PGPASSWORD=" + os.Getenv("PGPASSWORD"), "PORT=0", "METRICS_ADDRESS=127.0.0.1:0",
 		"DATABASE_URL=" + c.databaseURL, "TOKEN_SECRET=" + c.tokenSecret, "SMS_TEMPLATE=" + auth.CodePlaceholder,
 		"KANNEL_URL=" + c.smsGateway.URL, "KANNEL_USERNAME=unused", "KANNEL_PASSWORD=unused", "KANNEL_SENDER_ID=unused",
 	}
@@ -90,6 +90,11 @@ func (c *Cluster) StartProcess(ctx context.Context) (*Process, error) {
 func (c *Cluster) Close() error {
 	c.smsGateway.Close()
 	return c.Store.Close()
+}
+
+// PID returns the operating system's id of the process.
+func (p *Process) PID() int {
+	return p.command.Process.Pid
 }
 
 // Stop sends signal and waits for the exit. It fails unless the exit status is 0.

@@ -101,14 +101,22 @@ func (c *Client) PullAllRecords() []api.ServerRecord {
 }
 
 func (c *Client) UploadPhoto(photoID, content string) Response {
+	return c.SendImage(http.MethodPut, "/photos/"+photoID, []byte(content), nil)
+}
+
+// SendImage sends a multipart form with content as its file "image".
+func (c *Client) SendImage(method, path string, content []byte, textFields map[string]string) Response {
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
+	for name, value := range textFields {
+		require.NoError(c.t, form.WriteField(name, value))
+	}
 	file, err := form.CreateFormFile("image", "photo.jpg")
 	require.NoError(c.t, err)
-	_, err = io.WriteString(file, content)
+	_, err = file.Write(content)
 	require.NoError(c.t, err)
 	require.NoError(c.t, form.Close())
-	return c.Send(http.MethodPut, "/photos/"+photoID, form.FormDataContentType(), &body)
+	return c.Send(method, path, form.FormDataContentType(), &body)
 }
 
 // OpenSocket returns a WebSocket whose reads fail after WaitTimeout.

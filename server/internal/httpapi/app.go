@@ -9,7 +9,6 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/compress"
-	"github.com/gofiber/fiber/v2/middleware/recover"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"halbahi/server/internal/ratelimit"
@@ -60,7 +59,7 @@ func NewApp(options Options, groups ...RouteGroup) *fiber.App {
 	app.Use(
 		discardUnreadBody,
 		observeRequests(options.Logger, options.Metrics),
-		recover.New(recover.Config{EnableStackTrace: true}),
+		recoverPanics(options.Logger),
 		compress.New(compress.Config{Level: compress.LevelBestSpeed}),
 		setPrivacyHeaders,
 	)

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"os"
 	"slices"
 	"strings"
 
@@ -34,6 +35,9 @@ func bufferBody(maxBytes int) fiber.Handler {
 			return c.Next()
 		}
 		body, err := io.ReadAll(io.LimitReader(request.BodyStream(), int64(maxBytes)+1))
+		if errors.Is(err, os.ErrDeadlineExceeded) {
+			return fiber.ErrRequestTimeout
+		}
 		if err != nil {
 			return NewFieldError("body", "transfer is incomplete")
 		}

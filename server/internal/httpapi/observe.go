@@ -3,10 +3,12 @@ package httpapi
 import (
 	"log/slog"
 	"net/http"
+	"runtime/debug"
 	"strconv"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
+	"github.com/gofiber/fiber/v2/middleware/recover"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promauto"
 )
@@ -40,4 +42,10 @@ func observeRequests(logger *slog.Logger, registerer prometheus.Registerer) fibe
 			slog.String("route", route.Path), slog.Int("status", status), slog.Duration("duration", duration), failure)
 		return err
 	}
+}
+
+// recoverPanics turns a panic into an error, and logs its stack as one entry.
+func recoverPanics(logger *slog.Logger) fiber.Handler {
+	logStack := func(*fiber.Ctx, any) { logger.Error("handler panicked", "stack", string(debug.Stack())) }
+	return recover.New(recover.Config{EnableStackTrace: true, StackTraceHandler: logStack})
 }

@@ -4,6 +4,7 @@ package smtpmail
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -52,7 +53,16 @@ func (m Mailer) SendMail(ctx context.Context, mail backup.Mail) error {
 	if err != nil {
 		return fmt.Errorf("create SMTP client: %w", err)
 	}
-	return client.DialAndSendWithContext(ctx, message)
+	return removeRecipient(client.DialAndSendWithContext(ctx, message))
+}
+
+// removeRecipient keeps only the failed step and the reply codes of a refusal. The library's error and the server's
+// reply quote the address, which would outlive a deleted account in the log and in the failed job.
+func removeRecipient(err error) error {
+	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
+		return fmt.Errorf("%s failed: reply code %d, enhanced status %q", sendError.Reason, sendError.ErrorCode(), sendError.EnhancedStatusCode())
+	}
+	return err
 }
 
 func (m Mailer) buildMessage(mail backup.Mail) (*gomail.Msg, error) {

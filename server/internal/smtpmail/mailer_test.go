@@ -27,7 +27,7 @@ var backupMail = backup.Mail{
 	Attachment:     []byte(`{"name":"रमेश"}`),
 }
 
-// inboxSession is an SMTP session that requires the password "secret".
+// inboxSession is an SMTP session that requires the password "secret" and has one mailbox.
 type inboxSession struct {
 	inbox           chan string
 	isAuthenticated bool
@@ -55,9 +55,15 @@ func (s *inboxSession) Data(reader io.Reader) error {
 	return err
 }
 
-func (s *inboxSession) Rcpt(string, *smtp.RcptOptions) error { return nil }
-func (s *inboxSession) Logout() error                        { return nil }
-func (s *inboxSession) Reset()                               {}
+func (s *inboxSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if recipient != backupMail.To {
+		return &smtp.SMTPError{Code: 550, Message: recipient + " has no mailbox"}
+	}
+	return nil
+}
+
+func (s *inboxSession) Logout() error { return nil }
+func (s *inboxSession) Reset()        {}
 
 func startSMTPServer(t *testing.T) (smtpmail.Mailer, chan string) {
 	inbox := make(chan string, 1)
@@ -113,6 +119,15 @@ func TestRefusalByTheServerIsAnError(t *testing.T) {
 	mailer.Settings.Password = "incorrect"
 
 	assert.Error(t, mailer.SendMail(t.Context(), backupMail))
+}
+
+func TestErrorForARefusedRecipientOmitsTheAddress(t *testing.T) {
+	mailer, _ := startSMTPServer(t)
+
+	err := mailer.SendMail(t.Context(), backup.Mail{To: "unknown@example.com"})
+
+	require.ErrorContains(t, err, "550")
+	assert.NotContains(t, err.Error(), "unknown@example.com")
 }
 
 func TestEncryptedModeSendsNothingToAPlaintextServer(t *testing.T) {

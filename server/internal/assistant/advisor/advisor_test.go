@@ -4,7 +4,6 @@ import (
 	"maps"
 	"regexp"
 	"slices"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -13,8 +12,6 @@ import (
 	"halbahi/server/internal/assistant"
 	"halbahi/server/internal/assistant/vocabulary"
 )
-
-var loadCatalog = sync.OnceValues(vocabulary.LoadCatalog)
 
 func newRequest(topic assistant.Topic) assistant.AdvisorRequest {
 	return assistant.AdvisorRequest{
@@ -27,7 +24,7 @@ func newRequest(topic assistant.Topic) assistant.AdvisorRequest {
 
 func askAdvisor(t *testing.T, request assistant.AdvisorRequest) assistant.AdvisorAnswer {
 	t.Helper()
-	catalog, err := loadCatalog()
+	catalog, err := vocabulary.GetCatalog()
 	require.NoError(t, err)
 	advisor, err := New(catalog)
 	require.NoError(t, err)

@@ -5,7 +5,6 @@ import (
 	"cmp"
 	"fmt"
 	"runtime"
-	"sync"
 	"time"
 
 	"halbahi/server/internal/assistant"
@@ -35,11 +34,9 @@ type Assistant struct {
 	Auditor     audit.Auditor
 }
 
-var loadCatalog = sync.OnceValues(vocabulary.LoadCatalog)
-
 // New returns the built-in assistant. It panics if an embedded data file is invalid, which the tests rule out.
 func New(settings Settings) Assistant {
-	catalog, err := loadCatalog()
+	catalog, err := vocabulary.GetCatalog()
 	if err != nil {
 		panic(fmt.Errorf("builtin: %w", err))
 	}

@@ -71,6 +71,13 @@ func TestAFailedOrInvalidReplyIsReportedAsUnavailable(t *testing.T) {
 	}
 }
 
+func TestTheBodyOfAnHTTPErrorIsNotQuoted(t *testing.T) {
+	model := startMockModel(t, mockReply{status: http.StatusBadRequest, content: openQuestion.Question})
+	_, err := model.Advisor.AnswerQuestion(t.Context(), openQuestion)
+	require.ErrorContains(t, err, "status 400")
+	assert.NotContains(t, err.Error(), openQuestion.Question)
+}
+
 func TestNoTextOfAnAdvisorRequestCarriesAPhoneNumber(t *testing.T) {
 	model := startMockModel(t, validTextReply)
 	askAdvisor(t, model, assistant.AdvisorRequest{

@@ -70,7 +70,7 @@ func (model *modelAssistant) completeChat(ctx context.Context, input prompt, rep
 		},
 	})
 	if err != nil {
-		return fmt.Errorf("create chat completion: %w", err)
+		return fmt.Errorf("create chat completion: %w", removeResponseBody(err))
 	}
 	content, err := extractContent(response)
 	if err != nil {
@@ -81,6 +81,17 @@ func (model *modelAssistant) completeChat(ctx context.Context, input prompt, rep
 		return errInvalidReply
 	}
 	return nil
+}
+
+// removeResponseBody keeps only the status of an HTTP error, because its body can quote the owner's data.
+func removeResponseBody(err error) error {
+	if apiError, ok := errors.AsType[*openai.APIError](err); ok {
+		return fmt.Errorf("unexpected status %d", apiError.HTTPStatusCode)
+	}
+	if requestError, ok := errors.AsType[*openai.RequestError](err); ok {
+		return fmt.Errorf("unexpected status %d", requestError.HTTPStatusCode)
+	}
+	return err
 }
 
 func buildUserMessage(input prompt) (openai.ChatCompletionMessage, error) {

@@ -3,7 +3,6 @@ package routes_test
 import (
 	"bytes"
 	"encoding/json"
-	"mime/multipart"
 	"net/http"
 	"os"
 	"path/filepath"
@@ -46,15 +45,7 @@ func readFuelBill(t *testing.T) []byte {
 
 func postScan(t *testing.T, client *testserver.Client, documentType string, content []byte) testserver.Response {
 	t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	require.NoError(t, form.WriteField("documentType", documentType))
-	file, err := form.CreateFormFile("image", "bill.png")
-	require.NoError(t, err)
-	_, err = file.Write(content)
-	require.NoError(t, err)
-	require.NoError(t, form.Close())
-	return client.Send(http.MethodPost, "/ai/scan", form.FormDataContentType(), &body)
+	return client.SendImage(http.MethodPost, "/ai/scan", content, map[string]string{"documentType": documentType})
 }
 
 func TestVoiceParseReturnsOnlyTheStatedFields(t *testing.T) {

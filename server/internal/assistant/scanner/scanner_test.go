@@ -8,8 +8,8 @@ import (
 	"math/rand/v2"
 	"os"
 	"path/filepath"
-	"sync"
 	"testing"
+	"testing/synctest"
 	"time"
 
 	"github.com/disintegration/imaging"
@@ -25,10 +25,7 @@ import (
 
 const jobSlipHeader = "SHARMA TRACTOR SERVICE\nSlip No: 214\nDate: 12/11/2026\nFarmer: Ramesh Yadav\nMobile: 98765 43210\nWork: Rotavator\n"
 
-var (
-	tesseract   = ocr.Tesseract{ExecutablePath: "tesseract"}
-	loadCatalog = sync.OnceValues(vocabulary.LoadCatalog)
-)
+var tesseract = ocr.Tesseract{ExecutablePath: "tesseract"}
 
 type recognizerFunc func(ctx context.Context) ([]ocr.Line, error)
 
@@ -38,7 +35,7 @@ func (recognize recognizerFunc) RecognizeLines(ctx context.Context, _ image.Imag
 
 func newScanner(tb testing.TB, recognizer scanner.Recognizer, timeout time.Duration) *scanner.Scanner {
 	tb.Helper()
-	catalog, err := loadCatalog()
+	catalog, err := vocabulary.GetCatalog()
 	require.NoError(tb, err)
 	return scanner.New(scanner.Options{Recognizer: recognizer, SessionParser: voice.NewParser(catalog), MaxConcurrency: 1, Timeout: timeout})
 }
@@ -106,28 +103,32 @@ func TestAMissingExecutableIsReportedAsSuch(t *testing.T) {
 }
 
 func TestASlowRecognizerTimesOut(t *testing.T) {
-	slow := recognizerFunc(func(ctx context.Context) ([]ocr.Line, error) {
-		<-ctx.Done()
-		return nil, ctx.Err()
+	synctest.Test(t, func(t *testing.T) {
+		slow := recognizerFunc(func(ctx context.Context) ([]ocr.Line, error) {
+			<-ctx.Done()
+			return nil, ctx.Err()
+		})
+		_, err := newScanner(t, slow, time.Minute).ScanDocument(t.Context(), newBlankRequest(t))
+		assert.ErrorIs(t, err, context.DeadlineExceeded)
 	})
-	_, err := newScanner(t, slow, 300*time.Millisecond).ScanDocument(t.Context(), newBlankRequest(t))
-	assert.ErrorIs(t, err, context.DeadlineExceeded)
 }
 
 func TestAScanBeyondTheConcurrencyLimitIsRefusedAfterTheTimeout(t *testing.T) {
-	started, released := make(chan struct{}), make(chan struct{})
-	defer close(released)
-	documentScanner := newScanner(t, recognizerFunc(func(context.Context) ([]ocr.Line, error) {
-		close(started)
-		<-released
-		return nil, context.Canceled
-	}), 300*time.Millisecond)
-	request := newBlankRequest(t)
-	go func() { _, _ = documentScanner.ScanDocument(t.Context(), request) }()
-	<-started
+	synctest.Test(t, func(t *testing.T) {
+		started, released := make(chan struct{}), make(chan struct{})
+		defer close(released)
+		documentScanner := newScanner(t, recognizerFunc(func(context.Context) ([]ocr.Line, error) {
+			close(started)
+			<-released
+			return nil, context.Canceled
+		}), time.Minute)
+		request := newBlankRequest(t)
+		go func() { _, _ = documentScanner.ScanDocument(t.Context(), request) }()
+		<-started
 
-	_, err := documentScanner.ScanDocument(t.Context(), request)
-	assert.ErrorIs(t, err, assistant.ErrUnavailable)
+		_, err := documentScanner.ScanDocument(t.Context(), request)
+		assert.ErrorIs(t, err, assistant.ErrUnavailable)
+	})
 }
 
 func BenchmarkScanFuelBill(b *testing.B) {

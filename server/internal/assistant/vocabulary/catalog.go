@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"maps"
 	"strings"
+	"sync"
 
 	"halbahi/server/internal/assistant"
 )
@@ -27,8 +28,10 @@ type Catalog struct {
 	lexicons map[string]*Lexicon
 }
 
-// LoadCatalog reads and indexes the embedded vocabulary files.
-func LoadCatalog() (*Catalog, error) {
+// GetCatalog returns the catalog of the embedded vocabulary files, which it indexes on the first call.
+var GetCatalog = sync.OnceValues(loadCatalog)
+
+func loadCatalog() (*Catalog, error) {
 	catalog := &Catalog{lexicons: map[string]*Lexicon{}}
 	var loadErrors []error
 	for _, language := range Languages {

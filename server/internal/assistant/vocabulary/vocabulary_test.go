@@ -7,7 +7,6 @@ import (
 	"os"
 	"slices"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -18,11 +17,9 @@ import (
 	"halbahi/server/internal/assistant/decimal"
 )
 
-var loadSharedCatalog = sync.OnceValues(LoadCatalog)
-
 func getLexicon(t *testing.T, language string) *Lexicon {
 	t.Helper()
-	catalog, err := loadSharedCatalog()
+	catalog, err := GetCatalog()
 	require.NoError(t, err)
 	return catalog.lexicons[language]
 }

@@ -3,7 +3,6 @@ package voice_test
 import (
 	"slices"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -14,11 +13,9 @@ import (
 	"halbahi/server/internal/assistant/voice"
 )
 
-var loadCatalog = sync.OnceValues(vocabulary.LoadCatalog)
-
 func newParser(tb testing.TB) *voice.Parser {
 	tb.Helper()
-	catalog, err := loadCatalog()
+	catalog, err := vocabulary.GetCatalog()
 	require.NoError(tb, err)
 	return voice.NewParser(catalog)
 }
