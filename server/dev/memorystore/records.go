@@ -32,9 +32,13 @@ func (s *Store) UpdateRecords(_ context.Context, ownerID string, recordIDs []str
 	return nil
 }
 
-func (s *Store) ListRecords(_ context.Context, ownerID string, since time.Time, limit int) ([]recordsync.Record, error) {
+func (s *Store) ReadPage(_ context.Context, ownerID string, since time.Time, limit int) (recordsync.Page, error) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
+	state, isFound := s.states[ownerID]
+	if !isFound {
+		return recordsync.Page{}, recordsync.ErrOwnerNotFound
+	}
 	var records []recordsync.Record
 	for _, record := range s.records[ownerID] {
 		if record.SyncedAt.After(since) {
@@ -42,17 +46,7 @@ func (s *Store) ListRecords(_ context.Context, ownerID string, since time.Time, 
 		}
 	}
 	slices.SortFunc(records, recordsync.CompareSyncedAt)
-	return records[:min(len(records), limit)], nil
-}
-
-func (s *Store) GetFormatVersion(_ context.Context, ownerID string) (int, error) {
-	s.mutex.Lock()
-	defer s.mutex.Unlock()
-	state, isFound := s.states[ownerID]
-	if !isFound {
-		return 0, recordsync.ErrOwnerNotFound
-	}
-	return state.FormatVersion, nil
+	return recordsync.Page{FormatVersion: state.FormatVersion, Records: records[:min(len(records), limit)]}, nil
 }
 
 func (s *Store) PublishChanges(_ context.Context, changes []recordsync.Change) error {

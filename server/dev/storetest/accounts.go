@@ -5,6 +5,7 @@ import (
 
 	"halbahi/server/internal/auth"
 	"halbahi/server/internal/otp"
+	"halbahi/server/internal/recordsync"
 )
 
 func (s *Suite) TestSecondDeviceJoinsTheOwnerOfItsPhone() {
@@ -64,7 +65,8 @@ func (s *Suite) TestDeletedAccountLeavesNoData() {
 	s.Require().NoError(s.store.DeleteAccount(s.T().Context(), s.ownerID))
 
 	s.Empty(s.listDevices(s.ownerID))
-	s.Empty(s.listRecords(s.ownerID))
+	_, err := s.store.ReadPage(s.T().Context(), s.ownerID, time.Time{}, 1)
+	s.ErrorIs(err, recordsync.ErrOwnerNotFound)
 	s.Empty(s.listDueOwnerIDs(baseTime))
 	s.Zero(s.loadChallenge(ownerPhone).AttemptCount)
 	s.Equal(1, s.incrementCounter(s.ownerID, baseTime).RequestCount)

@@ -35,10 +35,17 @@ func (s *Suite) TestRecordsAreListedAfterTheCursorUpToTheLimit() {
 	records := []recordsync.Record{newRecord(1), newRecord(2), newRecord(3), newRecord(4)}
 	s.writeRecords(s.ownerID, records[3], records[1], records[0], records[2])
 
-	page, err := s.store.ListRecords(s.T().Context(), s.ownerID, records[0].SyncedAt, 2)
+	page, err := s.store.ReadPage(s.T().Context(), s.ownerID, records[0].SyncedAt, 2)
 
 	s.Require().NoError(err)
-	s.Equal(records[1:3], convertToUTC(page))
+	s.Equal(records[1:3], convertToUTC(page.Records))
+}
+
+func (s *Suite) TestEmptyPageHasTheFormatVersion() {
+	page, err := s.store.ReadPage(s.T().Context(), s.ownerID, time.Time{}, 1)
+
+	s.Require().NoError(err)
+	s.Equal(recordsync.Page{FormatVersion: recordsync.InitialFormatVersion}, page)
 }
 
 func (s *Suite) TestUpdateReceivesOnlyTheRequestedRecordsOfItsOwner() {
@@ -75,9 +82,9 @@ func (s *Suite) TestConcurrentUpdatesOfOneOwnerAreSerialized() {
 		}))
 	})
 
-	formatVersion, err := s.store.GetFormatVersion(s.T().Context(), s.ownerID)
+	page, err := s.store.ReadPage(s.T().Context(), s.ownerID, time.Time{}, 1)
 	s.Require().NoError(err)
-	s.Equal(recordsync.InitialFormatVersion+goroutineCount, formatVersion)
+	s.Equal(recordsync.InitialFormatVersion+goroutineCount, page.FormatVersion)
 }
 
 func (s *Suite) TestUpdateOfAnUnknownOwnerFails() {
@@ -127,9 +134,9 @@ func (s *Suite) writeRecords(ownerID string, records ...recordsync.Record) {
 }
 
 func (s *Suite) listRecords(ownerID string) []recordsync.Record {
-	records, err := s.store.ListRecords(s.T().Context(), ownerID, time.Time{}, 100)
+	page, err := s.store.ReadPage(s.T().Context(), ownerID, time.Time{}, 100)
 	s.Require().NoError(err)
-	return convertToUTC(records)
+	return convertToUTC(page.Records)
 }
 
 func convertToUTC(records []recordsync.Record) []recordsync.Record {

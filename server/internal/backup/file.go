@@ -12,24 +12,20 @@ import (
 
 // buildFile returns the encoded api.BackupFile of ownerID.
 func buildFile(ctx context.Context, store recordsync.Store, ownerID string, exportedAt time.Time) ([]byte, error) {
-	// One query is one snapshot, so a concurrent push cannot split or repeat an edit.
-	records, err := store.ListRecords(ctx, ownerID, time.Time{}, math.MaxInt)
-	if err != nil {
-		return nil, err
-	}
-	formatVersion, err := store.GetFormatVersion(ctx, ownerID)
+	// One page is one snapshot, so a concurrent push cannot split or repeat an edit.
+	page, err := store.ReadPage(ctx, ownerID, time.Time{}, math.MaxInt)
 	if err != nil {
 		return nil, err
 	}
 
 	file := api.BackupFile{
 		Format:        api.BackupFileFormatHalbahiBackup,
-		FormatVersion: formatVersion,
+		FormatVersion: page.FormatVersion,
 		ExportedAt:    api.FormatTimestamp(exportedAt),
 		OwnerID:       &ownerID,
-		Records:       make([]api.SyncRecord, len(records)),
+		Records:       make([]api.SyncRecord, len(page.Records)),
 	}
-	for index, record := range records {
+	for index, record := range page.Records {
 		file.Records[index] = api.SyncRecord{
 			ID:         record.ID,
 			EntityType: record.EntityType,

@@ -27,11 +27,25 @@ type recordRow struct {
 
 func (recordRow) TableName() string { return "records" }
 
+// pageRow is a row of selectPageSQL.
+type pageRow struct {
+	recordsync.Record
+	FormatVersion int
+}
+
+// selectPageSQL returns no row for an unknown owner, and one row without a record for an empty page.
+const selectPageSQL = `
+SELECT owners.format_version, page.*
+FROM owners
+    LEFT JOIN (SELECT * FROM records WHERE owner_id = ? AND synced_at > ? ORDER BY synced_at LIMIT ?) AS page ON true
+WHERE owners.id = ?
+ORDER BY page.synced_at`
+
 // selectRecordsByIDSQL forces one primary key lookup per id. For id = ANY(...) with many ids, the planner assumes an
-// average owner and scans the whole ledger.
+// average owner and scans the whole ledger. The subquery hides the array's length, which would cause a new plan per call.
 const selectRecordsByIDSQL = `
 SELECT stored.*
-FROM unnest(?::uuid[]) AS requested (id),
+FROM unnest((SELECT ?::uuid[])) AS requested (id),
     LATERAL (SELECT * FROM records WHERE owner_id = ? AND id = requested.id LIMIT 1) AS stored`
 
 // upsertRecordsSQL takes the rows as one JSON array, so that one prepared statement serves every batch size.
@@ -50,7 +64,7 @@ ON CONFLICT (owner_id, id) DO UPDATE SET
 // UpdateRecords implements recordsync.Store. The owner's row lock makes SyncedAt order equal commit order.
 func (s *Store) UpdateRecords(ctx context.Context, ownerID string, recordIDs []string, update recordsync.UpdateFunc) error {
 	return s.orm.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		state, err := loadOwnerState(tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}), ownerID)
+		state, err := lockOwnerState(tx, ownerID)
 		if err != nil {
 			return err
 		}
@@ -66,23 +80,27 @@ func (s *Store) UpdateRecords(ctx context.Context, ownerID string, recordIDs []s
 	})
 }
 
-// ListRecords implements recordsync.Store.
-func (s *Store) ListRecords(ctx context.Context, ownerID string, since time.Time, limit int) ([]recordsync.Record, error) {
-	var records []recordsync.Record
-	err := s.orm.WithContext(ctx).Model(&recordRow{}).
-		Where("owner_id = ? AND synced_at > ?", ownerID, since).Order("synced_at").Limit(limit).Find(&records).Error
-	return records, err
+// ReadPage implements recordsync.Store.
+func (s *Store) ReadPage(ctx context.Context, ownerID string, since time.Time, limit int) (recordsync.Page, error) {
+	var rows []pageRow
+	if err := s.orm.WithContext(ctx).Raw(selectPageSQL, ownerID, since, limit, ownerID).Scan(&rows).Error; err != nil {
+		return recordsync.Page{}, err
+	}
+	if len(rows) == 0 {
+		return recordsync.Page{}, recordsync.ErrOwnerNotFound
+	}
+	page := recordsync.Page{FormatVersion: rows[0].FormatVersion}
+	for _, row := range rows {
+		if row.ID != "" {
+			page.Records = append(page.Records, row.Record)
+		}
+	}
+	return page, nil
 }
 
-// GetFormatVersion implements recordsync.Store.
-func (s *Store) GetFormatVersion(ctx context.Context, ownerID string) (int, error) {
-	state, err := loadOwnerState(s.orm.WithContext(ctx), ownerID)
-	return state.FormatVersion, err
-}
-
-func loadOwnerState(tx *gorm.DB, ownerID string) (recordsync.OwnerState, error) {
+func lockOwnerState(tx *gorm.DB, ownerID string) (recordsync.OwnerState, error) {
 	var state recordsync.OwnerState
-	err := tx.Model(&ownerRow{}).Where("id = ?", ownerID).Take(&state).Error
+	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Model(&ownerRow{}).Where("id = ?", ownerID).Take(&state).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return state, recordsync.ErrOwnerNotFound
 	}

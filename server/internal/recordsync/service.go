@@ -68,26 +68,21 @@ func (s *Service) pushRecords(ctx context.Context, identity httpapi.Identity, fo
 }
 
 func (s *Service) pullRecords(ctx context.Context, ownerID string, formatVersion int, since time.Time) (api.PullResponse, error) {
-	records, err := s.Store.ListRecords(ctx, ownerID, since, pullPageSize+1)
+	page, err := s.Store.ReadPage(ctx, ownerID, since, pullPageSize+1)
 	if err != nil {
-		return api.PullResponse{}, fmt.Errorf("list records: %w", err)
+		return api.PullResponse{}, fmt.Errorf("read page: %w", err)
 	}
-	// Read after the records, so that it covers a push in a newer format that commits between the two queries.
-	accountFormatVersion, err := s.Store.GetFormatVersion(ctx, ownerID)
-	if err != nil {
-		return api.PullResponse{}, fmt.Errorf("get format version: %w", err)
-	}
-	if err := checkFormatVersion(formatVersion, accountFormatVersion); err != nil {
+	if err := checkFormatVersion(formatVersion, page.FormatVersion); err != nil {
 		return api.PullResponse{}, err
 	}
 
-	page := make([]api.ServerRecord, min(len(records), pullPageSize))
+	records := make([]api.ServerRecord, min(len(page.Records), pullPageSize))
 	cursor := since
-	for index := range page {
-		page[index] = convertToServerRecord(records[index])
-		cursor = records[index].SyncedAt
+	for index := range records {
+		records[index] = convertToServerRecord(page.Records[index])
+		cursor = page.Records[index].SyncedAt
 	}
-	return api.PullResponse{Records: page, NextCursor: cursor.UTC().Format(cursorLayout), HasMore: len(records) > pullPageSize}, nil
+	return api.PullResponse{Records: records, NextCursor: cursor.UTC().Format(cursorLayout), HasMore: len(page.Records) > pullPageSize}, nil
 }
 
 func checkFormatVersion(requestVersion, accountVersion int) error {

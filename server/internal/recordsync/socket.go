@@ -17,6 +17,8 @@ const (
 	pongTimeout        = 2 * pingInterval
 	socketWriteTimeout = 10 * time.Second
 	maxIncomingBytes   = 128
+	// deviceCheckInterval saves a query per notification. A revoked device learns only that something has changed.
+	deviceCheckInterval = time.Minute
 )
 
 func (s *Service) serveSocket(socket *websocket.Conn) {
@@ -55,6 +57,7 @@ func readUntilClosed(socket *websocket.Conn) {
 // writeNotifications returns when ctx ends, notifications is closed, the device is revoked or a write fails.
 func (s *Service) writeNotifications(ctx context.Context, socket *websocket.Conn, identity httpapi.Identity, notifications <-chan struct{}) {
 	pings := time.Tick(pingInterval)
+	checkedAt := s.Now()
 	var err error
 	for err == nil {
 		select {
@@ -66,15 +69,18 @@ func (s *Service) writeNotifications(ctx context.Context, socket *websocket.Conn
 			if !isOpen {
 				return
 			}
-			err = s.writeNotification(ctx, socket, identity)
+			if now := s.Now(); now.Sub(checkedAt) >= deviceCheckInterval {
+				if s.CheckDevice(ctx, identity) != nil {
+					return
+				}
+				checkedAt = now
+			}
+			err = writeNotification(socket)
 		}
 	}
 }
 
-func (s *Service) writeNotification(ctx context.Context, socket *websocket.Conn, identity httpapi.Identity) error {
-	if err := s.CheckDevice(ctx, identity); err != nil {
-		return err
-	}
+func writeNotification(socket *websocket.Conn) error {
 	if err := socket.SetWriteDeadline(time.Now().Add(socketWriteTimeout)); err != nil {
 		return err
 	}

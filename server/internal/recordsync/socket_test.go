@@ -58,14 +58,16 @@ func TestNotificationsResumeAfterTheListenerConnectionIsTerminated(t *testing.T)
 	requireNotifications(t, socket, server.SignIn(testserver.OwnerPhone))
 }
 
-func TestSocketOfARevokedDeviceIsClosed(t *testing.T) {
-	writer, revokedDevice, _ := startWithFarmer(t)
+func TestSocketOfARevokedDeviceIsClosedAtItsNextCheck(t *testing.T) {
+	server := testserver.Start(t)
+	writer, revokedDevice := server.SignIn(testserver.OwnerPhone), server.SignIn(testserver.OwnerPhone)
 	socket := revokedDevice.OpenSocket()
 
 	revokedDevice.SendJSON(http.MethodPost, "/auth/sign-out", nil)
 
 	var err error
 	for err == nil {
+		server.AdvanceClock(time.Minute)
 		_, err = readWhilePushing(socket, writer)
 	}
 	assert.True(t, websocket.IsCloseError(err, websocket.CloseGoingAway), err)

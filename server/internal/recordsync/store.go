@@ -37,17 +37,22 @@ type OwnerState struct {
 	LastSyncedAt  time.Time
 }
 
+// Page is one snapshot of an account, so FormatVersion covers every one of its Records.
+type Page struct {
+	FormatVersion int
+	Records       []Record
+}
+
 // UpdateFunc receives the owner's state and the requested records by id. It returns the records to write, and changes
 // state to match.
 type UpdateFunc func(state *OwnerState, storedRecords map[string]Record) ([]Record, error)
 
-// Store persists records.
+// Store persists records. Both methods return ErrOwnerNotFound for an unknown ownerID.
 type Store interface {
 	// UpdateRecords locks the owner, calls update, and saves its records together with the state in one transaction.
 	UpdateRecords(ctx context.Context, ownerID string, recordIDs []string, update UpdateFunc) error
-	// ListRecords returns up to limit records with a SyncedAt after since, in SyncedAt order.
-	ListRecords(ctx context.Context, ownerID string, since time.Time, limit int) ([]Record, error)
-	GetFormatVersion(ctx context.Context, ownerID string) (int, error)
+	// ReadPage returns up to limit records with a SyncedAt after since, in SyncedAt order.
+	ReadPage(ctx context.Context, ownerID string, since time.Time, limit int) (Page, error)
 }
 
 func convertToServerRecord(record Record) api.ServerRecord {
