@@ -22,6 +22,8 @@ const MONTH_NAMES = [
 export interface DateFormatter {
   /** `November`. The month formats also take `YYYY-MM`. */
   month: (date: BusinessDate) => string;
+  /** `month` with a capital letter, which Spanish omits inside a sentence. */
+  monthHeading: (date: BusinessDate) => string;
   /** `Nov` */
   shortMonth: (date: BusinessDate) => string;
   /** `November 2026` */
@@ -52,8 +54,9 @@ const getDay = (date: BusinessDate): number => Number(date.slice(8, 10));
 export function createDateFormatter(t: TFunction): DateFormatter {
   const format: DateFormatter = {
     month: (date) => t(`dates.months.${getMonthName(date)}`),
+    monthHeading: (date) => format.month(date).replace(/^./, (letter) => letter.toUpperCase()),
     shortMonth: (date) => t(`dates.shortMonths.${getMonthName(date)}`),
-    monthYear: (date) => t('dates.monthYear', { month: format.month(date), year: getYear(date) }),
+    monthYear: (date) => t('dates.monthYear', { month: format.monthHeading(date), year: getYear(date) }),
     dayMonth: (date) => t('dates.dayMonth', { day: getDay(date), month: format.shortMonth(date) }),
     date: (date) =>
       t('dates.fullDate', { day: getDay(date), month: format.shortMonth(date), year: getYear(date) }),

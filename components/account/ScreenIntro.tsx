@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { useIsNarrowLayout } from '@/components/common/hooks/useIsNarrowLayout';
 import { Illustration } from '@/components/common/Illustration';
 import type { IllustrationName } from '@/components/common/illustrations';
 
@@ -12,10 +13,11 @@ interface ScreenIntroProps {
 }
 
 export function ScreenIntro({ illustration, title, message }: ScreenIntroProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <View className="items-center gap-1 pb-2 pt-3">
-      <Illustration name={illustration} size={112} />
-      <AppText variant="heading" className="mt-3 self-stretch text-center">
+      <Illustration name={illustration} size={isNarrow ? 72 : 112} />
+      <AppText variant={isNarrow ? 'title' : 'heading'} className="mt-3 self-stretch text-center">
         {title}
       </AppText>
       <AppText tone="secondary" className="self-stretch text-center">

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import type { DescribedConflict } from '@/components/account/queries';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
+import { DetailRow } from '@/components/common/DetailRow';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { Icon } from '@/components/common/Icon';
+import { SplitRow } from '@/components/common/SplitRow';
 import { CARD_SHADOW } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
 import { type ConflictSide, getNewerSide } from '@/sync/conflicts';
@@ -20,15 +22,8 @@ interface FieldRowProps {
 function FieldRow({ label, value, isDifferent }: FieldRowProps): ReactElement {
   const tone = isDifferent ? 'warning' : 'neutral';
   return (
-    <View
-      className={`flex-row justify-between gap-3 rounded-xl px-2.5 py-1.5 ${isDifferent ? 'bg-warning-background' : ''}`}
-    >
-      <AppText tone={tone} className="flex-1">
-        {label}
-      </AppText>
-      <AppText variant="strong" tone={tone} className="max-w-[62%] text-right">
-        {value ?? '—'}
-      </AppText>
+    <View className={`rounded-xl px-2.5 py-0.5 ${isDifferent ? 'bg-warning-background' : ''}`}>
+      <DetailRow label={label} value={value ?? '—'} tone={tone} />
     </View>
   );
 }
@@ -66,13 +61,17 @@ export function VersionCard({
           size={28}
           tone={isSelected ? 'primary' : 'secondary'}
         />
-        <View className="flex-1">
+        <SplitRow
+          className="flex-1"
+          trailing={
+            getNewerSide(conflict) === side && <Badge tone="success" label={t('account.conflict.newer')} />
+          }
+        >
           <AppText variant="strong">
             {t(isFromThisDevice ? 'account.thisPhone' : 'account.otherPhone')}
           </AppText>
           <AppText variant="caption">{format.relativeDateTime(new Date(updatedAt), today)}</AppText>
-        </View>
-        {getNewerSide(conflict) === side && <Badge tone="success" label={t('account.conflict.newer')} />}
+        </SplitRow>
       </View>
       {deleted ? (
         <View className="flex-row items-center gap-2 rounded-xl bg-danger-background px-2.5 py-1.5">

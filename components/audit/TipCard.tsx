@@ -6,8 +6,8 @@ import { useTipNavigation } from '@/components/audit/useTipNavigation';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
+import { Chevron } from '@/components/common/Chevron';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { Icon } from '@/components/common/Icon';
 import { UnscaledText } from '@/components/common/UnscaledText';
 
 export function TipCard({ tip, rank }: { tip: AuditTip; rank: number }): ReactElement {
@@ -40,7 +40,7 @@ export function TipCard({ tip, rank }: { tip: AuditTip; rank: number }): ReactEl
         )}
         <AppText variant="caption">{t(`audit.tips.${key}.message`, { name, percent })}</AppText>
       </View>
-      <Icon name="chevron-right" tone="secondary" />
+      <Chevron />
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { SyncState } from '@/domain/entities';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Chevron } from './Chevron';
 import { SplitRow } from './SplitRow';
 import { SyncMark } from './SyncMark';
 import { Touchable } from './Touchable';
@@ -51,7 +51,7 @@ export function ListRow({
         </View>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </SplitRow>
-      {hasChevron && <Icon name="chevron-right" tone="secondary" />}
+      {hasChevron && <Chevron />}
     </>
   );
   return (

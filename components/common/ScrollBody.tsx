@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { FAB_CLEARANCE } from './Fab';
+
+export const IsInScrollBodyContext = createContext(false);
 
 interface ScrollBodyProps {
   children: ReactNode;
@@ -13,7 +15,7 @@ export function ScrollBody({ children, hasFab = false }: ScrollBodyProps): React
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1 }} keyboardShouldPersistTaps="handled">
       <View className="grow gap-3 px-4 pt-1" style={{ paddingBottom: hasFab ? FAB_CLEARANCE : 24 }}>
-        {children}
+        <IsInScrollBodyContext value>{children}</IsInScrollBodyContext>
       </View>
     </ScrollView>
   );

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { SplitRow } from '@/components/common/SplitRow';
 import { SyncMark } from '@/components/common/SyncMark';
 import type { ContractSummary } from '@/db/repositories/contractSummaries';
 
@@ -19,15 +20,14 @@ export function ContractCard({ contract, farmerName, state }: ContractSummary): 
   return (
     <Card className="mb-3 gap-2" onPress={() => navigation.navigate('Contract', { contractId: contract.id })}>
       <View>
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1 flex-row items-center gap-1.5">
+        <SplitRow trailing={<AppText variant="strong">{format.rupees(contract.totalValuePaise)}</AppText>}>
+          <View className="flex-row items-center gap-1.5">
             <AppText variant="strong" className="shrink">
               {contract.title}
             </AppText>
             <SyncMark syncState={contract.syncState} />
           </View>
-          <AppText variant="strong">{format.rupees(contract.totalValuePaise)}</AppText>
-        </View>
+        </SplitRow>
         <AppText variant="caption">
           {[farmerName, format.date(contract.date)].filter(Boolean).join(' · ')}
         </AppText>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import type { IconName } from '@/components/common/Icon';
 import { IconDisc } from '@/components/common/IconDisc';
 import { RowValue } from '@/components/common/RowValue';
+import { SplitRow } from '@/components/common/SplitRow';
 import type { StatusTone } from '@/components/common/theme';
 
 interface TimelineItemProps {
@@ -36,15 +37,10 @@ export function TimelineItem({
         {!isLast && <View className={`w-0.5 flex-1 ${tone === 'success' ? 'bg-accent' : 'bg-border'}`} />}
       </View>
       <View className={`flex-1 ${isLast ? '' : 'pb-4'}`}>
-        <View className="flex-row gap-2">
-          <View className="flex-1">
-            <AppText variant="strong">{title}</AppText>
-            <AppText variant="caption">{subtitle}</AppText>
-          </View>
-          <View className="max-w-[48%]">
-            <RowValue value={amount} caption={statusText} captionTone={tone} />
-          </View>
-        </View>
+        <SplitRow trailing={<RowValue value={amount} caption={statusText} captionTone={tone} />}>
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="caption">{subtitle}</AppText>
+        </SplitRow>
         {children}
       </View>
     </View>

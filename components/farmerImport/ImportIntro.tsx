@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ScreenIntro } from '@/components/account/ScreenIntro';
-import { AppText, type TextVariant } from '@/components/common/AppText';
+import type { TextVariant } from '@/components/common/AppText';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { SectionHeader } from '@/components/common/SectionHeader';
@@ -13,9 +14,9 @@ function ExampleRow({ cells, variant }: { cells: string[]; variant: TextVariant 
   return (
     <View className="flex-row gap-2 px-3 py-2.5">
       {cells.map((cell) => (
-        <AppText key={cell} variant={variant} className="flex-1">
+        <FittedText key={cell} variant={variant} className="flex-1">
           {cell}
-        </AppText>
+        </FittedText>
       ))}
     </View>
   );

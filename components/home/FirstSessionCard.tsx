@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { Chevron } from '@/components/common/Chevron';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { Icon } from '@/components/common/Icon';
 import { Illustration } from '@/components/common/Illustration';
 
 export function FirstSessionCard(): ReactElement {
@@ -18,7 +18,7 @@ export function FirstSessionCard(): ReactElement {
         <AppText variant="strong">{t('home.firstSession.title')}</AppText>
         <AppText variant="caption">{t('home.firstSession.message')}</AppText>
       </View>
-      <Icon name="chevron-right" tone="secondary" />
+      <Chevron />
     </Card>
   );
 }

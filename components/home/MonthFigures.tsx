@@ -16,7 +16,7 @@ export function MonthFigures({ range, totals }: { range: DateRange; totals: Mone
   return (
     <>
       <SectionHeader
-        title={format.month(range.from)}
+        title={format.monthHeading(range.from)}
         action={{ label: t('reports.title'), onPress: () => navigate('Reports') }}
       />
       <Columns>

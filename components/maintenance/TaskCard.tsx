@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { SplitRow } from '@/components/common/SplitRow';
 import { TextButton } from '@/components/common/TextButton';
 import { Touchable } from '@/components/common/Touchable';
 import type { TaskStatus } from '@/db/repositories/maintenanceTasks';
@@ -22,18 +22,22 @@ export function TaskCard({ status }: { status: TaskStatus }): ReactElement {
       <Touchable onPress={() => navigation.navigate('MaintenanceTask', { taskId })}>
         <TaskProgress status={status} />
       </Touchable>
-      <View className="-mb-2.5 flex-row items-center gap-3">
+      <SplitRow
+        minWidth={150}
+        className="-mb-2.5"
+        trailing={
+          <TextButton
+            icon="check"
+            label={t('maintenance.markDone')}
+            onPress={() => navigation.navigate('ServiceForm', { taskId })}
+          />
+        }
+      >
         <AppText
           variant="caption"
-          className="flex-1 py-1"
+          className="py-1"
         >{`${t('maintenance.nextDue')}: ${describeNextDue(status, localizer)}`}</AppText>
-        <TextButton
-          icon="check"
-          label={t('maintenance.markDone')}
-          className="max-w-[50%]"
-          onPress={() => navigation.navigate('ServiceForm', { taskId })}
-        />
-      </View>
+      </SplitRow>
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { FittedText } from '@/components/common/FittedText';
 import { Icon } from '@/components/common/Icon';
 import type { Tone } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
@@ -22,9 +23,9 @@ export function ReportCard({ label, value, tone, onPress, children }: ReportCard
       <Touchable onPress={onPress} className="flex-row items-center">
         <View className="flex-1">
           <AppText variant="caption">{label}</AppText>
-          <AppText variant="heading" tone={tone}>
+          <FittedText variant="heading" tone={tone}>
             {value}
-          </AppText>
+          </FittedText>
         </View>
         <Icon name="chevron-right" tone="secondary" />
       </Touchable>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { Icon } from '@/components/common/Icon';
+import { SplitRow } from '@/components/common/SplitRow';
 import { Touchable } from '@/components/common/Touchable';
 import { useFarmerBalance } from '@/components/farmers/queries';
 import { useWorkTimer } from '@/components/timer/queries';
@@ -27,7 +27,14 @@ export function RunningTimerBanner(): ReactElement | null {
       className="flex-row items-center gap-3 rounded-2xl bg-navigation-background py-2 pl-4 pr-2"
     >
       <Icon name={isPaused ? 'timer-pause-outline' : 'timer-outline'} tone="accent" />
-      <View className="flex-1">
+      <SplitRow
+        className="flex-1"
+        trailing={
+          <AppText variant="heading" tone="inverse" style={{ fontVariant: ['tabular-nums'] }}>
+            {formatElapsedTime(elapsedMs)}
+          </AppText>
+        }
+      >
         <AppText variant="label" tone="accent">
           {t(isPaused ? 'timer.paused' : 'timer.running')}
         </AppText>
@@ -36,10 +43,7 @@ export function RunningTimerBanner(): ReactElement | null {
             {farmer.name}
           </AppText>
         )}
-      </View>
-      <AppText variant="heading" tone="inverse" style={{ fontVariant: ['tabular-nums'] }}>
-        {formatElapsedTime(elapsedMs)}
-      </AppText>
+      </SplitRow>
       <Icon name="chevron-right" tone="inverse" />
     </Touchable>
   );

@@ -20,7 +20,7 @@ export function renderSection(heading: string, content: HtmlContent): SafeHtml {
 export function renderKeyFigures(figures: KeyFigure[]): SafeHtml {
   const panels = figures.map(
     ({ label, value, tone }) =>
-      html`<div class="panel ${tone}">
+      html`<div class="panel key-figure ${tone}">
         <p>${label}</p>
         <p class="large">${value}</p>
       </div>`,

@@ -136,6 +136,11 @@ export const STYLESHEET = html`<style>
     background: #f4f4f4;
     break-inside: avoid;
   }
+  .key-figure {
+    display: flex;
+    flex-direction: column;
+    justify-content: space-between;
+  }
   .danger {
     background: #fdecec;
     color: #9b1111;

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import type { Action } from '../action';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { Illustration } from '../Illustration';
 import type { IllustrationName } from '../illustrations';
+import { IsInScrollBodyContext, ScrollBody } from '../ScrollBody';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -18,6 +20,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Outside a `ScrollBody` it brings its own, so that its button stays reachable with large text. */
 export function EmptyState({
   illustration,
   title,
@@ -26,12 +29,14 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps): ReactElement {
-  return (
-    <View className="grow items-center justify-center gap-2 p-4">
-      <Illustration name={illustration} size={isCompact ? 88 : 132} />
+  const isSmall = useIsNarrowLayout() || isCompact;
+  const isInScrollBody = useContext(IsInScrollBodyContext);
+  const content = (
+    <View className="grow items-center justify-center gap-2 py-4">
+      <Illustration name={illustration} size={isSmall ? 88 : 132} />
       <AppText
         role="heading"
-        variant={isCompact ? 'title' : 'heading'}
+        variant={isSmall ? 'title' : 'heading'}
         className="mt-2 self-stretch text-center"
       >
         {title}
@@ -45,4 +50,5 @@ export function EmptyState({
       {children}
     </View>
   );
+  return isInScrollBody ? content : <ScrollBody>{content}</ScrollBody>;
 }
