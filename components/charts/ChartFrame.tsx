@@ -50,9 +50,9 @@ export function ChartFrame({ points, renderPlot }: ChartFrameProps): ReactElemen
           <View className="flex-row">
             {points.map(({ key, label }) => (
               <View key={key} className="px-px" style={{ width: columnWidth }}>
-                {label.split(' ').map((word) => (
-                  <FittedText key={word} variant="caption" className="text-center">
-                    {word}
+                {label.split('\n').map((line) => (
+                  <FittedText key={line} variant="caption" className="text-center">
+                    {line}
                   </FittedText>
                 ))}
               </View>

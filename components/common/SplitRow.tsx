@@ -19,7 +19,7 @@ export function SplitRow({
 }: SplitRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <View className={`flex-row flex-wrap items-center justify-end gap-x-3 ${className}`}>
+    <View className={`flex-row flex-wrap items-center justify-end gap-x-3 gap-y-0.5 ${className}`}>
       <View className="shrink grow" style={{ flexBasis: minWidth * fontScale }}>
         {children}
       </View>

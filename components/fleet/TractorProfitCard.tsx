@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Columns } from '@/components/common/Columns';
+import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { SummaryCard } from '@/components/common/SummaryCard';
@@ -21,9 +22,9 @@ export function TractorProfitCard({
     <SummaryCard className="gap-2">
       <View>
         <AppText tone="inverse">{t(netProfitPaise < 0 ? 'fleet.loss' : 'fleet.profit', { month })}</AppText>
-        <AppText variant="display" tone="inverse">
+        <FittedText variant="display" tone="inverse">
           {format.rupees(Math.abs(netProfitPaise))}
-        </AppText>
+        </FittedText>
       </View>
       <Columns minColumnWidth={110}>
         <Figure tone="inverse" label={t('fleet.earned')} value={format.rupees(revenuePaise)} />

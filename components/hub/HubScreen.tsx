@@ -17,7 +17,7 @@ export function HubScreen(): ReactElement {
   const isOnline = useIsOnline();
   return (
     <Screen title={localizer.t('common.tabs.hub')} hasBackButton={false}>
-      <QueryView query={useHubSummary()} skeleton="cards">
+      <QueryView query={useHubSummary()} skeleton="tiles">
         {(summary) => (
           <ScrollBody>
             {buildHubGroups(summary, isOnline, localizer).map(({ title, tiles }) => (

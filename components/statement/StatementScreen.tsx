@@ -47,8 +47,8 @@ function StatementOptions({ farmer }: { farmer: Farmer }): ReactElement {
       }}
       footer={
         <>
-          <DocumentButton documentExport={documentExport} destination="whatsApp" />
           <DocumentButton documentExport={documentExport} destination="printer" />
+          <DocumentButton documentExport={documentExport} destination="whatsApp" />
         </>
       }
     >

@@ -18,5 +18,6 @@ function defineState(screenName: string, openScreen: (app: AppDriver) => Promise
 export const SCREEN_STATES: ScreenState[] = [
   defineState('sessions', (app) => app.openTab('Sessions')),
   defineState('ledger', (app) => app.navigate('FarmerLedger', { farmerId: DEMO_FARMER_IDS.ramesh })),
+  defineState('reports', (app) => app.navigate('Reports')),
   defineState('hub', (app) => app.openTab('Hub')),
 ];

@@ -9,11 +9,13 @@ import { COLORS } from '../theme';
 const ROW_HEIGHT = 68;
 const CARD_HEIGHT = 132;
 const GUTTER = 16;
+const CARD_GAP = 12;
 
 const LAYOUTS = {
-  list: { cardCount: 0, rowCount: 7 },
-  detail: { cardCount: 1, rowCount: 5 },
-  cards: { cardCount: 4, rowCount: 0 },
+  list: { cardRowCount: 0, cardColumnCount: 1, rowCount: 7 },
+  detail: { cardRowCount: 1, cardColumnCount: 1, rowCount: 5 },
+  cards: { cardRowCount: 4, cardColumnCount: 1, rowCount: 0 },
+  tiles: { cardRowCount: 4, cardColumnCount: 2, rowCount: 0 },
 };
 
 export type SkeletonLayout = keyof typeof LAYOUTS;
@@ -22,11 +24,15 @@ export function Skeleton({ layout = 'list' }: { layout?: SkeletonLayout }): Reac
   const { t } = useLocalizer();
   const isMotionReduced = useReducedMotion();
   const width = useWindowDimensions().width - 2 * GUTTER;
-  const { cardCount, rowCount } = LAYOUTS[layout];
-  const cardOffsets = Array.from({ length: cardCount }, (_, index) => index * CARD_HEIGHT);
+  const { cardRowCount, cardColumnCount, rowCount } = LAYOUTS[layout];
+  const columnWidth = (width + CARD_GAP) / cardColumnCount;
+  const cardOffsets = Array.from({ length: cardRowCount * cardColumnCount }, (_, index) => ({
+    x: (index % cardColumnCount) * columnWidth,
+    y: Math.floor(index / cardColumnCount) * CARD_HEIGHT,
+  }));
   const rowOffsets = Array.from(
     { length: rowCount },
-    (_, index) => cardCount * CARD_HEIGHT + index * ROW_HEIGHT,
+    (_, index) => cardRowCount * CARD_HEIGHT + index * ROW_HEIGHT,
   );
   return (
     <View
@@ -39,12 +45,19 @@ export function Skeleton({ layout = 'list' }: { layout?: SkeletonLayout }): Reac
       <ContentLoader
         animate={!isMotionReduced}
         width={width}
-        height={cardCount * CARD_HEIGHT + rowCount * ROW_HEIGHT}
+        height={cardRowCount * CARD_HEIGHT + rowCount * ROW_HEIGHT}
         backgroundColor={COLORS.border}
         foregroundColor={COLORS.surface}
       >
-        {cardOffsets.map((y) => (
-          <Rect key={y} x={0} y={y + 4} rx={20} width={width} height={CARD_HEIGHT - 12} />
+        {cardOffsets.map(({ x, y }, index) => (
+          <Rect
+            key={index}
+            x={x}
+            y={y + 4}
+            rx={20}
+            width={columnWidth - CARD_GAP}
+            height={CARD_HEIGHT - CARD_GAP}
+          />
         ))}
         {rowOffsets.map((y) => (
           <Fragment key={y}>
