@@ -5,6 +5,7 @@ import type { BackupSummary } from '@/components/account/useBackupSummary';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
+import { useIsNarrowLayout } from '@/components/common/hooks/useIsNarrowLayout';
 import { useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
@@ -20,6 +21,7 @@ export function BackupStatusCard({ summary }: { summary: BackupSummary }): React
   const phone = useAppSelector((state) => state.signIn.phone);
   const lastSyncedAt = useAppSelector((state) => state.syncStatus.lastSyncedAt);
   const { data: counts } = useLedgerQuery(['unsyncedCounts'], countUnsyncedRecords);
+  const isNarrow = useIsNarrowLayout();
   const { tone } = summary;
 
   return (
@@ -31,7 +33,7 @@ export function BackupStatusCard({ summary }: { summary: BackupSummary }): React
         <View className="mb-1 size-[72px] items-center justify-center rounded-full bg-background">
           <Icon name={summary.icon} size={40} tone={tone} />
         </View>
-        <AppText variant="heading" tone={tone} className="self-stretch text-center">
+        <AppText variant={isNarrow ? 'title' : 'heading'} tone={tone} className="self-stretch text-center">
           {summary.title}
         </AppText>
         <AppText tone="secondary" className="self-stretch text-center">

@@ -25,7 +25,7 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-const CONTENT_CLASS_NAME = 'flex-1 flex-row items-center gap-3 py-2.5';
+const CONTENT_CLASS_NAME = 'min-h-16 flex-row items-center gap-3 py-2.5';
 
 /** A list row without side gutters; `PagedList` and `ScrollBody` supply them. */
 export function ListRow({
@@ -54,16 +54,21 @@ export function ListRow({
       {hasChevron && <Chevron />}
     </>
   );
+  const body = onPress ? (
+    <Touchable onPress={() => onPress()} className={CONTENT_CLASS_NAME}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={CONTENT_CLASS_NAME}>{content}</View>
+  );
+
   return (
-    <View className={`min-h-16 flex-row items-center gap-2 ${hasDivider ? 'border-b border-border' : ''}`}>
-      {onPress ? (
-        <Touchable onPress={() => onPress()} className={CONTENT_CLASS_NAME}>
-          {content}
-        </Touchable>
+    <View className={hasDivider ? 'border-b border-border' : ''}>
+      {actions ? (
+        <SplitRow trailing={<View className="flex-row gap-2 py-2">{actions}</View>}>{body}</SplitRow>
       ) : (
-        <View className={CONTENT_CLASS_NAME}>{content}</View>
+        body
       )}
-      {actions}
     </View>
   );
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../AppText';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
+import { SplitRow } from '../SplitRow';
 import type { Tone } from '../theme';
 
 /** The longest value, in characters, that fits beside its label at display size. */
@@ -16,15 +18,19 @@ interface FormTotalProps {
 
 /** The live result above a form's buttons. */
 export function FormTotal({ label, caption, value, tone }: FormTotalProps): ReactElement {
+  const isCompact = useIsNarrowLayout() || value.length > MAX_DISPLAY_LENGTH;
   return (
-    <View accessible aria-live="polite" className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View accessible aria-live="polite">
+      <SplitRow
+        trailing={
+          <AppText variant={isCompact ? 'heading' : 'display'} tone={tone}>
+            {value}
+          </AppText>
+        }
+      >
         <AppText variant="strong">{label}</AppText>
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
-      </View>
-      <AppText variant={value.length > MAX_DISPLAY_LENGTH ? 'heading' : 'display'} tone={tone}>
-        {value}
-      </AppText>
+      </SplitRow>
     </View>
   );
 }

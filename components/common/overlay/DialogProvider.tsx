@@ -10,6 +10,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { IconName } from '../Icon';
@@ -38,6 +39,7 @@ export function useConfirmation(): RequestConfirmation {
 
 export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   const { t } = useLocalizer();
+  const isNarrow = useIsNarrowLayout();
   const [options, setOptions] = useState<DialogOptions | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const resolveRef = useRef<((isConfirmed: boolean) => void) | null>(null);
@@ -74,7 +76,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
           testID="dialog"
           role="alertdialog"
           aria-label={options?.title}
-          className="mx-6 max-h-[85%] rounded-3xl bg-background p-5"
+          className={`max-h-[85%] rounded-3xl bg-background ${isNarrow ? 'mx-3 p-4' : 'mx-6 p-5'}`}
         >
           {options && (
             <ScrollView contentContainerClassName="gap-2">
