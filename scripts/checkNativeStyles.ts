@@ -47,6 +47,7 @@ function findDefect(className: string): string | null {
   const rule = rules[className];
   if (!rule) return 'has no native rule';
   if (rule.warnings?.length) return 'sets a property or value that only the web supports';
+  if (className.includes('[transform:')) return 'sets a transform prop instead of a style';
   if (rule.variables || rule.animation || rule.container)
     return 'remounts its view when added after mounting';
   return null;

@@ -10,7 +10,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      className={`min-h-12 min-w-12 active:opacity-70 active:[transform:scale(0.98)] ${className}`}
+      className={`min-h-12 min-w-12 active:opacity-60 ${className}`}
       {...pressableProps}
     />
   );
