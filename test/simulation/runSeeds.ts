@@ -5,28 +5,36 @@ import { z } from 'zod';
 
 import { startDevServer } from '@/test/server/devServer';
 import { INVARIANTS } from '@/test/simulation/invariants';
-import { runSimulation } from '@/test/simulation/runSimulation';
+import { runSimulation, type SimulationResult } from '@/test/simulation/runSimulation';
+
+function reportResult(seed: number, result: SimulationResult) {
+  const failures = Object.entries(INVARIANTS)
+    .map(([invariant, listViolations]) => ({ invariant, violations: listViolations(result) }))
+    .filter(({ violations }) => violations.length > 0);
+  const outcome = failures.length === 0 ? 'passed' : 'failed';
+  console.log(
+    `Seed ${seed} ${outcome}: ${result.injectedFaults.length} faults, ${result.resolvedConflictCount} conflicts`,
+  );
+  if (outcome === 'failed') {
+    console.error(failures);
+    process.exitCode = 1;
+  }
+}
 
 async function runSeeds(firstSeed: number, lastSeed: number) {
   const server = await startDevServer();
-  const totals = { seedCount: 0, failedSeedCount: 0, faultCount: 0, conflictCount: 0 };
+  // The default action of SIGINT would leave the server's database behind.
+  let isInterrupted = false;
+  process.on('SIGINT', () => (isInterrupted = true));
   try {
     for (let seed = firstSeed; seed <= lastSeed; seed += 1) {
       const result = await runSimulation(server, seed);
-      const failures = Object.entries(INVARIANTS)
-        .map(([invariant, listViolations]) => ({ seed, invariant, violations: listViolations(result) }))
-        .filter(({ violations }) => violations.length > 0);
-      failures.forEach((failure) => console.error(failure));
-      totals.seedCount += 1;
-      totals.failedSeedCount += failures.length > 0 ? 1 : 0;
-      totals.faultCount += result.injectedFaults.length;
-      totals.conflictCount += result.resolvedConflictCount;
+      if (isInterrupted) throw new Error(`Interrupted in seed ${seed}`);
+      reportResult(seed, result);
     }
   } finally {
-    console.log(`Seeds from ${firstSeed}: ${JSON.stringify(totals)}`);
     await server.stop();
   }
-  if (totals.failedSeedCount > 0) process.exitCode = 1;
 }
 
 const { values } = parseArgs({
