@@ -134,6 +134,14 @@ describe('signing out', () => {
     expect(notifier.scheduled.size).toBe(0);
   });
 
+  it('asks for sign-in when it fails after sync has stopped', async () => {
+    jest.spyOn(device.services.settingsStorage, 'setItem').mockRejectedValueOnce(new Error('setItem failed'));
+
+    await expect(device.manager.signOut()).rejects.toThrow('setItem failed');
+
+    expect(device.signInStatus).toBe('expired');
+  });
+
   it('keeps unsent records for the next sign-in', async () => {
     const { id } = addFarmer(device.ledger);
     await device.manager.signOut();

@@ -119,9 +119,12 @@ export class AccountManager {
   async signOut(): Promise<void> {
     const token = this.getToken();
     const unownedFile = await selectUnownedFile(this.services, this.file);
-    await this.discardCredentials();
-    await this.activateFile({ file: unownedFile, obsoleteFileNames: [] });
-    this.publishSignInState();
+    try {
+      await this.discardCredentials();
+      await this.activateFile({ file: unownedFile, obsoleteFileNames: [] });
+    } finally {
+      this.publishSignInState();
+    }
     if (token !== null) {
       const signedOutClient = createApiClient({ baseUrl: this.services.apiBaseUrl, getToken: () => token });
       this.runInBackground(revokeCurrentDevice(signedOutClient));
