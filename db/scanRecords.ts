@@ -1,4 +1,4 @@
-import { and, count, gt, min } from 'drizzle-orm';
+import { and, count, getTableColumns, gt, min, sql } from 'drizzle-orm';
 
 import { DEFAULT_TIMESTAMP } from '@/db/defaults';
 import { ENTITY_TABLES } from '@/db/entityTables';
@@ -15,19 +15,21 @@ export async function scanRecords<Type extends EntityType>(
   visitBatch: (records: LedgerRecord<Type>[]) => void,
 ): Promise<void> {
   const table = ENTITY_TABLES[entityType as EntityType];
-  let afterId: string | undefined = '';
-  while (afterId !== undefined) {
-    const valueLists: unknown[][] = ledger.database
-      .select()
+  // Insertion order is nearly date order, so a restore of these records appends to most indexes.
+  const rowId = sql`rowid`;
+  let afterRowId = 0;
+  for (;;) {
+    const valueLists = ledger.database
+      .select({ ...getTableColumns(table), rowId })
       .from(table)
-      .where(and(gt(table.id, afterId), gt(table.updatedAt, DEFAULT_TIMESTAMP)))
-      .orderBy(table.id)
+      .where(and(gt(rowId, afterRowId), gt(table.updatedAt, DEFAULT_TIMESTAMP)))
+      .orderBy(rowId)
       .limit(BATCH_SIZE)
       .values();
-    const records = decodeRecords(entityType, valueLists);
-    if (records.length === 0) return;
-    visitBatch(records);
-    afterId = records[BATCH_SIZE - 1]?.id;
+    const lastValues = valueLists.at(-1);
+    if (!lastValues) return;
+    visitBatch(decodeRecords(entityType, valueLists));
+    afterRowId = Number(lastValues.at(-1));
     await yieldToEventLoop();
   }
 }

@@ -79,7 +79,7 @@ function buildCountdown(limitingUnit: Countdown['limitingUnit'], interval: numbe
     limitingUnit === 'hours' ? new Big(interval).times(OVERDUE_HOURS_RATIO) : new Big(OVERDUE_DAY_COUNT);
   return {
     state: getState(elapsed.minus(interval), gracePeriod),
-    progress: Math.max(0, elapsed.div(interval).toNumber()),
+    progress: Math.max(0, elapsed.toNumber() / interval),
     limitingUnit,
     remainingAmount: new Big(interval).minus(elapsed).toNumber(),
   };

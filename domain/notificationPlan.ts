@@ -47,9 +47,14 @@ export interface NotificationPlan {
   scheduled: ScheduledReminder[];
 }
 
+interface DebtorGroup {
+  debtors: Debtor[];
+  totalPaise: number;
+}
+
 interface Occurrence {
   time: number;
-  debtors: Debtor[];
+  group: DebtorGroup;
   repeatIndex: number;
 }
 
@@ -64,19 +69,20 @@ function getScheduleKey(debtor: Debtor, now: Date): string {
 /** `debtors` must share one schedule key. */
 function listOccurrences(debtors: Debtor[], now: Date): Occurrence[] {
   const [schedule] = debtors;
+  const group = { debtors, totalPaise: sumPaise(debtors.map(({ balancePaise }) => balancePaise)) };
   const occurrences: Occurrence[] = [];
   let previousTime = now;
   for (let repeatIndex = 0; schedule && repeatIndex < OCCURRENCES_PER_FARMER; repeatIndex++) {
     const nextTime = getNextReminderTime(schedule, previousTime);
     if (!nextTime) break;
-    occurrences.push({ time: nextTime.getTime(), debtors, repeatIndex });
+    occurrences.push({ time: nextTime.getTime(), group, repeatIndex });
     previousTime = nextTime;
   }
   return occurrences;
 }
 
-function buildFarmerReminders({ time, debtors, repeatIndex }: Occurrence): ScheduledReminder[] {
-  return debtors.map((debtor) => ({
+function buildFarmerReminders({ time, group, repeatIndex }: Occurrence): ScheduledReminder[] {
+  return group.debtors.map((debtor) => ({
     id: `farmer:${debtor.id}:${time}`,
     kind: 'farmer',
     debtor,
@@ -88,16 +94,17 @@ function buildFarmerReminders({ time, debtors, repeatIndex }: Occurrence): Sched
 /** `occurrences` must share one date. A merged reminder takes the earliest of their times. */
 function buildDailyReminders(occurrences: Occurrence[]): ScheduledReminder[] {
   // A `reminderAt` before `REMINDER_HOUR` can give one group two occurrences on a date.
-  const debtors = removeDuplicates(occurrences.map((occurrence) => occurrence.debtors)).flat();
-  if (debtors.length <= MAX_DAILY_FARMER_NOTIFICATIONS) return occurrences.flatMap(buildFarmerReminders);
+  const groups = removeDuplicates(occurrences.map(({ group }) => group));
+  const farmerCount = groups.reduce((count, { debtors }) => count + debtors.length, 0);
+  if (farmerCount <= MAX_DAILY_FARMER_NOTIFICATIONS) return occurrences.flatMap(buildFarmerReminders);
 
   const earliestTime = Math.min(...occurrences.map(({ time }) => time));
   return [
     {
       id: `collection:${earliestTime}`,
       kind: 'collection',
-      farmerCount: debtors.length,
-      totalPaise: sumPaise(debtors.map(({ balancePaise }) => balancePaise)),
+      farmerCount,
+      totalPaise: sumPaise(groups.map(({ totalPaise }) => totalPaise)),
       triggerAt: new Date(earliestTime),
       repeatIndex: Math.min(...occurrences.map(({ repeatIndex }) => repeatIndex)),
     },

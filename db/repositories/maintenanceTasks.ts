@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { decodeRecords } from '@/db/findRecords';
 import type { Ledger } from '@/db/ledger';
 import { findRecord, runWrite, saveRecord } from '@/db/records';
 import { listEngineHours, type TractorEngineHours } from '@/db/repositories/engineHours';
@@ -55,7 +56,7 @@ export function listTaskStatuses(
   tractors: Tractor[] = listActiveTractors(ledger),
 ): TaskStatus[] {
   const today = toBusinessDate(ledger.getNow());
-  const tasks = getTasksStatement(ledger.database).all();
+  const tasks = decodeRecords('maintenanceTask', getTasksStatement(ledger.database).values());
   return listEngineHours(ledger, tractors)
     .flatMap((engineHours) =>
       tasks
