@@ -4,7 +4,7 @@ import type { Ledger } from '@/db/ledger';
 import { filterByValue } from '@/db/page';
 import { deleteRecord, saveRecord, type PayloadInput } from '@/db/records';
 import { findFarmerBalance, findFarmerBalances, type FarmerBalance } from '@/db/repositories/farmerBalances';
-import { contracts, farmerBalances, farmerNameKeys, farmers, NO_VILLAGE_KEY } from '@/db/schema';
+import { contracts, farmerNameKeys, farmers, NO_VILLAGE_KEY } from '@/db/schema';
 import type { Farmer } from '@/domain/entities';
 import { buildSearchKeys } from '@/domain/searchKey';
 
