@@ -47,7 +47,7 @@ export function Banner({
             {message}
           </AppText>
         ) : null}
-        {action && <TextButton {...action} tone={tone} />}
+        {action && <TextButton {...action} tone={tone} isUnderlined />}
       </View>
     </View>
   );

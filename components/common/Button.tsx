@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { Icon } from './Icon';
 import { type Tone, TONE_COLORS } from './theme';
 import { Touchable } from './Touchable';
@@ -36,6 +37,7 @@ export function Button({
   className = '',
 }: ButtonProps): ReactElement {
   const appearance = APPEARANCES[isDisabled ? 'disabled' : variant];
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       aria-label={label}
@@ -46,7 +48,7 @@ export function Button({
     >
       {variant === 'accent' && !isDisabled && <Gradient from="accent-bright" to="accent" />}
       {isLoading && <ActivityIndicator color={TONE_COLORS[appearance.tone]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={22} tone={appearance.tone} />}
+      {icon && !isLoading && !isNarrow && <Icon name={icon} size={22} tone={appearance.tone} />}
       <AppText variant="strong" tone={appearance.tone} className="shrink text-center">
         {label}
       </AppText>

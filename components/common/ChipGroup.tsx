@@ -1,12 +1,9 @@
 import { type ReactElement, useRef } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, useWindowDimensions } from 'react-native';
 
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import type { Option } from './option';
-
-/** The distance in dp from the screen's left edge to a selected chip that was scrolled into view. */
-const SELECTED_CHIP_OFFSET = 120;
 
 interface ChipGroupProps<Value> {
   options: readonly Option<Value>[];
@@ -14,13 +11,14 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice among chips. The selected chip is kept in view. */
+/** A single choice among chips. The selected chip scrolls to the centre. */
 export function ChipGroup<Value>({ options, value, onChange }: ChipGroupProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const screenWidth = useWindowDimensions().width;
 
-  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_OFFSET),
+      x: Math.max(0, layout.x - (screenWidth - layout.width) / 2),
       animated: false,
     });
   }

@@ -1,5 +1,7 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, createContext, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+
+export const IsInColumnsContext = createContext(false);
 
 interface ColumnsProps {
   children: ReactNode;
@@ -15,7 +17,7 @@ export function Columns({ children, minColumnWidth = 130 }: ColumnsProps): React
       {Children.map(children, (child) =>
         child ? (
           <View className="shrink grow" style={{ flexBasis: minColumnWidth * fontScale }}>
-            {child}
+            <IsInColumnsContext value>{child}</IsInColumnsContext>
           </View>
         ) : null,
       )}

@@ -5,6 +5,7 @@ import type { SyncState } from '@/domain/entities';
 
 import { AppText } from './AppText';
 import { Chevron } from './Chevron';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { SplitRow } from './SplitRow';
 import { SyncMark } from './SyncMark';
 import { Touchable } from './Touchable';
@@ -39,10 +40,11 @@ export function ListRow({
   hasDivider = true,
   onPress,
 }: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const content = (
     <>
       {leading}
-      <SplitRow trailing={trailing} className="flex-1">
+      <SplitRow trailing={!isNarrow && trailing} className="flex-1">
         <View className="flex-row items-center gap-1.5">
           <AppText variant="strong" numberOfLines={3} className="shrink">
             {title}
@@ -50,6 +52,9 @@ export function ListRow({
           {syncState && <SyncMark syncState={syncState} />}
         </View>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {isNarrow && trailing ? (
+          <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2">{trailing}</View>
+        ) : null}
       </SplitRow>
       {hasChevron && <Chevron />}
     </>

@@ -16,7 +16,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
       className={action ? '-mb-3 -mt-1' : 'pt-2'}
       trailing={action && <TextButton {...action} className="justify-end" />}
     >
-      <AppText role="heading" variant="strong">
+      <AppText role="heading" variant="strong" className={action ? 'py-2' : ''}>
         {title}
       </AppText>
     </SplitRow>

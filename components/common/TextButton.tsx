@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 interface TextButtonProps extends Action {
   tone?: Tone;
+  /** Distinguishes the button from surrounding text of the same tone. */
+  isUnderlined?: boolean;
   className?: string;
 }
 
@@ -16,6 +18,7 @@ export function TextButton({
   icon,
   onPress,
   tone = 'primary',
+  isUnderlined = false,
   className = '',
 }: TextButtonProps): ReactElement {
   return (
@@ -25,7 +28,7 @@ export function TextButton({
       className={`flex-row items-center gap-2 ${className}`}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
-      <AppText variant="strong" tone={tone} className="shrink">
+      <AppText variant="strong" tone={tone} className={`shrink py-1 ${isUnderlined ? 'underline' : ''}`}>
         {label}
       </AppText>
     </Touchable>

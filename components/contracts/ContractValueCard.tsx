@@ -13,7 +13,7 @@ export function ContractValueCard({ contract, state }: ContractSummary): ReactEl
   const { t, format } = useLocalizer();
   return (
     <SummaryCard>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className="flex-row flex-wrap-reverse items-center justify-between gap-2">
         <AppText tone="inverse">{t('contracts.fields.totalValue')}</AppText>
         <ContractStatusBadge status={state.status} />
       </View>

@@ -28,7 +28,7 @@ export function InsufficientHistory({ historySpan }: { historySpan: HistorySpan 
       action={shortfall ? undefined : addSessionAction}
     >
       {shortfall && (
-        <Card className="-mx-4 mt-3 gap-2 self-stretch">
+        <Card className="mt-3 gap-2 self-stretch">
           <AppText variant="strong">
             {t('credit.insufficient.missing', { count: shortfall.missingDays })}
           </AppText>

@@ -24,7 +24,7 @@ function LedgerButtons({ farmerId }: { farmerId: string }): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   return (
-    <Columns>
+    <Columns minColumnWidth={100}>
       <Button
         label={t('farmers.ledger.newSession')}
         onPress={() => navigation.navigate('SessionForm', { farmerId })}

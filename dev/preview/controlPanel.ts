@@ -9,7 +9,7 @@ const PAGE_CSS = `
     font-family: 'Noto Sans', 'Noto Sans Bengali', 'Noto Sans Devanagari', 'Noto Sans Gujarati',
       'Noto Sans Gurmukhi', 'Noto Sans Kannada', 'Noto Sans Tamil', 'Noto Sans Telugu', system-ui;
   }
-  :where([dir=auto]) { min-width: 0 }
+  :where([dir=auto]) { min-width: 0; max-width: 100% }
   input, textarea { outline: none }
   @media (min-width: 768px) {
     html { display: flex; justify-content: center; overflow: hidden; background: gainsboro }

@@ -25,10 +25,13 @@ function shrinkFittedTexts(): void {
     if (element.dataset.fitKey !== fitKey) {
       element.dataset.fitKey = fitKey;
       element.style.removeProperty('text-size-adjust');
+      element.style.removeProperty('line-height');
     }
     if (element.scrollWidth > element.clientWidth) {
       const percent = parseFloat(getComputedStyle(element).getPropertyValue('text-size-adjust'));
       const fittedPercent = (percent * (element.clientWidth - 1)) / element.scrollWidth;
+      // The line keeps its height, which `text-size-adjust` would scale too.
+      element.style.lineHeight = `${(element.clientHeight * 100) / fittedPercent}px`;
       element.style.setProperty('text-size-adjust', `${fittedPercent}%`);
     }
   }

@@ -13,7 +13,12 @@ export function findClippedTexts(textElements: Element[]): string[] {
     if (!context) throw new Error('OffscreenCanvas has no 2d context');
     const { fontWeight, fontSize, fontFamily } = getComputedStyle(input);
     context.font = `${fontWeight} ${fontSize} ${fontFamily}`;
-    return context.measureText(input.value || input.placeholder).width > input.clientWidth + TOLERANCE;
+    // Typed text scrolls in its field, but a number must be read whole.
+    const isScrollable = input.value !== '' && !['decimal', 'numeric', 'tel'].includes(input.inputMode);
+    return (
+      !isScrollable &&
+      context.measureText(input.value || input.placeholder).width > input.clientWidth + TOLERANCE
+    );
   }
 
   function isClippedBy(ancestor: Element | null, rect: DOMRect): boolean {

@@ -1,13 +1,30 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../AppText';
+import { IsInColumnsContext } from '../Columns';
+import { FittedText } from '../FittedText';
 import { useLocalizer } from '../hooks/useLocalizer';
 import type { FieldLabelProps } from './fieldProps';
 
 interface FieldFrameProps extends FieldLabelProps {
   errorMessage?: string;
   children: ReactNode;
+}
+
+/** In `Columns`, a label stays on one line, so that the controls below it align. */
+function FieldLabel({ label, isOptional }: Pick<FieldLabelProps, 'label' | 'isOptional'>): ReactElement {
+  const { t } = useLocalizer();
+  const isInColumns = useContext(IsInColumnsContext);
+  if (isInColumns) return <FittedText variant="label">{label}</FittedText>;
+  return (
+    <AppText variant="label">
+      {label}
+      {isOptional && (
+        <AppText variant="caption" className="font-normal">{` (${t('common.optional')})`}</AppText>
+      )}
+    </AppText>
+  );
 }
 
 /** The label above a control, and its error or hint below. */
@@ -22,12 +39,7 @@ export function FieldFrame({
   const { t } = useLocalizer();
   return (
     <View className="gap-1">
-      <AppText variant="label">
-        {label}
-        {isOptional && (
-          <AppText variant="caption" className="font-normal">{` (${t('common.optional')})`}</AppText>
-        )}
-      </AppText>
+      <FieldLabel label={label} isOptional={isOptional} />
       {children}
       {errorMessage ? (
         <AppText role="alert" variant="label" tone="danger" className="px-1">

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { useIsNarrowLayout } from '@/components/common/hooks/useIsNarrowLayout';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { TONE_BACKGROUND_CLASSES } from '@/components/common/theme';
 import { DRIVER_BALANCE_TONES } from '@/components/drivers/balanceTones';
@@ -20,6 +21,7 @@ import { useTypedShift } from './useTypedShift';
 export function SettlementSummary({ form }: { form: SettlementForm }): ReactElement {
   const localizer = useLocalizer();
   const { t, format } = localizer;
+  const isNarrow = useIsNarrowLayout();
   const shift = useTypedShift(form);
   const changePaise = calculateShiftChangePaise(shift) + shift.wagePaise;
   const tone = DRIVER_BALANCE_TONES[getDriverBalanceState(changePaise)];
@@ -31,7 +33,7 @@ export function SettlementSummary({ form }: { form: SettlementForm }): ReactElem
 
   return (
     <View accessible aria-live="polite" className={`rounded-2xl px-3 py-2 ${TONE_BACKGROUND_CLASSES[tone]}`}>
-      <AppText variant="heading" tone={tone} className="text-center">
+      <AppText variant={isNarrow ? 'strong' : 'heading'} tone={tone} className="text-center">
         {describeDriverBalance(changePaise, localizer)}
       </AppText>
       <AppText variant="caption" className="text-center">
