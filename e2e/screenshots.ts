@@ -21,6 +21,8 @@ const states = listScreenStates().filter(
     filters.length === 0 || filters.some((filter) => filter === feature || name.startsWith(filter)),
 );
 
+if (width) test.use({ viewport: { width, height: 780 } });
+
 for (const language of languages) {
   const directoryName = [language, width && `${width}dp`, textPercent && `text${textPercent}`]
     .filter(Boolean)
@@ -28,8 +30,7 @@ for (const language of languages) {
   for (const state of states) {
     const filePath = path.join('screenshots', directoryName, `${state.name}.png`);
 
-    test(filePath, async ({ app, page }) => {
-      if (width) await page.setViewportSize({ width, height: 780 });
+    test(filePath, async ({ app }) => {
       try {
         await showScreenState(app, { ...state, phone: { ...state.phone, fontScale } }, language);
       } finally {

@@ -26,9 +26,9 @@ export function ChartFrame({ points, renderPlot }: ChartFrameProps): ReactElemen
   const { fontScale } = useWindowDimensions();
   const [frameWidth, setFrameWidth] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
-  const columnWidth = Math.floor(
-    Math.max(frameWidth / Math.max(points.length, 1), MIN_COLUMN_WIDTH * fontScale),
-  );
+  const fittingColumnCount = Math.floor(frameWidth / (MIN_COLUMN_WIDTH * fontScale));
+  const visibleColumnCount = Math.max(Math.min(points.length, fittingColumnCount), 1);
+  const columnWidth = Math.floor(frameWidth / visibleColumnCount);
   const description = points
     .map(({ label, valueText, spokenText }) => `${label}: ${spokenText ?? valueText}`)
     .join(', ');

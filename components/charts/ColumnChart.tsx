@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
 import { FittedText } from '@/components/common/FittedText';
@@ -26,6 +26,7 @@ interface ColumnChartProps {
 }
 
 export function ColumnChart({ columns, threshold = null }: ColumnChartProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const greatestValue = Math.max(threshold ?? 0, ...columns.map((column) => column.value)) || 1;
 
   /** A threshold line would cross the values above the bars. */
@@ -63,7 +64,7 @@ export function ColumnChart({ columns, threshold = null }: ColumnChartProps): Re
   }
 
   function renderPlot(columnWidth: number): ReactElement {
-    const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth - MIN_BAR_GAP);
+    const barWidth = Math.min(MAX_BAR_WIDTH * fontScale, columnWidth - MIN_BAR_GAP);
     const barGap = columnWidth - barWidth;
     return (
       <View style={{ marginLeft: barGap / 2 }}>

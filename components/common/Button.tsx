@@ -44,7 +44,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`min-h-14 flex-row items-center justify-center gap-2 overflow-hidden rounded-[28px] px-4 py-1 ${appearance.className} ${className}`}
+      className={`min-h-14 flex-row items-center justify-center gap-2 overflow-hidden rounded-[28px] py-1 ${isNarrow ? 'px-2' : 'px-3'} ${appearance.className} ${className}`}
     >
       {variant === 'accent' && !isDisabled && <Gradient from="accent-bright" to="accent" />}
       {isLoading && <ActivityIndicator color={TONE_COLORS[appearance.tone]} aria-hidden />}

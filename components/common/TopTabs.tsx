@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import type { Option } from './option';
 import { Touchable } from './Touchable';
 
@@ -28,9 +28,9 @@ export function TopTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             className={`flex-1 justify-center border-b-[3px] px-1 ${isSelected ? 'border-text' : 'border-border'}`}
           >
-            <AppText variant={isSelected ? 'strong' : 'body'} className="text-center">
+            <FittedText variant={isSelected ? 'strong' : 'body'} className="text-center">
               {option.label}
-            </AppText>
+            </FittedText>
           </Touchable>
         );
       })}

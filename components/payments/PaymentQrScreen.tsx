@@ -6,6 +6,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { FittedText } from '@/components/common/FittedText';
 import { createFieldSchemas } from '@/components/common/form/fieldSchemas';
 import { KeyboardScreen } from '@/components/common/form/KeyboardScreen';
 import { TextBox } from '@/components/common/form/TextBox';
@@ -25,8 +26,6 @@ import { buildUpiLink, getUpiPayee, MAX_UPI_AMOUNT_PAISE, type UpiPayee } from '
 const MAX_QR_SIZE = 320;
 /** The screen's gutters plus the white margin that scanners need around the code, in dp. */
 const QR_HORIZONTAL_MARGIN = 88;
-/** The longest UPI ID, in characters, that fits one line at heading size. */
-const MAX_HEADING_LENGTH = 20;
 
 interface PaymentQrProps {
   farmer: FarmerBalance;
@@ -72,14 +71,9 @@ function PaymentQr({ farmer, payee }: PaymentQrProps): ReactElement {
             size={Math.min(width - QR_HORIZONTAL_MARGIN, MAX_QR_SIZE)}
           />
         </View>
-        <AppText
-          variant={payee.upiId.length > MAX_HEADING_LENGTH ? 'title' : 'heading'}
-          tone="primary"
-          selectable
-          className="self-stretch text-center"
-        >
+        <FittedText variant="heading" tone="primary" selectable className="self-stretch text-center">
           {payee.upiId}
-        </AppText>
+        </FittedText>
       </Card>
       <TextBox
         label={t('common.amount')}

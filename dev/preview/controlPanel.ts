@@ -2,14 +2,14 @@ import { createButton, createElement } from '@/dev/preview/dom';
 import { notificationTaps, presentedNotifications } from '@/dev/preview/notifier';
 import { previewState, updatePreviewState, type PreviewState } from '@/dev/preview/state';
 
-// The fonts are the ones that Android ships for the Indic scripts, and text shrinks in a row as it does there.
+// The fonts are the ones that Android ships for the Indic scripts, and text has React Native's flex defaults.
 // Fields draw their own focus ring. The transform confines modals, whose position is fixed, to the body.
 const PAGE_CSS = `
   body :is([dir=auto], input, textarea) {
     font-family: 'Noto Sans', 'Noto Sans Bengali', 'Noto Sans Devanagari', 'Noto Sans Gujarati',
       'Noto Sans Gurmukhi', 'Noto Sans Kannada', 'Noto Sans Tamil', 'Noto Sans Telugu', system-ui;
   }
-  :where([dir=auto]) { min-width: 0; max-width: 100% }
+  :where([dir=auto]) { flex-shrink: 0; min-width: 0; max-width: 100% }
   input, textarea { outline: none }
   @media (min-width: 768px) {
     html { display: flex; justify-content: center; overflow: hidden; background: gainsboro }

@@ -27,7 +27,7 @@ function shrinkFittedTexts(): void {
       element.style.removeProperty('text-size-adjust');
       element.style.removeProperty('line-height');
     }
-    if (element.scrollWidth > element.clientWidth) {
+    if (element.clientWidth > 0 && element.scrollWidth > element.clientWidth) {
       const percent = parseFloat(getComputedStyle(element).getPropertyValue('text-size-adjust'));
       const fittedPercent = (percent * (element.clientWidth - 1)) / element.scrollWidth;
       // The line keeps its height, which `text-size-adjust` would scale too.

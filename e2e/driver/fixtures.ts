@@ -43,8 +43,9 @@ export const test = baseTest.extend<{ app: AppDriver }, { previewUrl: string; pr
     },
     { scope: 'worker' },
   ],
-  page: async ({ previewPage, previewUrl }, provide) => {
+  page: async ({ previewPage, previewUrl, viewport }, provide) => {
     await resetPreview(previewPage, previewUrl);
+    if (viewport) await previewPage.setViewportSize(viewport);
     await provide(previewPage);
   },
   app: async ({ page, previewUrl }, provide) => provide(new AppDriver(page, previewUrl)),

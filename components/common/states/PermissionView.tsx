@@ -5,6 +5,7 @@ import type { Action } from '../action';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Footer } from '../Footer';
 import { useLocalizer } from '../hooks/useLocalizer';
 import type { Permission } from '../hooks/usePermission';
 import type { IconName } from '../Icon';
@@ -53,14 +54,14 @@ export function PermissionView({
           </Card>
         ))}
       </ScrollBody>
-      <View className="gap-2.5 px-4 py-3">
+      <Footer>
         {permission.status === 'denied' ? (
           <Button variant="accent" label={t('common.openSettings')} onPress={permission.openSettings} />
         ) : (
           <Button variant="accent" label={t('common.allow')} onPress={permission.requestPermission} />
         )}
         <Button variant="outline" {...alternative} />
-      </View>
+      </Footer>
     </>
   );
 }
