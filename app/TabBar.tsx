@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { FittedText } from '@/components/common/FittedText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { UnscaledText } from '@/components/common/UnscaledText';
 
 import type { TabRoutes } from './routes';
 
@@ -19,9 +19,14 @@ const TABS = {
 
 /** Five labels share the screen's width, so they follow the system's font scale only this far. */
 const MAX_LABEL_SCALE = 1.15;
+const LABEL_FONT_SIZE = 12;
+/** The width in dp that the longest language's labels fill at `LABEL_FONT_SIZE`. */
+const LABELS_WIDTH = 320;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useLocalizer();
+  const { width, fontScale } = useWindowDimensions();
+  const labelScale = Math.min(fontScale, width / LABELS_WIDTH, MAX_LABEL_SCALE);
   return (
     <View className="bg-background pt-2.5">
       <View
@@ -46,14 +51,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               >
                 <Icon name={icon} tone={isSelected ? 'neutral' : 'inverse'} />
               </View>
-              <FittedText
+              <UnscaledText
                 variant="tab"
                 tone={isSelected ? 'accent' : 'inverse'}
 
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={{ fontSize: LABEL_FONT_SIZE * labelScale }}
               >
                 {t(labelKey)}
-              </FittedText>
+              </UnscaledText>
             </Touchable>
           );
         })}

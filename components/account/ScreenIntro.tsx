@@ -16,7 +16,7 @@ export function ScreenIntro({ illustration, title, message }: ScreenIntroProps):
   const isNarrow = useIsNarrowLayout();
   return (
     <View className="items-center gap-1 pb-2 pt-3">
-      <Illustration name={illustration} size={isNarrow ? 72 : 112} />
+      {!isNarrow && <Illustration name={illustration} size={112} />}
       <AppText variant={isNarrow ? 'title' : 'heading'} className="mt-3 self-stretch text-center">
         {title}
       </AppText>

@@ -27,7 +27,7 @@ function DeletedRow({ record, description }: DeletedItem): ReactElement {
     const isConfirmed = await requestConfirmation({
       icon: 'restore',
       title: restoreLabel,
-      message: description.fields.map(({ label, value }) => `${label}: ${value}`).join('\n'),
+      details: description.fields,
       confirmLabel: t('backup.deleted.confirm'),
     });
     if (isConfirmed) await runAction(() => restoreDeletedRecord(ledger, record), t('common.restored'));

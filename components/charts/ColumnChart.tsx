@@ -8,8 +8,8 @@ import { COLORS, type ColorToken } from '@/components/common/theme';
 import { BARE_PLOT_PROPS, ChartFrame, type ChartPoint } from './ChartFrame';
 
 const PLOT_HEIGHT = 140;
-const MAX_BAR_WIDTH = 36;
-const MIN_BAR_GAP = 12;
+const MAX_BAR_WIDTH = 38;
+const MIN_BAR_GAP = 8;
 /** The share of the plot's height that the tallest bar fills; its value stands above it. */
 const TALLEST_BAR_FRACTION = 0.88;
 /** The shortest bar, as a share of the tallest, that has room for its value inside. */
@@ -56,7 +56,7 @@ export function ColumnChart({ columns, threshold = null }: ColumnChartProps): Re
       frontColor: COLORS[column.color],
       topLabelComponent: () =>
         !hasInnerValue(column) && (
-          <FittedText variant="tab" className="rounded bg-background px-0.5">
+          <FittedText variant="tab" className="bg-background">
             {column.valueText}
           </FittedText>
         ),
@@ -72,7 +72,6 @@ export function ColumnChart({ columns, threshold = null }: ColumnChartProps): Re
           {...BARE_PLOT_PROPS}
           data={columns.map(buildBar)}
           barInnerComponent={renderInnerValue}
-          topLabelContainerStyle={{ width: columnWidth, left: -barGap / 2 }}
           width={columnWidth * columns.length}
           height={PLOT_HEIGHT}
           maxValue={greatestValue / TALLEST_BAR_FRACTION}

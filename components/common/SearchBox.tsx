@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import { useLocalizer } from './hooks/useLocalizer';
 import { Icon } from './Icon';
 import { COLORS } from './theme';
@@ -21,6 +22,7 @@ interface SearchBoxProps {
 /** Holds the typed text itself, so that a keystroke re-renders only the box until the debounce fires. */
 export function SearchBox({ placeholder, onSearch, autoFocus }: SearchBoxProps): ReactElement {
   const { t } = useLocalizer();
+  const isNarrow = useIsNarrowLayout();
   const [text, setText] = useState('');
   const scheduleSearch = useMemo(
     () => debounce(onSearch, DEBOUNCE_MILLISECONDS, { leading: true }),
@@ -39,7 +41,7 @@ export function SearchBox({ placeholder, onSearch, autoFocus }: SearchBoxProps):
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isNarrow ? t('common.search') : placeholder}
         placeholderTextColor={COLORS['text-secondary']}
         value={text}
         onChangeText={changeText}

@@ -37,7 +37,7 @@ export function DriverCard({ driver }: { driver: DriverBalance }): ReactElement 
                 tone={DRIVER_BALANCE_TONES[state]}
                 label={format.rupees(Math.abs(balancePaise))}
               />
-              <AppText variant="caption" className="text-right">
+              <AppText variant="caption" className="max-w-[112px] text-right">
                 {t(`drivers.balance.${state}`)}
               </AppText>
             </>

@@ -18,6 +18,12 @@ function applyFontScale(): void {
   window.visualViewport?.dispatchEvent(new Event('resize'));
 }
 
+function measureTextWidth(element: Element): number {
+  const range = new Range();
+  range.selectNodeContents(element);
+  return range.getBoundingClientRect().width;
+}
+
 /** Does what `adjustsFontSizeToFit` does on a phone. */
 function shrinkFittedTexts(): void {
   for (const element of document.querySelectorAll<HTMLElement>('[data-testid=fitted-text]')) {
@@ -27,9 +33,11 @@ function shrinkFittedTexts(): void {
       element.style.removeProperty('text-size-adjust');
       element.style.removeProperty('line-height');
     }
-    if (element.clientWidth > 0 && element.scrollWidth > element.clientWidth) {
+    const boxWidth = element.getBoundingClientRect().width;
+    const textWidth = measureTextWidth(element);
+    if (boxWidth > 1 && textWidth > boxWidth + 0.02) {
       const percent = parseFloat(getComputedStyle(element).getPropertyValue('text-size-adjust'));
-      const fittedPercent = (percent * (element.clientWidth - 1)) / element.scrollWidth;
+      const fittedPercent = (percent * (boxWidth - 1)) / textWidth;
       // The line keeps its height, which `text-size-adjust` would scale too.
       element.style.lineHeight = `${(element.clientHeight * 100) / fittedPercent}px`;
       element.style.setProperty('text-size-adjust', `${fittedPercent}%`);

@@ -3,7 +3,13 @@ export function findClippedTexts(textElements: Element[]): string[] {
   const TOLERANCE = 1.5;
 
   function isTruncated(element: Element): boolean {
-    const { overflowY, fontSize } = getComputedStyle(element);
+    const { overflowY, fontSize, whiteSpace } = getComputedStyle(element);
+    if (whiteSpace === 'nowrap') {
+      // A fraction of a pixel causes an ellipsis, and `scrollWidth` is rounded.
+      const range = new Range();
+      range.selectNodeContents(element);
+      return range.getBoundingClientRect().width > element.getBoundingClientRect().width + 0.05;
+    }
     const hiddenHeight = overflowY === 'visible' ? 0 : element.scrollHeight - element.clientHeight;
     return element.scrollWidth > element.clientWidth + TOLERANCE || hiddenHeight > parseFloat(fontSize) / 2;
   }

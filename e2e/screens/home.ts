@@ -1,7 +1,15 @@
 import type { ScreenState } from '@/e2e/catalogue';
+import { restartSignedIn } from '@/e2e/driver/signIn';
 
 export const SCREEN_STATES: ScreenState[] = [
   { name: 'home-default' },
+  {
+    name: 'home-backed-up',
+    arrange: async (app) => {
+      await restartSignedIn(app);
+      await app.getText(app.t('account.states.backedUp.title')).waitFor();
+    },
+  },
   { name: 'home-empty', ledger: 'empty' },
   { name: 'home-fleet-score', arrange: (app) => app.navigate('FleetScore') },
   { name: 'home-fleet-score-empty', ledger: 'empty', arrange: (app) => app.navigate('FleetScore') },

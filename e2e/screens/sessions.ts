@@ -13,6 +13,11 @@ async function pickTime(app: AppDriver, label: string, time: string) {
   await app.press(app.t('common.done'));
 }
 
+async function requestDeletion(app: AppDriver) {
+  await app.navigate('SessionForm', { sessionId: DEMO_SESSION_ID });
+  await app.press(app.t('common.delete'));
+}
+
 export const SCREEN_STATES: ScreenState[] = [
   { name: 'sessions-list', arrange: (app) => app.openTab('Sessions') },
   { name: 'sessions-empty', ledger: 'empty', arrange: (app) => app.openTab('Sessions') },
@@ -105,8 +110,12 @@ export const SCREEN_STATES: ScreenState[] = [
   },
   {
     name: 'session-form-delete',
+    arrange: requestDeletion,
+  },
+  {
+    name: 'session-deleted-undo',
     arrange: async (app) => {
-      await app.navigate('SessionForm', { sessionId: DEMO_SESSION_ID });
+      await requestDeletion(app);
       await app.press(app.t('common.delete'));
     },
   },

@@ -27,6 +27,16 @@ const styles = StyleSheet.create({
   callingCode: { marginRight: 0, fontSize: 18, fontWeight: '700', color: COLORS.text },
   textContainer: { paddingHorizontal: 8, paddingVertical: 0, backgroundColor: 'transparent' },
   textInput: { minWidth: 48, minHeight: 48, padding: 0, fontSize: 16, color: COLORS.text },
+  pickerSearch: {
+    flex: 1,
+    marginRight: 16,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderRadius: 26,
+    borderColor: COLORS['border-strong'],
+    backgroundColor: COLORS.surface,
+  },
+  pickerCloseIcon: { width: 40, height: 40 },
   typedText: { fontSize: 18, fontWeight: '700' },
 });
 
@@ -41,7 +51,7 @@ export function PhoneNumberBox({
   const insets = useSafeAreaInsets();
   const [isFocused, setIsFocused] = useState(false);
   // The picker's modal keeps clear of the status bar on iOS only.
-  const pickerHeaderStyle = { marginTop: Platform.OS === 'android' ? insets.top : 0 };
+  const pickerHeaderStyle = { marginTop: 8 + (Platform.OS === 'android' ? insets.top : 0) };
 
   return (
     <FieldFrame label={t('common.phone')} errorMessage={errorMessage}>
@@ -73,7 +83,7 @@ export function PhoneNumberBox({
             'aria-label': t('common.search'),
             placeholder: t('common.search'),
             placeholderTextColor: COLORS['text-secondary'],
-            style: [styles.textInput, pickerHeaderStyle, { flex: 1 }],
+            style: [styles.textInput, styles.pickerSearch, pickerHeaderStyle],
           }}
           // React 19 ignores the `defaultProps` that the picker relies on.
           countryPickerProps={{
@@ -82,6 +92,7 @@ export function PhoneNumberBox({
             withModal: true,
             withCloseButton: true,
             closeButtonStyle: pickerHeaderStyle,
+            closeButtonImageStyle: styles.pickerCloseIcon,
             modalProps: { animationType: 'slide' },
             flatListProps: { contentContainerStyle: { paddingHorizontal: 8, paddingBottom: insets.bottom } },
           }}

@@ -53,7 +53,6 @@ export function PhoneStep({ onCodeSent, onContinueOffline }: PhoneStepProps): Re
   } = useController({ control: form.control, name: 'phone' });
   const request = useMutation({ mutationFn: (phone: string) => requestOtp(client, { phone }) });
   const sendCode = form.handleSubmit(({ phone }) => {
-    // The keyboard and the footer would cover a failure message.
     Keyboard.dismiss();
     request.mutate(phone, { onSuccess: () => onCodeSent(phone) });
   });
@@ -69,6 +68,7 @@ export function PhoneStep({ onCodeSent, onContinueOffline }: PhoneStepProps): Re
       title={t('account.signIn.title')}
       footer={
         <>
+          {request.isError && <Banner tone="danger" message={describeApiError(request.error, localizer)} />}
           <Button
             variant="accent"
             label={t('account.signIn.sendCode')}
@@ -90,7 +90,6 @@ export function PhoneStep({ onCodeSent, onContinueOffline }: PhoneStepProps): Re
         onChange={onChange}
         onSubmit={sendCode}
       />
-      {request.isError && <Banner tone="danger" message={describeApiError(request.error, localizer)} />}
       {!request.isError && !isOnline && <Banner icon="wifi-off" message={t('account.signIn.offline')} />}
     </KeyboardScreen>
   );

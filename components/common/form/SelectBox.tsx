@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { AppText } from '../AppText';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -29,6 +30,7 @@ export function SelectBox({
   ...frameProps
 }: SelectBoxProps): ReactElement {
   const { t } = useLocalizer();
+  const detailSeparator = useIsNarrowLayout() ? '\n' : ' · ';
   const displayText = text ?? placeholder ?? t('common.choose');
   return (
     <FieldFrame {...frameProps}>
@@ -43,7 +45,11 @@ export function SelectBox({
       >
         <AppText variant={text ? 'strong' : 'body'} tone={text ? 'neutral' : 'secondary'} className="flex-1">
           {displayText}
-          {detail ? <AppText variant="caption" className="font-normal">{` · ${detail}`}</AppText> : null}
+          {detail ? (
+            <AppText variant="caption" className="font-normal">
+              {detailSeparator + detail}
+            </AppText>
+          ) : null}
         </AppText>
         <Icon name={icon} size={22} />
       </Touchable>

@@ -10,6 +10,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { DetailRow } from '../DetailRow';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useLocalizer } from '../hooks/useLocalizer';
 import { useRequiredContext } from '../hooks/useRequiredContext';
@@ -21,6 +22,8 @@ import { useDeferredAction } from './useDeferredAction';
 export interface DialogOptions {
   title: string;
   message?: string;
+  /** The fields of the record that the dialog asks about. */
+  details?: { label: string; value: string }[];
   confirmLabel: string;
   /** Defaults to "Cancel". `null` leaves only the confirm button. */
   cancelLabel?: string | null;
@@ -95,6 +98,13 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
                   {options.message}
                 </AppText>
               ) : null}
+              {options.details && (
+                <View className="rounded-2xl bg-surface px-3 py-2">
+                  {options.details.map(({ label, value }) => (
+                    <DetailRow key={label} label={label} value={value} />
+                  ))}
+                </View>
+              )}
               <Button
                 label={options.confirmLabel}
                 variant={options.isDestructive ? 'danger' : 'primary'}
