@@ -61,7 +61,7 @@ describe('an app that is killed', () => {
     await expectRecovery(device, earlierIds);
   });
 
-  it('in a pull opens with correct balances for the first page, and downloads the rest', async () => {
+  it('in a pull opens with correct balances for the stored records, and downloads the rest', async () => {
     const pushedIds = listRecordIds(await pushManyRecords());
 
     await killAndRestartApp({
