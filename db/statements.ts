@@ -44,13 +44,12 @@ export function decodeRows<Columns extends Record<string, SQLiteColumn>>(
   columns: Columns,
   valueLists: readonly unknown[][],
 ): InferColumnsDataTypes<Columns>[] {
-  const fields = Object.entries(columns).map(([key, column]) => ({ key, column }));
+  const fields = Object.entries(columns).map(([key, column], index) => ({ key, column, index }));
   return valueLists.map((values) => {
     const row: Record<string, unknown> = {};
-    fields.forEach(({ key, column }, index) => {
-      const value = values[index];
-      row[key] = value === null ? null : column.mapFromDriverValue(value);
-    });
+    for (const { key, column, index } of fields) {
+      row[key] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
+    }
     return row as InferColumnsDataTypes<Columns>;
   });
 }

@@ -19,16 +19,21 @@ function listIds(ledger: Ledger, query: SQL): string[] {
   return ledger.database.values<[string]>(query).map(([id]) => id);
 }
 
+function listFarmerIds(ledger: Ledger, queryKeys: string[], limit: number): string[] {
+  const prefixIds = removeDuplicates(listIds(ledger, selectNamePrefixIds(queryKeys, limit)));
+  if (prefixIds.length === limit) return prefixIds;
+  const otherIds = listIds(ledger, selectMatchingIds(farmerSearchKeys, queryKeys, limit));
+  return removeDuplicates([...prefixIds, ...otherIds]).slice(0, limit);
+}
+
 /** Returns the first `limit` matches: farmers, archived ones included, and then sessions. */
 export function searchLedger(ledger: Ledger, query: string, limit = DEFAULT_PAGE_SIZE): SearchResults {
   const queryKeys = parseSearchQuery(query);
   if (queryKeys.length === 0) return { farmers: [], sessions: [] };
 
-  const farmerIds = removeDuplicates([
-    ...listIds(ledger, selectNamePrefixIds(queryKeys, limit)),
-    ...listIds(ledger, selectMatchingIds(farmerSearchKeys, queryKeys, limit)),
-  ]);
-  const farmers = findFarmerBalances(ledger, farmerIds.slice(0, limit));
+  const farmers = findFarmerBalances(ledger, listFarmerIds(ledger, queryKeys, limit));
+  if (farmers.length === limit) return { farmers, sessions: [] };
+
   const sessionIds = listIds(ledger, selectMatchingIds(sessionSearchKeys, queryKeys, limit - farmers.length));
   return { farmers, sessions: findSessions(ledger, sessionIds) };
 }
