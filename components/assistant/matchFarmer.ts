@@ -1,10 +1,10 @@
 import type { Ledger } from '@/db/ledger';
+import type { FarmerBalance } from '@/db/repositories/farmerBalances';
 import { searchLedger } from '@/db/repositories/search';
-import type { Farmer } from '@/domain/entities';
 import { buildSearchKeys, matchesSearchQuery } from '@/domain/searchKey';
 
 export interface FarmerMatch {
-  candidates: Farmer[];
+  candidates: FarmerBalance[];
   /** True for a sole candidate whose name contains every given word whole: "Ram" is not certainly Sitaram. */
   isCertain: boolean;
 }

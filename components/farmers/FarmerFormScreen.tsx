@@ -24,8 +24,7 @@ import { saveNewFarmer } from '@/components/farmers/saveNewFarmer';
 import { useContactPicker } from '@/components/farmers/useContactPicker';
 import { useDuplicateConfirmation } from '@/components/farmers/useDuplicateConfirmation';
 import { updateRecord } from '@/db/records';
-import { findFarmerBalance } from '@/db/repositories/farmerBalances';
-import type { Farmer } from '@/domain/entities';
+import { type FarmerBalance, findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { parsePhone } from '@/domain/phone';
 
 function NewFarmerForm(): ReactElement {
@@ -78,7 +77,7 @@ function NewFarmerForm(): ReactElement {
   );
 }
 
-function EditFarmerForm({ farmer }: { farmer: Farmer }): ReactElement {
+function EditFarmerForm({ farmer }: { farmer: FarmerBalance }): ReactElement {
   const { t } = useLocalizer();
   const ledger = useLedger();
   const confirmIdentity = useDuplicateConfirmation();

@@ -5,6 +5,7 @@ import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useServices } from '@/components/common/hooks/useServices';
 import { useConfirmation } from '@/components/common/overlay/DialogProvider';
+import type { FarmerBalance } from '@/db/repositories/farmerBalances';
 import {
   type AccountParties,
   loadAccountParties,
@@ -12,11 +13,10 @@ import {
   type ReceiptSource,
 } from '@/db/repositories/farmerStatement';
 import { buildReceiptMessage, buildReminderMessage } from '@/documents/farmerMessages';
-import type { Farmer } from '@/domain/entities';
 
 interface FarmerContact {
   /** Without a phone number, offers to add one. */
-  callFarmer: (farmer: Farmer) => void;
+  callFarmer: (farmer: FarmerBalance) => void;
   sendReminder: (farmerId: string) => void;
   sendReceipt: (farmerId: string, source: ReceiptSource) => void;
 }
@@ -30,7 +30,7 @@ export function useFarmerContact(): FarmerContact {
   const { runAction } = useFeedback();
   const requestConfirmation = useConfirmation();
 
-  async function offerToAddPhone({ id, name }: Farmer): Promise<void> {
+  async function offerToAddPhone({ id, name }: FarmerBalance): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'phone-plus-outline',
       title: t('farmers.noPhone.title', { name }),

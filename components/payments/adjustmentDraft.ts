@@ -1,16 +1,16 @@
 import type { Ledger } from '@/db/ledger';
 import { findRecord } from '@/db/records';
 import { getRefundablePaise } from '@/db/repositories/contracts';
-import { findFarmerBalance } from '@/db/repositories/farmerBalances';
+import { type FarmerBalance, findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { getBalanceExcludingEntry } from '@/db/repositories/farmerLedger';
-import type { AdjustmentKind, Farmer, FarmerAdjustment } from '@/domain/entities';
+import type { AdjustmentKind, FarmerAdjustment } from '@/domain/entities';
 
 import type { PaymentRoutes } from './routes';
 
 export interface AdjustmentDraft {
   /** `null` for a new adjustment. */
   adjustment: FarmerAdjustment | null;
-  farmer: Farmer;
+  farmer: FarmerBalance;
   kind: AdjustmentKind;
   /** The farmer's balance without this adjustment. */
   balancePaise: number;

@@ -13,12 +13,12 @@ import { useDocumentExport } from '@/components/documents/useDocumentExport';
 import { FarmerLoader } from '@/components/farmers/FarmerLoader';
 import { StatementPeriodField } from '@/components/statement/StatementPeriodField';
 import { StatementPreview } from '@/components/statement/StatementPreview';
+import type { FarmerBalance } from '@/db/repositories/farmerBalances';
 import { loadFarmerStatement } from '@/db/repositories/farmerStatement';
 import { buildStatementMessage } from '@/documents/farmerMessages';
 import type { DateRange } from '@/domain/dates';
-import type { Farmer } from '@/domain/entities';
 
-function StatementOptions({ farmer }: { farmer: Farmer }): ReactElement {
+function StatementOptions({ farmer }: { farmer: FarmerBalance }): ReactElement {
   const { t } = useLocalizer();
   const ledger = useLedger();
   const [range, setRange] = useState<DateRange | null>(null);

@@ -11,7 +11,8 @@ import type { BusinessDate } from '@/domain/dates';
 import type { Farmer } from '@/domain/entities';
 
 /** `deleted` is true for a farmer who was deleted on one phone and billed on another. */
-export interface FarmerBalance extends Farmer, AccountSummary {
+export interface FarmerBalance
+  extends Omit<Farmer, 'createdAt' | 'updatedAt' | 'version' | 'syncState'>, AccountSummary {
   entryCount: number;
   lastEntryDate: BusinessDate | null;
 }
@@ -29,7 +30,8 @@ const {
   ...summaryColumns
 } = getTableColumns(farmerBalances);
 const { balancePaise } = summaryColumns;
-const BALANCE_COLUMNS = { ...getTableColumns(farmers), ...summaryColumns };
+const { createdAt, updatedAt, version, syncState, ...farmerColumns } = getTableColumns(farmers);
+const BALANCE_COLUMNS = { ...farmerColumns, ...summaryColumns };
 
 /** Each order has an index of the same columns. */
 const SORT_KEYS: Record<FarmerSort, { columns: SQLWrapper[]; direction: 'asc' | 'desc' }> = {
