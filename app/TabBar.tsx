@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               aria-selected={isSelected}
               aria-label={t(labelKey)}
               onPress={() => navigation.navigate(route.name)}
-              className="shrink grow items-center px-1"
+              className="shrink grow items-center px-0.5"
             >
               <View
                 className={`-mt-2.5 h-[52px] w-[52px] items-center rounded-full ${isSelected ? 'justify-center border-4 border-navigation-background bg-accent' : 'justify-end pb-0.5'}`}
