@@ -2,12 +2,7 @@ import type { Language } from '@/domain/language';
 import type { PermissionSource } from '@/services/permission';
 
 export type SpeechErrorCode =
-  | 'noSpeech'
-  | 'permissionDenied'
-  | 'languageNotSupported'
-  | 'network'
-  | 'busy'
-  | 'unavailable';
+  'noSpeech' | 'permissionDenied' | 'languageNotSupported' | 'network' | 'busy' | 'unavailable';
 
 /** Unless it is cancelled, a recognition ends with exactly one call of `onFinish` or `onError`. */
 export interface RecognitionOptions {
