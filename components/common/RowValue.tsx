@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from './AppText';
+import { useIsNarrowLayout } from './hooks/useIsNarrowLayout';
 import type { Tone } from './theme';
-
-/** In dp at 100% font scale. A longer caption wraps, so that the amount stays beside the row's title. */
-const MAX_CAPTION_WIDTH = 140;
 
 interface RowValueProps {
   value: string;
@@ -16,19 +13,15 @@ interface RowValueProps {
 
 /** The `trailing` part of a `ListRow`: an amount above its caption. */
 export function RowValue({ value, tone, caption, captionTone }: RowValueProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  // A long caption wraps, so that the amount stays beside the row's title. A narrow layout puts both below it.
+  const captionClassName = useIsNarrowLayout() ? 'shrink' : 'max-w-[140px] text-right';
   return (
     <>
       <AppText variant="strong" tone={tone} className="text-right">
         {value}
       </AppText>
       {caption ? (
-        <AppText
-          variant="caption"
-          tone={captionTone}
-          className="text-right"
-          style={{ maxWidth: MAX_CAPTION_WIDTH * fontScale }}
-        >
+        <AppText variant="caption" tone={captionTone} className={captionClassName}>
           {caption}
         </AppText>
       ) : null}

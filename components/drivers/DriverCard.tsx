@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
+import { useIsNarrowLayout } from '@/components/common/hooks/useIsNarrowLayout';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { ListRow } from '@/components/common/ListRow';
 import { TextButton } from '@/components/common/TextButton';
@@ -17,6 +18,7 @@ import { DRIVER_BALANCE_TONES } from './balanceTones';
 export function DriverCard({ driver }: { driver: DriverBalance }): ReactElement {
   const { t, format } = useLocalizer();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { id: driverId, name, dailyWagePaise, balancePaise, archived } = driver;
   const state = getDriverBalanceState(balancePaise);
 
@@ -37,7 +39,7 @@ export function DriverCard({ driver }: { driver: DriverBalance }): ReactElement 
                 tone={DRIVER_BALANCE_TONES[state]}
                 label={format.rupees(Math.abs(balancePaise))}
               />
-              <AppText variant="caption" className="max-w-[112px] text-right">
+              <AppText variant="caption" className={isNarrow ? 'shrink' : 'max-w-[112px] text-right'}>
                 {t(`drivers.balance.${state}`)}
               </AppText>
             </>
