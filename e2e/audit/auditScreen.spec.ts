@@ -63,7 +63,7 @@ const DEFECTIVE_PAGES = [
 
 for (const { defect, html, expected } of DEFECTIVE_PAGES) {
   test(`the audit reports ${defect}`, async ({ page }) => {
-    await page.setContent(html);
+    await page.setContent(`<meta name="viewport" content="width=device-width">${html}`);
 
     expect(await auditScreen(page)).toEqual([expect.stringContaining(expected)]);
   });

@@ -10,7 +10,7 @@ export function findOverflowDefects(elements: Element[]): string[] {
 
   return elements.flatMap((element) => {
     const { left, right } = element.getBoundingClientRect();
-    const isOutside = left < -1 || right > window.innerWidth + 1;
+    const isOutside = left < -1 || right > document.documentElement.clientWidth + 1;
     return isOutside && !isInHorizontalScroller(element)
       ? `horizontal overflow: "${element.ariaLabel ?? element.textContent}"`
       : [];

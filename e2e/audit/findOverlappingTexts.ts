@@ -10,8 +10,10 @@ export function findOverlappingTexts(textElements: Element[]): string[] {
   function listVisibleLineRects(element: Element): DOMRect[] {
     const range = new Range();
     range.selectNodeContents(element);
+    const lineRects = [...range.getClientRects()];
+    if (getComputedStyle(element).overflow === 'visible') return lineRects;
     const { right, bottom } = element.getBoundingClientRect();
-    return [...range.getClientRects()]
+    return lineRects
       .filter((rect) => rect.top + rect.height / 2 < bottom)
       .map((rect) => new DOMRect(rect.x, rect.y, Math.min(rect.right, right) - rect.x, rect.height));
   }
