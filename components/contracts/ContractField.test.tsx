@@ -17,5 +17,5 @@ it("offers only the running contracts of the session's farmer", async () => {
   await chooseOption('Running job');
 
   expect(await screen.findByText(/is not billed separately/)).toBeOnTheScreen();
-  expect(screen.queryByText(/Draft job|Job of another farmer/)).toBeNull();
+  expect(screen.queryByText(/Draft job|Job of another farmer/)).not.toBeOnTheScreen();
 });

@@ -132,5 +132,5 @@ it('offers to archive, not delete, a driver with entries', async () => {
   await pressButton('Edit driver');
 
   expect(await screen.findByRole('switch', { name: 'Archive' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
 });

@@ -62,7 +62,7 @@ describe('the CSV import', () => {
     await chooseCsvFile('Name,Dues\nRamesh,500\nSuresh,12k');
 
     expect(await screen.findByText('“12k” is not an amount in rupees.')).toBeOnTheScreen();
-    expect(screen.queryByText('Add these farmers')).toBeNull();
+    expect(screen.queryByText('Add these farmers')).not.toBeOnTheScreen();
   });
 
   it('recalculates the total when a column is changed', async () => {

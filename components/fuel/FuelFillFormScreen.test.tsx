@@ -68,7 +68,7 @@ describe('amounts', () => {
 
     await fillField('Litres', '40');
 
-    expect(screen.queryByText('Please check this')).toBeNull();
+    expect(screen.queryByText('Please check this')).not.toBeOnTheScreen();
   });
 });
 

@@ -57,7 +57,7 @@ it('opens only the farmers of an aging bucket', async () => {
   await pressButton(/31–60/);
 
   expect(await screen.findByText('Sunil')).toBeOnTheScreen();
-  expect(screen.queryByText('Geeta')).toBeNull();
+  expect(screen.queryByText('Geeta')).not.toBeOnTheScreen();
 });
 
 it("shares the period's totals as text", async () => {

@@ -112,7 +112,7 @@ it('saves nothing when the overpayment warning is cancelled', async () => {
   await pressButton('Save');
   await pressDialogButton('Cancel');
 
-  await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
   expect(getBalancePaise()).toBe(0);
 });
 

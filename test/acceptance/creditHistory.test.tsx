@@ -15,5 +15,5 @@ it('acceptance check 10: the credit dossier shows "Not enough history" for 2 mon
 
   expect(await screen.findByText('30 more days of records needed')).toBeOnTheScreen();
   expect(screen.getByText('Not enough history')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Export PDF for the bank' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Export PDF for the bank' })).not.toBeOnTheScreen();
 });

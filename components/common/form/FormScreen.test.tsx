@@ -60,7 +60,7 @@ it('stays on a changed form when the user declines to discard it', async () => {
   await pressButton('Back');
   await pressDialogButton('Keep writing');
 
-  await waitFor(() => expect(screen.queryByTestId('dialog')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('dialog')).not.toBeOnTheScreen());
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Patil Tractors');
 });
 
