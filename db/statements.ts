@@ -61,8 +61,8 @@ const getUpsertStatement = memoizePerDatabase((database, table: SQLiteTable) => 
     .filter(([, column]) => !column.primary)
     .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`] as const);
 
-  // Without MATERIALIZED, SQLite serialises the whole row again for each column that reads it.
-  const rows = sql`with batch as materialized (select value from json_each(${sql.placeholder('rows')}))`;
+  // Without MATERIALIZED and JSONB, SQLite serialises and parses the whole row for each column that reads it.
+  const rows = sql`with batch as materialized (select jsonb(value) as value from json_each(${sql.placeholder('rows')}))`;
 
   // SQLite needs the WHERE clause to parse ON CONFLICT after a SELECT.
   return database

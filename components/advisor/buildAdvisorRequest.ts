@@ -43,12 +43,9 @@ function listTractorFacts(ledger: Ledger): AdvisorRequest['tractors'] {
     });
 }
 
-/** Lists the implements that earned most in the last 12 months first: an answer covers the first few. */
+/** Lists the implements that earned most in the last 3 months first: an answer covers the first few. */
 function listImplementFacts(ledger: Ledger): AdvisorRequest['implements'] {
-  const revenues = loadRevenueByImplement(
-    ledger,
-    getTrailingMonthsRange(toBusinessDate(ledger.getNow()), 12),
-  );
+  const revenues = loadRevenueByImplement(ledger, getTrailingMonthsRange(toBusinessDate(ledger.getNow()), 3));
   const getRevenuePaise = (id: string): number =>
     revenues.find((row) => row.implement?.id === id)?.revenuePaise ?? 0;
   return listImplements(ledger)
