@@ -10,7 +10,7 @@ import (
 	"halbahi/server/internal/api"
 )
 
-// InterruptPush calls interrupt while a push of records is blocked inside its transaction, just before its write.
+// InterruptPush calls interrupt while a push of records waits for the table lock that its write needs.
 // It returns the error of that push.
 func InterruptPush(t testing.TB, databaseURL string, client *apiclient.Client, records []api.PushRecord, interrupt func()) error {
 	connection, err := pgx.Connect(t.Context(), databaseURL)

@@ -91,6 +91,8 @@ func (s *Store) Close() error {
 
 // newArray makes values one array parameter. GORM would expand a slice to one parameter per element, and so prepare
 // a different statement for each length.
+//
+// Pass UUID strings as ?::text[]::uuid[]. For a uuid[] parameter, pgx builds an encoding error before it falls back to text.
 func newArray[Element any](values []Element) pgtype.Array[Element] {
 	return pgtype.Array[Element]{
 		Elements: values,

@@ -44,12 +44,13 @@ type Page struct {
 }
 
 // UpdateFunc receives the owner's state and the requested records by id. It returns the records to write, and changes
-// state to match.
+// state to match: a store detects a concurrent update by its changed state, and then calls the function again.
 type UpdateFunc func(state *OwnerState, storedRecords map[string]Record) ([]Record, error)
 
 // Store persists records. Both methods return ErrOwnerNotFound for an unknown ownerID.
 type Store interface {
-	// UpdateRecords locks the owner, calls update, and saves its records together with the state in one transaction.
+	// UpdateRecords calls update, and saves its records together with the state in one transaction. The updates of one
+	// owner are serializable.
 	UpdateRecords(ctx context.Context, ownerID string, recordIDs []string, update UpdateFunc) error
 	// ReadPage returns up to limit records with a SyncedAt after since, in SyncedAt order.
 	ReadPage(ctx context.Context, ownerID string, since time.Time, limit int) (Page, error)
