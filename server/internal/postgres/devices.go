@@ -2,6 +2,8 @@ package postgres
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -31,11 +33,15 @@ func (s *Store) CreateDevice(ctx context.Context, phone string, device auth.Devi
 	return auth.Owner{ID: owner.ID, RestoredAt: owner.RestoredAt}, err
 }
 
-// FindDevice implements auth.Store.
+// FindDevice implements auth.Store. It runs on every request, so it bypasses GORM's query builder and struct mapping.
 func (s *Store) FindDevice(ctx context.Context, ownerID, deviceID string) (auth.Device, bool, error) {
-	var row deviceRow
-	result := s.selectDevice(ctx, ownerID, deviceID).Find(&row)
-	return row.Device, result.RowsAffected > 0, result.Error
+	var device auth.Device
+	row := s.orm.WithContext(ctx).Raw("SELECT id, name, created_at, last_seen_at FROM devices WHERE owner_id = ? AND id = ?", ownerID, deviceID).Row()
+	err := row.Scan(&device.ID, &device.Name, &device.CreatedAt, &device.LastSeenAt)
+	if errors.Is(err, sql.ErrNoRows) {
+		return auth.Device{}, false, nil
+	}
+	return device, err == nil, err
 }
 
 // ListDevices implements auth.Store.
