@@ -62,14 +62,16 @@ func normalizePayload(entityType string, rawPayload []byte) ([]byte, *api.APIErr
 	if len(rawPayload) > maxPayloadBytes {
 		return nil, newRejection("payload", fmt.Sprintf("exceeds %d bytes", maxPayloadBytes))
 	}
-	var payload map[string]any
+	// The library decodes and encodes a *any without reflection, unlike a map.
+	var payload any
 	if err := json.Unmarshal(rawPayload, &payload, jsontext.AllowInvalidUTF8(true)); err != nil {
 		return nil, newRejection("payload", "contains a number outside the float64 range")
 	}
-	if rejection := validatePayload(entityType, payload); rejection != nil {
+	// The request's schema guarantees an object.
+	if rejection := validatePayload(entityType, payload.(map[string]any)); rejection != nil {
 		return nil, rejection
 	}
-	normalized, err := json.Marshal(payload)
+	normalized, err := json.Marshal(&payload)
 	if err != nil {
 		return nil, newRejection("payload", "cannot be encoded as JSON")
 	}
