@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v2"
-	"github.com/gofiber/fiber/v2/middleware/compress"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"halbahi/server/internal/ratelimit"
@@ -60,7 +59,7 @@ func NewApp(options Options, groups ...RouteGroup) *fiber.App {
 		discardUnreadBody,
 		observeRequests(options.Logger, options.Metrics),
 		recoverPanics(options.Logger),
-		compress.New(compress.Config{Level: compress.LevelBestSpeed}),
+		compressLargeResponse,
 		setPrivacyHeaders,
 	)
 	for _, middleware := range options.Middleware {

@@ -52,12 +52,23 @@ func TestPullPagesBy500Records(t *testing.T) {
 
 func TestPullIsCompressed(t *testing.T) {
 	client, _, _ := startWithFarmer(t)
+	client.PushRecords(apiclient.NewSessions(5)...)
 	client.API.Header.Set("Accept-Encoding", "gzip")
 
 	response, err := client.API.SendJSON(http.MethodGet, "/sync/pull", nil)
 
 	require.NoError(t, err)
 	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
+}
+
+func TestPullThatFitsOnePacketIsNotCompressed(t *testing.T) {
+	client, _, _ := startWithFarmer(t)
+	client.API.Header.Set("Accept-Encoding", "gzip")
+
+	response, err := client.API.SendJSON(http.MethodGet, "/sync/pull", nil)
+
+	require.NoError(t, err)
+	assert.Empty(t, response.Header.Get("Content-Encoding"))
 }
 
 func TestMalformedCursorIsRefused(t *testing.T) {
