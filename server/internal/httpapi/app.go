@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"time"
 
+	jsonv1 "github.com/go-json-experiment/json/v1"
 	"github.com/gofiber/fiber/v2"
 	"github.com/prometheus/client_golang/prometheus"
 
@@ -54,6 +55,8 @@ func NewApp(options Options, groups ...RouteGroup) *fiber.App {
 		EnableTrustedProxyCheck:      true,
 		EnableIPValidation:           true,
 		TrustedProxies:               options.TrustedProxies,
+		// It has the semantics of encoding/json, and copies the raw payloads of a pull faster.
+		JSONEncoder: jsonv1.Marshal,
 	})
 	app.Use(
 		discardUnreadBody,
