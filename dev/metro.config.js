@@ -8,4 +8,8 @@ for (const fileName of ['sqlite3.js', 'sqlite3.wasm']) {
   fs.cpSync(path.join(wasmDirectory, fileName), path.join(__dirname, 'public', fileName));
 }
 
-module.exports = createMetroConfig(__dirname);
+const config = createMetroConfig(__dirname);
+// A development bundle for the browser also contains the phone's adapters, and expo-sqlite imports a .wasm file.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
