@@ -32,7 +32,6 @@ const PRAGMAS = [
   'busy_timeout = 5000',
   'journal_mode = wal',
   'synchronous = full',
-  'journal_size_limit = 4194304',
   'temp_store = memory',
   'cache_size = -16000',
 ];
@@ -54,17 +53,12 @@ export function openLedger({ database, getNow, createId }: LedgerDependencies): 
   return ledger;
 }
 
-/**
- * The commits of `callback` are atomic, but a power loss before the next usual commit can undo them.
- * They are checkpointed every 4,000 pages instead of SQLite's 1,000, because a checkpoint also calls fsync.
- */
+/** The commits of `callback` are atomic, but a power loss before the next usual commit can undo them. */
 export function runWithoutFsync({ database }: Ledger, callback: () => void): void {
   database.run(sql`pragma synchronous = normal`);
-  database.run(sql`pragma wal_autocheckpoint = 4000`);
   try {
     callback();
   } finally {
     database.run(sql`pragma synchronous = full`);
-    database.run(sql`pragma wal_autocheckpoint = 1000`);
   }
 }
