@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { Ledger } from '@/db/ledger';
+import type { Page } from '@/db/page';
 import type { BusinessDate } from '@/domain/dates';
 
 import { useLedger } from './useLedger';
@@ -16,11 +17,6 @@ import { useToday } from './useToday';
 
 /** Every write to the ledger invalidates the queries under this key. */
 export const LEDGER_QUERY_KEY = ['ledger'] as const;
-
-interface Page<Item, Cursor> {
-  items: Item[];
-  nextCursor: Cursor | null;
-}
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
