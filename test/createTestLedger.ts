@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import BetterSqlite3 from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { v7 as createUuidV7 } from 'uuid';
 
 import type { DatabaseConnection } from '@/db/database';
 import { openLedger, type Ledger } from '@/db/ledger';
@@ -34,7 +33,7 @@ export function createTestLedger({ now = TEST_TODAY, filePath }: TestLedgerOptio
   const { database, close } = openTestDatabase(filePath);
   let currentTime = parseTime(now);
   return {
-    ...openLedger({ database, getNow: () => new Date(currentTime), createId: () => randomUUID() }),
+    ...openLedger({ database, getNow: () => new Date(currentTime), createId: () => createUuidV7() }),
     setNow: (time) => {
       currentTime = parseTime(time);
     },

@@ -1,3 +1,4 @@
+import { saveRecord } from '@/db/records';
 import { loadAgreement } from '@/db/reports/agreement';
 import { getLocalizer } from '@/i18n/localizer';
 import { TRANSLATED_LANGUAGES } from '@/i18n/translations';
@@ -23,6 +24,16 @@ describe('renderAgreement', () => {
     );
 
     expect(clauseNumbers).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
+  });
+
+  it.each([
+    ['0b8f1c1e-6f0a-4c56-9a53-3d2f6a7b8c9d', '0B8F1C1E'],
+    ['019b8f1c-6f0a-7c56-9a53-3d2f6a7b8c9d', '6A7B8C9D'],
+  ])('takes the reference from the random digits of the id %s', async (id, reference) => {
+    const ledger = createTestLedger();
+    saveRecord(ledger, 'contract', addContract(ledger), id);
+
+    expect(await renderAgreement(loadAgreement(ledger, id), getLocalizer('en'))).toContain(reference);
   });
 
   it('deducts the token from the first milestone', async () => {

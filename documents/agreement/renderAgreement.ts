@@ -6,6 +6,14 @@ import { buildClauses, type Clause } from './clauses';
 import { renderAttestation } from './parties';
 
 const REFERENCE_LENGTH = 8;
+const UUID_VERSION_INDEX = 14;
+
+/** Returns random digits of `contractId`. A UUID of version 7 starts with its creation time. */
+function getReference(contractId: string): string {
+  const isTimeOrdered = contractId[UUID_VERSION_INDEX] === '7';
+  const digits = isTimeOrdered ? contractId.slice(-REFERENCE_LENGTH) : contractId.slice(0, REFERENCE_LENGTH);
+  return digits.toUpperCase();
+}
 
 function renderClause({ title, paragraphs, attachment }: Clause, index: number): SafeHtml {
   const content = [paragraphs.map((paragraph) => html`<p class="paragraph">${paragraph}</p>`), attachment];
@@ -19,7 +27,7 @@ export async function renderAgreement(agreement: Agreement, localizer: Localizer
   const { id, date, status } = agreement.contract;
   const clauses = (await buildClauses(agreement, localizer)).map(renderClause);
   const reference = t('agreement.reference', {
-    reference: id.slice(0, REFERENCE_LENGTH).toUpperCase(),
+    reference: getReference(id),
     date: format.date(date),
   });
   const notice =

@@ -1,4 +1,4 @@
 export interface IdGenerator {
-  /** Returns a random (version 4) UUID in lower case. */
+  /** Returns a lower-case UUID of version 7. Such ids sort by time, so an insert appends to the indexes on them. */
   createId: () => string;
 }
