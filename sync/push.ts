@@ -4,6 +4,7 @@ import { pushRecords } from '@/api/sync';
 import type { Ledger } from '@/db/ledger';
 import { runWrite } from '@/db/records';
 import { type Acknowledgement, storeAcknowledgements } from '@/db/repositories/syncQueue';
+import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { storeConflict } from '@/sync/conflicts';
 import type { SyncContext } from '@/sync/context';
 import { type PendingRecord, readPendingBatches } from '@/sync/pendingBatches';
@@ -54,7 +55,11 @@ async function pushBatch(context: SyncContext, records: PendingRecord[]): Promis
 
 /** Sends every pending record. After a failure the unanswered records remain pending, and resending is safe. */
 export async function pushChanges(context: SyncContext): Promise<void> {
-  for (const batch of readPendingBatches(context.ledger)) {
-    await pushBatch(context, batch);
+  const batches = readPendingBatches(context.ledger);
+  let batch = batches.next();
+  while (!batch.done) {
+    // The next batch is read once this one's request has started, while the server stores it.
+    const nextBatch = yieldToEventLoop().then(() => batches.next());
+    [, batch] = await Promise.all([pushBatch(context, batch.value), nextBatch]);
   }
 }
