@@ -6,6 +6,7 @@ import { refreshFarmerAccounts } from '@/db/caches/farmerAccounts';
 import { rebuildIntervalsFrom, refreshFuelIntervals, updateFillPositions } from '@/db/caches/fuelIntervals';
 import type { Database } from '@/db/database';
 import { staleAggregates } from '@/db/schema';
+import { memoizePerDatabase } from '@/db/statements';
 import { ALL_TIME } from '@/domain/aging';
 import { removeDuplicates } from '@/domain/collections';
 
@@ -35,40 +36,48 @@ export function refreshAggregates(database: Database, keys: AggregateKeys): void
   const dates = [
     ...keys.date,
     ...refreshFarmerAccounts(database, removeDuplicates(keys.farmer)),
-    ...refreshDriverAccounts(database, removeDuplicates(keys.driver)),
+    ...refreshDriverAccounts(database, keys.driver),
   ];
   refreshDailyTotals(database, removeDuplicates(dates));
   refreshFuelIntervals(database, keys.fuelFill);
 }
 
-/** Stores `keys` for `refreshQueuedAggregates`, so that an aggregate which many writes touch is computed once. */
-export function queueAggregates(database: Database, keys: QueuedKeys): void {
-  // SQLite needs the WHERE clause to parse ON CONFLICT after a SELECT.
-  database
-    .insert(staleAggregates)
-    .select(
-      sql`select kind.key, item.value from json_each(${JSON.stringify(keys)}) as kind, json_each(kind.value) as item where true`,
-    )
-    .onConflictDoNothing()
-    .run();
-}
-
-export function hasQueuedAggregates(database: Database): boolean {
-  return database.select().from(staleAggregates).limit(1).all().length > 0;
-}
-
-function dequeueKeys(database: Database, kind: AggregateKind, batchSize: number): string[] {
-  const hasKind = eq(staleAggregates.kind, kind);
+const getQueueStatements = memoizePerDatabase((database) => {
+  const hasKind = eq(staleAggregates.kind, sql.placeholder('kind'));
   const firstKeys = database
     .select({ key: staleAggregates.key })
     .from(staleAggregates)
     .where(hasKind)
-    .limit(batchSize);
-  const rows = database
-    .delete(staleAggregates)
-    .where(and(hasKind, inArray(staleAggregates.key, firstKeys)))
-    .returning()
-    .all();
+    .limit(sql.placeholder('batchSize'));
+  return {
+    // SQLite needs the WHERE clause to parse ON CONFLICT after a SELECT.
+    insertKeys: database
+      .insert(staleAggregates)
+      .select(
+        sql`select kind.key, item.value from json_each(${sql.placeholder('keys')}) as kind, json_each(kind.value) as item where true`,
+      )
+      .onConflictDoNothing()
+      .prepare(),
+    selectAnyKey: database.select().from(staleAggregates).limit(1).prepare(),
+    deleteFirstKeys: database
+      .delete(staleAggregates)
+      .where(and(hasKind, inArray(staleAggregates.key, firstKeys)))
+      .returning({ key: staleAggregates.key })
+      .prepare(),
+  };
+});
+
+/** Stores `keys` for `refreshQueuedAggregates`, so that an aggregate which many writes touch is computed once. */
+export function queueAggregates(database: Database, keys: QueuedKeys): void {
+  getQueueStatements(database).insertKeys.run({ keys: JSON.stringify(keys) });
+}
+
+export function hasQueuedAggregates(database: Database): boolean {
+  return getQueueStatements(database).selectAnyKey.all().length > 0;
+}
+
+function dequeueKeys(database: Database, kind: AggregateKind, batchSize: number): string[] {
+  const rows = getQueueStatements(database).deleteFirstKeys.all({ kind, batchSize });
   return rows.map((row) => row.key);
 }
 

@@ -7,11 +7,12 @@ import type { Ledger } from '@/db/ledger';
 import { accountEntries, costEntries, type CostEntry, driverAccountEntries } from '@/db/schema';
 import { memoizePerDatabase, upsertRows } from '@/db/statements';
 import { listWrittenRecords, type WriteLog } from '@/db/writeLog';
+import { removeDuplicates } from '@/domain/collections';
 import type { LedgerRecord } from '@/domain/entities';
 
 type EntriesBySourceId = Map<string, DerivedEntries>;
 
-/** The farmers, drivers and dates of the entries that were removed or inserted. Values can repeat. */
+/** The farmers, drivers and dates of the entries that were removed or inserted. */
 export interface ChangedKeys {
   farmerIds: string[];
   driverIds: string[];
@@ -88,9 +89,9 @@ function replaceEntries({ database }: Ledger, entriesBySourceId: EntriesBySource
   upsertRows(database, driverAccountEntries, driverAccount);
 
   return {
-    farmerIds: changedAccount.map((entry) => entry.farmerId),
-    driverIds: changedDriverAccount.map((entry) => entry.driverId),
-    dates: [...changedAccount, ...changedCosts].map((entry) => entry.date),
+    farmerIds: removeDuplicates(changedAccount.map((entry) => entry.farmerId)),
+    driverIds: removeDuplicates(changedDriverAccount.map((entry) => entry.driverId)),
+    dates: removeDuplicates([...changedAccount, ...changedCosts].map((entry) => entry.date)),
   };
 }
 
