@@ -1,8 +1,9 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 
+import { decodeRows } from '@/db/decodeRows';
 import { ENTITY_TABLES } from '@/db/entityTables';
 import type { Ledger } from '@/db/ledger';
-import { decodeRows, isInJsonArray, memoizePerDatabase } from '@/db/statements';
+import { isInJsonArray, memoizePerDatabase } from '@/db/statements';
 import type { EntityType, LedgerRecord, RecordMetadata } from '@/domain/entities';
 
 const getSelectStatement = memoizePerDatabase((database, entityType: EntityType) => {

@@ -1,6 +1,7 @@
-import { asc, between, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, asc, between, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteSelect } from 'drizzle-orm/sqlite-core';
 
+import { type ColumnSelection, type DecodedRow, decodeRows } from '@/db/decodeRows';
 import type { DateRange } from '@/domain/dates';
 
 export const DEFAULT_PAGE_SIZE = 50;
@@ -21,6 +22,8 @@ export interface Page<Item, PageCursor = Cursor> {
   /** `null` on the last page. */
   nextCursor: PageCursor | null;
 }
+
+type EntryKeyField = 'date' | 'createdAt' | 'id';
 
 interface Keyset {
   /** Selects the rows after the cursor. */
@@ -51,10 +54,26 @@ export function buildPage<Item>(rows: Item[], keyset: Keyset, getCursor: (item: 
 }
 
 /** Entries order by date, then `createdAt`, then id. Given a table it returns the columns; given a row, its cursor. */
-export function getEntryKey<Entry extends Record<'date' | 'createdAt' | 'id', unknown>>(
+export function getEntryKey<Entry extends Record<EntryKeyField, unknown>>(
   entry: Entry,
-): Entry['date' | 'createdAt' | 'id'][] {
+): Entry[EntryKeyField][] {
   return [entry.date, entry.createdAt, entry.id];
+}
+
+/** Reads one page of `query`, newest entry first. `selection` must be that of `query`. */
+export function readEntryPage<Selection extends ColumnSelection & Record<EntryKeyField, SQLiteColumn>>(
+  query: SQLiteSelect<string, 'sync'>,
+  selection: Selection,
+  condition: SQL | undefined,
+  request: PageRequest,
+): Page<DecodedRow<Selection>> {
+  const keyset = buildKeyset(getEntryKey(selection), 'desc', request);
+  const valueLists = query
+    .where(and(condition, keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.rowLimit)
+    .values();
+  return buildPage(decodeRows(selection, valueLists), keyset, (row) => getEntryKey(row) as Cursor);
 }
 
 /** An optional filter: an absent or `null` value adds no condition. */

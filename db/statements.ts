@@ -1,11 +1,4 @@
-import {
-  getTableColumns,
-  sql,
-  type InferColumnsDataTypes,
-  type Placeholder,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
@@ -34,24 +27,6 @@ export function isInJsonArray(column: SQLWrapper, jsonArray: Placeholder | strin
 export function sumIntegers(expression: SQLWrapper, condition?: SQL): SQL<number> {
   const filter = condition && sql` filter (where ${condition})`;
   return sql<number>`coalesce(sum(${expression})${filter}, 0)`;
-}
-
-/**
- * Builds rows from the `values()` of a query whose selection starts with `columns`. It is for queries that
- * return hundreds of rows: Drizzle's `all()` inspects the class of a column again for every cell.
- */
-export function decodeRows<Columns extends Record<string, SQLiteColumn>>(
-  columns: Columns,
-  valueLists: readonly unknown[][],
-): InferColumnsDataTypes<Columns>[] {
-  const fields = Object.entries(columns).map(([key, column], index) => ({ key, column, index }));
-  return valueLists.map((values) => {
-    const row: Record<string, unknown> = {};
-    for (const { key, column, index } of fields) {
-      row[key] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
-    }
-    return row as InferColumnsDataTypes<Columns>;
-  });
 }
 
 const getUpsertStatement = memoizePerDatabase((database, table: SQLiteTable) => {

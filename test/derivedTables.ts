@@ -23,6 +23,7 @@ const DERIVED_TABLES = [
   schema.openingDuePortions,
   schema.sessionSearchKeys,
   schema.staleAggregates,
+  schema.villageTotals,
 ];
 
 /** Returns the rows of every derived table, without what depends on write order: row ids, and sums that are all 0. */
@@ -31,6 +32,7 @@ export function readDerivedTables({ database }: Ledger) {
     tableName: getTableName(table),
     rows: database
       .all<Record<string, unknown>>(sql`select * from ${table}`)
+      .filter((row) => row.farmer_count !== 0)
       .map(({ row_id, ...columns }) => Object.values(columns))
       .filter(([, ...values]) => values.some((value) => value !== 0))
       .map((values) => JSON.stringify(values))

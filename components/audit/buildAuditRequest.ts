@@ -2,13 +2,10 @@ import type { AuditRequest } from '@/api/assistant';
 import type { Ledger } from '@/db/ledger';
 import { sumDuesWithoutPhone } from '@/db/reports/dues';
 import { loadFleetScoreInput } from '@/db/reports/fleetScore';
-import { loadTotals } from '@/db/reports/totals';
 import { listDrivers } from '@/db/repositories/drivers';
 import { listFarmerBalances } from '@/db/repositories/farmerBalances';
 import { listOpenFuelAlerts } from '@/db/repositories/fuelAlerts';
 import { getProfile } from '@/db/repositories/profile';
-import { getCreditWindow } from '@/domain/creditHistory';
-import { toBusinessDate } from '@/domain/dates';
 import { sumDriverBalances } from '@/domain/driverAccount';
 import { calculateFleetScore } from '@/domain/fleetScore';
 import type { Language } from '@/domain/language';
@@ -19,7 +16,7 @@ const MAX_FUEL_ALERT_COUNT = 50;
 /** The request holds sums, and the names of one farmer and of tractors. It holds no phone number. */
 export function buildAuditRequest(ledger: Ledger, language: Language): AuditRequest {
   const scoreInput = loadFleetScoreInput(ledger);
-  const totals = loadTotals(ledger, getCreditWindow(toBusinessDate(ledger.getNow())));
+  const { totals } = scoreInput;
   const [debtor] = listFarmerBalances(ledger, { owesOnly: true, archived: null, limit: 1 }).items;
   return {
     language,

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { describeFarmer } from '@/components/farmers/describeFarmer';
 import type { FarmerIdentity } from '@/components/farmers/farmerSchema';
 import type { Ledger } from '@/db/ledger';
-import { findDuplicateFarmers } from '@/db/repositories/farmers';
+import { findDuplicateFarmer } from '@/db/repositories/farmers';
 import { formatPhone } from '@/domain/phone';
 
 /** Returns the warning to show before saving `identity`, or `null` when no other farmer resembles it. */
@@ -13,7 +13,7 @@ export function findDuplicateWarning(
   t: TFunction,
   farmerId?: string,
 ): { title: string; message: string } | null {
-  const [duplicate] = findDuplicateFarmers(ledger, identity, farmerId);
+  const duplicate = findDuplicateFarmer(ledger, identity, farmerId);
   if (!duplicate) return null;
   const details = [
     duplicate.name,

@@ -4,16 +4,15 @@ import { type PagedQuery, useLedgerPages, useLedgerQuery } from '@/components/co
 import { type Cursor, DEFAULT_PAGE_SIZE } from '@/db/page';
 import type { Dues } from '@/db/reports/dues';
 import {
-  countFarmers,
   type FarmerBalance,
   type FarmerListRequest,
   findFarmerBalance,
   listFarmerBalances,
-  sumFarmerDues,
 } from '@/db/repositories/farmerBalances';
 import type { FarmerFilters } from '@/db/repositories/farmerFilters';
 import { type FarmerLedgerEntry, loadFarmerLedger } from '@/db/repositories/farmerLedger';
 import { listVillages, type Village } from '@/db/repositories/farmers';
+import { countFarmers, sumFarmerDues, type VillageFilters } from '@/db/repositories/farmerTotals';
 
 const PICKER_OPTION_COUNT = 50;
 /** The entries that fit below the balance card, so the latest one is visible without scrolling. */
@@ -25,7 +24,7 @@ export function useFarmerList(request: FarmerListRequest): PagedQuery<FarmerBala
   );
 }
 
-export function useFarmerCount(filters: FarmerFilters): UseQueryResult<number> {
+export function useFarmerCount(filters: VillageFilters): UseQueryResult<number> {
   return useLedgerQuery(['farmerCount', filters], (ledger) => countFarmers(ledger, filters));
 }
 

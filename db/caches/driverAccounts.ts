@@ -1,9 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
+import { decodeRows } from '@/db/decodeRows';
 import { getEntryKey } from '@/db/page';
 import { costEntries, driverAccountEntries, driverBalances } from '@/db/schema';
-import { decodeRows, memoizePerDatabase, updateColumnValues, upsertRows } from '@/db/statements';
+import { memoizePerDatabase, updateColumnValues, upsertRows } from '@/db/statements';
 import { calculateDriverChanges } from '@/domain/driverAccount';
 import { sumPaise } from '@/domain/money';
 

@@ -2,17 +2,13 @@ import { eq, sql } from 'drizzle-orm';
 
 import { refreshContractStatuses } from '@/db/caches/contractStatuses';
 import { refreshOpeningDuePortions } from '@/db/caches/openingDuePortions';
+import { addToVillageTotals, subtractFromVillageTotals } from '@/db/caches/villageTotals';
 import type { Database } from '@/db/database';
+import { decodeRows } from '@/db/decodeRows';
 import { decodeRecords } from '@/db/findRecords';
 import { getEntryKey } from '@/db/page';
 import { accountEntries, farmerBalances, farmers, NO_VILLAGE_KEY } from '@/db/schema';
-import {
-  decodeRows,
-  isInJsonArray,
-  memoizePerDatabase,
-  updateColumnValues,
-  upsertRows,
-} from '@/db/statements';
+import { isInJsonArray, memoizePerDatabase, updateColumnValues, upsertRows } from '@/db/statements';
 import { ALL_TIME } from '@/domain/aging';
 import { allocateCredits, summarizeAccount } from '@/domain/allocation';
 import { groupItems } from '@/domain/collections';
@@ -67,6 +63,7 @@ export function refreshFarmerAccounts(database: Database, farmerIds: readonly st
     changes.map(({ entry, unpaidPaise }) => [entry.id, unpaidPaise]),
   );
 
+  subtractFromVillageTotals(database, farmerIds);
   const balances: (typeof farmerBalances.$inferInsert)[] = [];
   for (const farmer of decodeRecords('farmer', selectFarmers.values({ ids }))) {
     const entries = entriesByFarmer.get(farmer.id) ?? [];
@@ -92,6 +89,8 @@ export function refreshFarmerAccounts(database: Database, farmerIds: readonly st
     });
   }
   upsertRows(database, farmerBalances, balances);
+  addToVillageTotals(database, farmerIds);
+
   refreshOpeningDuePortions(database, farmerIds, entriesByFarmer);
   refreshContractStatuses(database, farmerIds);
   return changes.map(({ entry }) => entry.date);

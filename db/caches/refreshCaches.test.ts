@@ -41,7 +41,15 @@ function pickLines(fields: Record<string, fc.Arbitrary<unknown>>) {
 
 const writes = fc.array(
   fc.oneof(
-    describeWrite('farmer', { archived: false }, { name: fc.constantFrom('Ramesh', 'सुनील') }),
+    describeWrite(
+      'farmer',
+      {},
+      {
+        name: fc.constantFrom('Ramesh', 'सुनील'),
+        village: fc.constantFrom(null, 'Khed', 'Rampur'),
+        archived: fc.boolean(),
+      },
+    ),
     describeWrite(
       'workSession',
       { unit: 'fixed', quantity: '1', ratePaise: 0, source: 'manual' },

@@ -121,4 +121,21 @@ export const MIGRATIONS: string[][] = [
     'CREATE TRIGGER session_search_keys_insert AFTER INSERT ON session_search_keys BEGIN\n  INSERT INTO session_search_keys_fts (rowid, keys) VALUES (new.row_id, new.keys);\nEND;',
     "CREATE TRIGGER session_search_keys_delete AFTER DELETE ON session_search_keys BEGIN\n  INSERT INTO session_search_keys_fts (session_search_keys_fts, rowid, keys) VALUES ('delete', old.row_id, old.keys);\nEND;",
   ],
+  [
+    'CREATE TABLE `village_totals` (\n\t`village_key` text NOT NULL,\n\t`archived` integer NOT NULL,\n\t`farmer_count` integer NOT NULL,\n\t`debtor_count` integer NOT NULL,\n\t`outstanding_paise` integer NOT NULL,\n\tPRIMARY KEY(`village_key`, `archived`)\n);',
+    'DROP INDEX `payments_farmer`;',
+    'CREATE INDEX `payments_session` ON `payments` (`session_id`) WHERE session_id is not null;',
+    'DROP INDEX `work_sessions_farmer`;',
+    'DROP INDEX `account_entries_farmer`;',
+    'CREATE INDEX `account_entries_tractor` ON `account_entries` (`tractor_id`,`date`,`amount_paise`) WHERE tractor_id is not null;',
+    'CREATE INDEX `account_entries_implement` ON `account_entries` (`implement_id`,`date`,`amount_paise`) WHERE implement_id is not null;',
+    'CREATE INDEX `account_entries_farmer` ON `account_entries` (`farmer_id`,`date`);',
+    'DROP INDEX `cost_entries_tractor`;',
+    'CREATE INDEX `cost_entries_tractor` ON `cost_entries` (`tractor_id`,`date`,`created_at`,`cost_paise`);',
+    'CREATE INDEX `farmer_balances_village_name` ON `farmer_balances` (`village_key`,`sort_name`,`farmer_id`);',
+    'CREATE INDEX `farmer_balances_village_activity` ON `farmer_balances` (`village_key`,`last_activity_at`,`farmer_id`);',
+  ],
+  [
+    'INSERT INTO village_totals (village_key, archived, farmer_count, debtor_count, outstanding_paise)\nSELECT village_key, archived, count(*), sum(balance_paise > 0), sum(max(balance_paise, 0))\nFROM farmer_balances\nGROUP BY village_key, archived;',
+  ],
 ];

@@ -1,13 +1,13 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, count, eq, sql } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { filterByRange, filterByValue } from '@/db/page';
-import { accountEntries, costEntries, farmImplements, tractors } from '@/db/schema';
-import { sumIntegers } from '@/db/statements';
-import { BILLED_KINDS } from '@/domain/allocation';
-import { removeDuplicates } from '@/domain/collections';
+import { loadTotals } from '@/db/reports/totals';
+import { listTractors } from '@/db/repositories/tractors';
+import { accountEntries, contracts, costEntries, farmImplements, tractors } from '@/db/schema';
+import { memoizePerDatabase, sumIntegers } from '@/db/statements';
 import type { DateRange } from '@/domain/dates';
 import type { Implement } from '@/domain/entities';
+import { sumPaise } from '@/domain/money';
 
 export interface TractorProfit {
   /** `null` for entries without a tractor: discounts, write-offs, wages and the like. */
@@ -25,84 +25,94 @@ export interface ImplementRevenue {
   sessionCount: number;
 }
 
-const { kind, amountPaise } = accountEntries;
-const REVENUE_PAISE = sql<number>`${sumIntegers(amountPaise, inArray(kind, BILLED_KINDS))}
-  - ${sumIntegers(amountPaise, eq(kind, 'discount'))}`;
-
 /** A contract's charge has no tractor of its own. It takes that of the contract's sessions, if they name only one. */
-const EARNING_TRACTOR_ID = sql<string | null>`coalesce(account_entries.tractor_id, (
+const CONTRACT_TRACTOR_ID = sql<string | null>`(
   select iif(count(distinct session.tractor_id) = 1, min(session.tractor_id), null)
-  from account_entries session where session.contract_id = account_entries.contract_id))`;
+  from account_entries session where session.contract_id = contracts.id)`;
 
-/** Lists the most profitable tractor first. Without `tractorId`, the rows sum to `loadTotals` for `range`. */
-export function loadProfitByTractor(
-  { database }: Ledger,
-  range: DateRange,
-  tractorId?: string,
-): TractorProfit[] {
-  const earnings = database
-    .select({
-      tractorId: EARNING_TRACTOR_ID,
-      revenuePaise: REVENUE_PAISE,
-      writeOffsPaise: sumIntegers(amountPaise, eq(kind, 'write_off')),
-    })
-    .from(accountEntries)
-    .where(
-      and(
-        inArray(kind, [...BILLED_KINDS, 'discount', 'write_off']),
-        filterByRange(accountEntries.date, range),
-        tractorId === undefined ? undefined : eq(EARNING_TRACTOR_ID, tractorId),
-      ),
-    )
-    .groupBy(EARNING_TRACTOR_ID)
-    .all();
-  const costs = database
-    .select({ tractorId: costEntries.tractorId, costsPaise: sumIntegers(costEntries.costPaise) })
-    .from(costEntries)
-    .where(and(filterByRange(costEntries.date, range), filterByValue(costEntries.tractorId, tractorId)))
-    .groupBy(costEntries.tractorId)
-    .having(({ costsPaise }) => sql`${costsPaise} > 0`)
-    .all();
-  const names = database.select({ id: tractors.id, name: tractors.name }).from(tractors).all();
-
-  return removeDuplicates([...earnings, ...costs].map((row) => row.tractorId))
-    .map((id) => {
-      const { revenuePaise = 0, writeOffsPaise = 0 } = earnings.find((row) => row.tractorId === id) ?? {};
-      const { costsPaise = 0 } = costs.find((row) => row.tractorId === id) ?? {};
-      return {
-        tractorId: id,
-        tractorName: names.find((tractor) => tractor.id === id)?.name ?? null,
+/** CROSS JOIN keeps the small table as the outer one, so that each of its rows sums one range of an index. */
+const getStatements = memoizePerDatabase((database) => {
+  const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
+  const isChargeInRange = between(accountEntries.date, from, to);
+  const revenuePaise = sumIntegers(accountEntries.amountPaise);
+  return {
+    sumSessionsByTractor: database
+      .select({ tractorId: tractors.id, revenuePaise })
+      .from(tractors)
+      .crossJoin(accountEntries)
+      .where(and(eq(accountEntries.tractorId, tractors.id), isChargeInRange))
+      .groupBy(tractors.id)
+      .prepare(),
+    sumChargesByContract: database
+      .select({ tractorId: CONTRACT_TRACTOR_ID, revenuePaise })
+      .from(contracts)
+      .crossJoin(accountEntries)
+      .where(
+        and(
+          eq(accountEntries.contractId, contracts.id),
+          eq(accountEntries.sourceType, 'contract'),
+          isChargeInRange,
+        ),
+      )
+      .groupBy(contracts.id)
+      .prepare(),
+    sumCostsByTractor: database
+      .select({ tractorId: tractors.id, costsPaise: sumIntegers(costEntries.costPaise) })
+      .from(tractors)
+      .crossJoin(costEntries)
+      .where(and(eq(costEntries.tractorId, tractors.id), between(costEntries.date, from, to)))
+      .groupBy(tractors.id)
+      .prepare(),
+    sumSessionsByImplement: database
+      .select({
+        implement: { id: farmImplements.id, kind: farmImplements.kind, name: farmImplements.name },
         revenuePaise,
-        costsPaise,
-        netProfitPaise: revenuePaise - writeOffsPaise - costsPaise,
-      };
-    })
-    .sort((first, second) => second.netProfitPaise - first.netProfitPaise);
+        sessionCount: count(),
+      })
+      .from(farmImplements)
+      .crossJoin(accountEntries)
+      .where(and(eq(accountEntries.implementId, farmImplements.id), isChargeInRange))
+      .groupBy(farmImplements.id)
+      .prepare(),
+  };
+});
+
+/** Omits the tractors that have neither a charge nor a cost in `range`. */
+export function listTractorProfits(ledger: Ledger, range: DateRange): TractorProfit[] {
+  const { sumSessionsByTractor, sumChargesByContract, sumCostsByTractor } = getStatements(ledger.database);
+  const earnings = [...sumSessionsByTractor.all({ ...range }), ...sumChargesByContract.all({ ...range })];
+  const costs = sumCostsByTractor.all({ ...range });
+
+  return listTractors(ledger).flatMap(({ id: tractorId, name: tractorName }) => {
+    const tractorEarnings = earnings.filter((row) => row.tractorId === tractorId);
+    const costsPaise = costs.find((row) => row.tractorId === tractorId)?.costsPaise ?? 0;
+    if (tractorEarnings.length === 0 && costsPaise === 0) return [];
+    const revenuePaise = sumPaise(tractorEarnings.map((row) => row.revenuePaise));
+    return { tractorId, tractorName, revenuePaise, costsPaise, netProfitPaise: revenuePaise - costsPaise };
+  });
+}
+
+/** Lists the most profitable tractor first. The rows sum to `loadTotals` for `range`. */
+export function loadProfitByTractor(ledger: Ledger, range: DateRange): TractorProfit[] {
+  const totals = loadTotals(ledger, range);
+  const rows = listTractorProfits(ledger, range);
+  const remainder = {
+    revenuePaise: totals.revenuePaise - sumPaise(rows.map((row) => row.revenuePaise)),
+    costsPaise: totals.costsPaise - sumPaise(rows.map((row) => row.costsPaise)),
+    netProfitPaise: totals.netProfitPaise - sumPaise(rows.map((row) => row.netProfitPaise)),
+  };
+  if (Object.values(remainder).some((paise) => paise !== 0)) {
+    rows.push({ tractorId: null, tractorName: null, ...remainder });
+  }
+  return rows.sort((first, second) => second.netProfitPaise - first.netProfitPaise);
 }
 
 /** Lists the implement with the most revenue first. The rows sum to the revenue of `range`. */
-export function loadRevenueByImplement({ database }: Ledger, range: DateRange): ImplementRevenue[] {
-  // Summing before the join looks up each implement once, not once per entry.
-  const sums = database
-    .select({
-      implementId: accountEntries.implementId,
-      revenuePaise: REVENUE_PAISE.as('revenue_paise'),
-      sessionCount: sumIntegers(eq(kind, 'session')).as('session_count'),
-    })
-    .from(accountEntries)
-    .where(and(inArray(kind, [...BILLED_KINDS, 'discount']), filterByRange(accountEntries.date, range)))
-    .groupBy(accountEntries.implementId)
-    .as('sums');
-  const revenuePaise = sumIntegers(sums.revenuePaise);
-  return database
-    .select({
-      implement: { id: farmImplements.id, kind: farmImplements.kind, name: farmImplements.name },
-      revenuePaise,
-      sessionCount: sumIntegers(sums.sessionCount),
-    })
-    .from(sums)
-    .leftJoin(farmImplements, eq(farmImplements.id, sums.implementId))
-    .groupBy(farmImplements.id)
-    .orderBy(desc(revenuePaise))
-    .all();
+export function loadRevenueByImplement(ledger: Ledger, range: DateRange): ImplementRevenue[] {
+  const totals = loadTotals(ledger, range);
+  const rows: ImplementRevenue[] = getStatements(ledger.database).sumSessionsByImplement.all({ ...range });
+  const revenuePaise = totals.revenuePaise - sumPaise(rows.map((row) => row.revenuePaise));
+  const sessionCount = totals.sessionCount - rows.reduce((total, row) => total + row.sessionCount, 0);
+  if (revenuePaise !== 0 || sessionCount !== 0) rows.push({ implement: null, revenuePaise, sessionCount });
+  return rows.sort((first, second) => second.revenuePaise - first.revenuePaise);
 }

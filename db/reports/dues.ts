@@ -1,7 +1,7 @@
-import { and, between, count, countDistinct, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, between, countDistinct, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { accountEntries, dailyTotals, farmerBalances, farmers } from '@/db/schema';
+import { accountEntries, dailyTotals, farmerBalances, farmers, villageTotals } from '@/db/schema';
 import { memoizePerDatabase, sumIntegers } from '@/db/statements';
 import { AGING_BUCKETS, ALL_TIME, getAgingRange, type AgingBucket } from '@/domain/aging';
 import { toBusinessDate, type DateRange } from '@/domain/dates';
@@ -24,9 +24,8 @@ const getStatements = memoizePerDatabase((database) => {
       .where(between(dailyTotals.date, from, to))
       .prepare(),
     countOwing: database
-      .select({ count: count() })
-      .from(farmerBalances)
-      .where(gt(farmerBalances.balancePaise, 0))
+      .select({ count: sumIntegers(villageTotals.debtorCount) })
+      .from(villageTotals)
       .prepare(),
     // The literal 0 lets SQLite use the partial index of unpaid charges, and the unary plus excludes the date's.
     countOwingInRange: database

@@ -1,15 +1,7 @@
 import { and, eq, getTableColumns, gt, inArray, notInArray, or, type SQL } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import {
-  buildKeyset,
-  buildPage,
-  filterByRange,
-  filterByValue,
-  getEntryKey,
-  type Page,
-  type PageRequest,
-} from '@/db/page';
+import { filterByRange, filterByValue, readEntryPage, type Page, type PageRequest } from '@/db/page';
 import { loadTotals } from '@/db/reports/totals';
 import { listAccountEntries, type AccountEntryDetails } from '@/db/repositories/accountEntries';
 import { accountEntries, costEntries, drivers, fuelFills, tractors, type CostEntry } from '@/db/schema';
@@ -89,29 +81,26 @@ function buildCostCondition({ range, category, tractorId }: CostFilters): SQL | 
   );
 }
 
+const COST_DETAIL_COLUMNS = {
+  ...getTableColumns(costEntries),
+  tractorName: tractors.name,
+  driverName: drivers.name,
+  litres: fuelFills.litres,
+};
+
 /** Lists the cost entries that satisfy `condition`, newest first. */
 export function selectCostEntries(
   ledger: Ledger,
   condition: SQL | undefined,
   request: PageRequest,
 ): Page<CostEntryDetails> {
-  const keyset = buildKeyset(getEntryKey(costEntries), 'desc', request);
-  const rows = ledger.database
-    .select({
-      ...getTableColumns(costEntries),
-      tractorName: tractors.name,
-      driverName: drivers.name,
-      litres: fuelFills.litres,
-    })
+  const query = ledger.database
+    .select(COST_DETAIL_COLUMNS)
     .from(costEntries)
     .leftJoin(tractors, eq(tractors.id, costEntries.tractorId))
     .leftJoin(drivers, eq(drivers.id, costEntries.driverId))
-    .leftJoin(fuelFills, eq(fuelFills.id, costEntries.sourceId))
-    .where(and(condition, keyset.condition))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.rowLimit)
-    .all();
-  return buildPage(rows, keyset, getEntryKey);
+    .leftJoin(fuelFills, eq(fuelFills.id, costEntries.sourceId));
+  return readEntryPage(query.$dynamic(), COST_DETAIL_COLUMNS, condition, request);
 }
 
 /**

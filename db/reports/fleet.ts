@@ -1,5 +1,5 @@
 import type { Ledger } from '@/db/ledger';
-import { loadProfitByTractor, type TractorProfit } from '@/db/reports/breakdowns';
+import { listTractorProfits, type TractorProfit } from '@/db/reports/breakdowns';
 import {
   countOpenFuelAlertsByTractor,
   listOpenFuelAlerts,
@@ -38,7 +38,9 @@ export function loadTractorReport(
 ): TractorReport | null {
   const tractor = listTractorOverviews(ledger).find(({ id }) => id === tractorId);
   if (!tractor) return null;
-  const [monthProfit] = loadProfitByTractor(ledger, getMonthRange(today), tractorId);
+  const monthProfit = listTractorProfits(ledger, getMonthRange(today)).find(
+    (row) => row.tractorId === tractorId,
+  );
   return {
     tractor,
     monthProfit: monthProfit ?? { revenuePaise: 0, costsPaise: 0, netProfitPaise: 0 },

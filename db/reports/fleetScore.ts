@@ -9,13 +9,15 @@ import { getCreditWindow } from '@/domain/creditHistory';
 import { calculateRecoveryRate } from '@/domain/creditScore';
 import { toBusinessDate } from '@/domain/dates';
 import { calculateFleetScore, type FleetScore, type FleetScoreInput } from '@/domain/fleetScore';
+import type { MoneyTotals } from '@/domain/totals';
 
-/** Recovery, profit and fuel cover the credit window; dues and tasks are those of today. */
-export function loadFleetScoreInput(ledger: Ledger): FleetScoreInput {
+/** `totals`, recovery, profit and fuel cover the credit window; dues and tasks are those of today. */
+export function loadFleetScoreInput(ledger: Ledger): FleetScoreInput & { totals: MoneyTotals } {
   const today = toBusinessDate(ledger.getNow());
   const creditWindow = getCreditWindow(today);
   const totals = loadTotals(ledger, creditWindow);
   return {
+    totals,
     hasSessions: findFirstSessionDate(ledger, today) !== null,
     recoveryRate: calculateRecoveryRate(loadRecoveryInput(ledger, creditWindow, totals)),
     outstandingPaise: sumUnpaidPaise(ledger, ALL_TIME),

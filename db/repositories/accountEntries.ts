@@ -1,7 +1,7 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { buildKeyset, buildPage, getEntryKey, type Page, type PageRequest } from '@/db/page';
+import { readEntryPage, type Page, type PageRequest } from '@/db/page';
 import {
   accountEntries,
   contracts,
@@ -23,32 +23,29 @@ export interface AccountEntryDetails extends AccountEntry {
   implement: Pick<Implement, 'kind' | 'name'> | null;
 }
 
+const { unit, quantity, durationMinutes, ratePaise } = workSessions;
+const DETAIL_COLUMNS = {
+  ...getTableColumns(accountEntries),
+  farmerName: farmers.name,
+  driverName: drivers.name,
+  contractTitle: contracts.title,
+  work: { unit, quantity, durationMinutes, ratePaise },
+  implement: { kind: farmImplements.kind, name: farmImplements.name },
+};
+
 /** Lists the account entries that satisfy `condition`, newest first. */
 export function listAccountEntries(
   ledger: Ledger,
   condition: SQL | undefined,
   request: PageRequest,
 ): Page<AccountEntryDetails> {
-  const { unit, quantity, durationMinutes, ratePaise } = workSessions;
-  const keyset = buildKeyset(getEntryKey(accountEntries), 'desc', request);
-  const rows = ledger.database
-    .select({
-      ...getTableColumns(accountEntries),
-      farmerName: farmers.name,
-      driverName: drivers.name,
-      contractTitle: contracts.title,
-      work: { unit, quantity, durationMinutes, ratePaise },
-      implement: { kind: farmImplements.kind, name: farmImplements.name },
-    })
+  const query = ledger.database
+    .select(DETAIL_COLUMNS)
     .from(accountEntries)
     .leftJoin(farmers, eq(farmers.id, accountEntries.farmerId))
     .leftJoin(drivers, eq(drivers.id, accountEntries.driverId))
     .leftJoin(contracts, eq(contracts.id, accountEntries.contractId))
     .leftJoin(workSessions, eq(workSessions.id, accountEntries.sourceId))
-    .leftJoin(farmImplements, eq(farmImplements.id, accountEntries.implementId))
-    .where(and(condition, keyset.condition))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.rowLimit)
-    .all();
-  return buildPage(rows, keyset, getEntryKey);
+    .leftJoin(farmImplements, eq(farmImplements.id, accountEntries.implementId));
+  return readEntryPage(query.$dynamic(), DETAIL_COLUMNS, condition, request);
 }

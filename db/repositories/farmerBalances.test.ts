@@ -1,5 +1,5 @@
 import { runWrite } from '@/db/records';
-import { countFarmers, listFarmerBalances, sumFarmerDues } from '@/db/repositories/farmerBalances';
+import { listFarmerBalances } from '@/db/repositories/farmerBalances';
 import { addFarmer, addPayment, addSession } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import { readAllPages } from '@/test/readAllPages';
@@ -59,12 +59,4 @@ it('lists names that start with the search first among hundreds of matches', () 
     ...Array(220).fill('Ramesh'),
     ...Array(220).fill('Balram'),
   ]);
-});
-
-it('counts the filtered farmers', () => {
-  expect(countFarmers(ledger, { village: 'Khed' })).toBe(2);
-});
-
-it('sums the positive balances of the filtered farmers', () => {
-  expect(sumFarmerDues(ledger, { village: 'Khed' })).toEqual({ farmerCount: 1, outstandingPaise: 120_000 });
 });

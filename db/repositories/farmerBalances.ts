@@ -1,11 +1,11 @@
-import { and, count, eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 
+import { decodeRows } from '@/db/decodeRows';
 import type { Ledger } from '@/db/ledger';
 import { buildKeyset, buildPage, type Cursor, type Page, type PageRequest } from '@/db/page';
-import type { Dues } from '@/db/reports/dues';
 import { buildFilterCondition, type FarmerFilters, listSearchRanks } from '@/db/repositories/farmerFilters';
 import { farmerBalances, farmers } from '@/db/schema';
-import { decodeRows, isInJsonArray, memoizePerDatabase, sumIntegers } from '@/db/statements';
+import { isInJsonArray, memoizePerDatabase } from '@/db/statements';
 import type { AccountSummary } from '@/domain/allocation';
 import type { BusinessDate } from '@/domain/dates';
 import type { Farmer } from '@/domain/entities';
@@ -72,26 +72,6 @@ export function listFarmerBalances(ledger: Ledger, request: FarmerListRequest = 
   }
   const page = buildPage(valueLists, keyset, (values) => JSON.parse(String(values.at(-1))) as Cursor);
   return { ...page, items: decodeRows(BALANCE_COLUMNS, page.items) };
-}
-
-/** Counts the farmers that `listFarmerBalances` lists for `filters`. */
-export function countFarmers(ledger: Ledger, filters: FarmerFilters = {}): number {
-  const row = ledger.database
-    .select({ rowCount: count() })
-    .from(farmerBalances)
-    .where(buildFilterCondition(ledger, filters))
-    .get();
-  return row?.rowCount ?? 0;
-}
-
-/** Counts the farmers among `filters` who owe, and sums their balances. */
-export function sumFarmerDues(ledger: Ledger, filters: FarmerFilters): Dues {
-  const dues = ledger.database
-    .select({ farmerCount: count(), outstandingPaise: sumIntegers(balancePaise) })
-    .from(farmerBalances)
-    .where(buildFilterCondition(ledger, { ...filters, owesOnly: true }))
-    .get();
-  return dues ?? { farmerCount: 0, outstandingPaise: 0 };
 }
 
 const getSelectStatement = memoizePerDatabase((database) =>

@@ -34,11 +34,13 @@ const { farmerId, balancePaise, dueSinceDate, promisedAt } = farmerBalances;
 /** The literal 0 lets SQLite use a partial index. */
 const OWES = sql`${balancePaise} > 0`;
 
-function hasUnpaidCharge(ledger: Ledger, bucket: AgingBucket): SQL {
+/** The charges are read only for a farmer whose oldest unpaid one is older than `bucket`. */
+function hasUnpaidCharge(ledger: Ledger, bucket: AgingBucket): SQL | undefined {
   const range = getAgingRange(bucket, toBusinessDate(ledger.getNow()));
-  return sql`exists (select 1 from ${accountEntries}
+  const hasLaterCharge = sql`exists (select 1 from ${accountEntries}
     where ${accountEntries.farmerId} = ${farmerId} and unpaid_paise > 0
       and ${filterByRange(accountEntries.date, range)})`;
+  return and(lte(dueSinceDate, range.to), or(gte(dueSinceDate, range.from), hasLaterCharge));
 }
 
 /** A promise before the oldest unpaid charge belongs to a debt that has since been paid. */

@@ -2,7 +2,7 @@ import { findRecord } from '@/db/records';
 import {
   deleteFarmer,
   FarmerHasEntriesError,
-  findDuplicateFarmers,
+  findDuplicateFarmer,
   listVillages,
 } from '@/db/repositories/farmers';
 import { addContract, addFarmer, addSession } from '@/test/builders';
@@ -37,7 +37,7 @@ it('lists the village with the most farmers first', () => {
   ]);
 });
 
-describe('findDuplicateFarmers', () => {
+describe('findDuplicateFarmer', () => {
   const ledger = createTestLedger();
   const farmer = addFarmer(ledger, {
     name: 'Ramesh',
@@ -49,18 +49,18 @@ describe('findDuplicateFarmers', () => {
   it.each([{ name: 'रमेश' }, { name: 'ramesh', village: 'रामपुर' }, { name: 'Gopal', phone: '+919876543210' }])(
     'reports %j as a duplicate',
     (identity) => {
-      expect(findDuplicateFarmers(ledger, identity)).toMatchObject([{ id: farmer.id }]);
+      expect(findDuplicateFarmer(ledger, identity)).toMatchObject({ id: farmer.id });
     },
   );
 
   it.each([{ name: 'Ram' }, { name: 'Ramesh', village: 'Khed' }, { name: 'Ramesh', fatherName: 'Gopal' }])(
     'does not report %j',
     (identity) => {
-      expect(findDuplicateFarmers(ledger, identity)).toEqual([]);
+      expect(findDuplicateFarmer(ledger, identity)).toBeNull();
     },
   );
 
   it('does not report the farmer who is being edited', () => {
-    expect(findDuplicateFarmers(ledger, farmer, farmer.id)).toEqual([]);
+    expect(findDuplicateFarmer(ledger, farmer, farmer.id)).toBeNull();
   });
 });

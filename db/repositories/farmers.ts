@@ -1,10 +1,18 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, ne, or } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
 import { filterByValue } from '@/db/page';
 import { deleteRecord, saveRecord, type PayloadInput } from '@/db/records';
-import { findFarmerBalance, findFarmerBalances, type FarmerBalance } from '@/db/repositories/farmerBalances';
-import { contracts, farmerNameKeys, farmers, NO_VILLAGE_KEY } from '@/db/schema';
+import { findFarmerBalance, type FarmerBalance } from '@/db/repositories/farmerBalances';
+import {
+  contracts,
+  farmerBalances,
+  farmerNameKeys,
+  farmers,
+  NO_VILLAGE_KEY,
+  villageTotals,
+} from '@/db/schema';
+import { sumIntegers } from '@/db/statements';
 import type { Farmer } from '@/domain/entities';
 import { buildSearchKeys } from '@/domain/searchKey';
 
@@ -41,23 +49,17 @@ export function deleteFarmer(ledger: Ledger, farmerId: string): void {
   deleteRecord(ledger, 'farmer', farmerId);
 }
 
-/** A loose index scan: one seek per village, where GROUP BY would compare every farmer's row. */
-const VILLAGE_COUNTS = sql`(
-  with recursive villages (name) as (
-    select min(village_key) from farmer_balances
-    union all
-    select (select min(village_key) from farmer_balances where village_key > name) from villages where name is not null
-  )
-  select name, (select count(*) from farmer_balances where village_key = name) as farmer_count from villages
-)`;
-
 /** Lists villages, the one with the most farmers first. */
 export function listVillages(ledger: Ledger): Village[] {
+  const name = villageTotals.villageKey;
+  const farmerCount = sumIntegers(villageTotals.farmerCount);
   return ledger.database
-    .select({ name: sql<string>`name`, farmerCount: sql<number>`farmer_count` })
-    .from(VILLAGE_COUNTS)
-    .where(sql`name < ${NO_VILLAGE_KEY}`)
-    .orderBy(sql`farmer_count desc, name`)
+    .select({ name, farmerCount })
+    .from(villageTotals)
+    .where(ne(name, NO_VILLAGE_KEY))
+    .groupBy(name)
+    .having(gt(farmerCount, 0))
+    .orderBy(desc(farmerCount), name)
     .all();
 }
 
@@ -68,28 +70,35 @@ function isBlankOrEquivalent(first: string | null | undefined, second: string | 
   return buildSearchKeys(first).some((key) => secondKeys.includes(key));
 }
 
-/** Finds farmers with the same phone, or with the same name in any script and no differing village or father. */
-export function findDuplicateFarmers(
+/** Finds a farmer with the same phone, or with the same name in any script and no differing village or father. */
+export function findDuplicateFarmer(
   ledger: Ledger,
   identity: FarmerIdentity,
   excludedId?: string,
-): FarmerBalance[] {
+): FarmerBalance | null {
   const { database } = ledger;
   const namesakeIds = database
     .select({ id: farmerNameKeys.recordId })
     .from(farmerNameKeys)
     .where(inArray(farmerNameKeys.key, buildSearchKeys(identity.name)));
   const candidates = database
-    .select({ id: farmers.id })
+    .select({
+      id: farmers.id,
+      phone: farmers.phone,
+      village: farmers.village,
+      fatherName: farmers.fatherName,
+    })
     .from(farmers)
+    .innerJoin(farmerBalances, eq(farmerBalances.farmerId, farmers.id))
     .where(or(inArray(farmers.id, namesakeIds), filterByValue(farmers.phone, identity.phone)))
-    .all();
-  const candidateIds = candidates.map(({ id }) => id).filter((id) => id !== excludedId);
+    .all()
+    .filter(({ id }) => id !== excludedId);
 
-  return findFarmerBalances(ledger, candidateIds).filter(
+  const duplicate = candidates.find(
     ({ phone, village, fatherName }) =>
       (phone !== null && phone === identity.phone) ||
       (isBlankOrEquivalent(identity.village, village) &&
         isBlankOrEquivalent(identity.fatherName, fatherName)),
   );
+  return duplicate ? findFarmerBalance(ledger, duplicate.id) : null;
 }

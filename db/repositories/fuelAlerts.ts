@@ -83,12 +83,13 @@ export function listOpenFuelAlerts(
   });
 }
 
+/** CROSS JOIN keeps `fuelIntervals` as the outer table, so that only the alerts among them are read. */
 const getCountStatement = memoizePerDatabase((database) =>
   database
     .select({ tractorId: tractors.id, alertCount: count() })
     .from(fuelIntervals)
-    .innerJoin(tractors, eq(tractors.id, fuelIntervals.tractorId))
-    .where(IS_OPEN_ALERT)
+    .crossJoin(tractors)
+    .where(and(eq(tractors.id, fuelIntervals.tractorId), IS_OPEN_ALERT))
     .groupBy(tractors.id)
     .prepare(),
 );

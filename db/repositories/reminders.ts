@@ -1,13 +1,14 @@
 import { eq, gt } from 'drizzle-orm';
 
+import { decodeRows } from '@/db/decodeRows';
 import type { Ledger } from '@/db/ledger';
 import type { Page, PageRequest } from '@/db/page';
 import { loadOutstandingDues } from '@/db/reports/dues';
-import { countFarmers, type FarmerBalance, listFarmerBalances } from '@/db/repositories/farmerBalances';
+import { type FarmerBalance, listFarmerBalances } from '@/db/repositories/farmerBalances';
 import type { FarmerFilters } from '@/db/repositories/farmerFilters';
+import { sumFarmerDues } from '@/db/repositories/farmerTotals';
 import { listTaskStatuses, type TaskStatus } from '@/db/repositories/maintenanceTasks';
 import { farmerBalances, farmers } from '@/db/schema';
-import { decodeRows } from '@/db/statements';
 import type { Debtor } from '@/domain/notificationPlan';
 
 const DUE_REMINDER_FILTERS: FarmerFilters = { reminderDueOnly: true, archived: null };
@@ -43,7 +44,7 @@ export function loadDueReminders(ledger: Ledger, farmerLimit: number): DueRemind
   const taskStatuses = listTaskStatuses(ledger);
   return {
     farmers: listFarmersToRemind(ledger, { limit: farmerLimit }).items,
-    farmerCount: countFarmers(ledger, DUE_REMINDER_FILTERS),
+    farmerCount: sumFarmerDues(ledger, DUE_REMINDER_FILTERS).farmerCount,
     tasks: taskStatuses.filter(({ state }) => state !== 'ok'),
     hasReminderSources: taskStatuses.length > 0 || loadOutstandingDues(ledger).farmerCount > 0,
   };

@@ -3,6 +3,7 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Ledger } from '@/db/ledger';
 import { filterByValue, getEntryKey } from '@/db/page';
 import { findRecord } from '@/db/records';
+import { filterByFarmers } from '@/db/repositories/sessions';
 import { listActiveTractors } from '@/db/repositories/tractors';
 import { workSessions } from '@/db/schema';
 import type { Unit, WorkSession } from '@/domain/entities';
@@ -60,7 +61,7 @@ export function suggestPrice(
     findLatestSession(
       ledger,
       isComparable,
-      eq(workSessions.farmerId, farmerId),
+      filterByFarmers([farmerId]),
       sql`+${workSessions.implementId} is ${implementId}`,
     );
   if (farmerPrice) return { unit: farmerPrice.unit, ratePaise: farmerPrice.ratePaise, origin: 'farmer' };

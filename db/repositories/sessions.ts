@@ -2,15 +2,7 @@ import { and, eq, getTableColumns, gt, isNull, lt, or, sql, type SQL } from 'dri
 
 import { InvalidRecordError } from '@/db/errors';
 import type { Ledger } from '@/db/ledger';
-import {
-  buildKeyset,
-  buildPage,
-  filterByRange,
-  filterByValue,
-  getEntryKey,
-  type Page,
-  type PageRequest,
-} from '@/db/page';
+import { filterByRange, filterByValue, readEntryPage, type Page, type PageRequest } from '@/db/page';
 import { parsePayload } from '@/db/payloads';
 import { saveRecord, type PayloadInput } from '@/db/records';
 import {
@@ -77,59 +69,63 @@ export function saveSession(ledger: Ledger, input: SessionInput, id?: string): W
   return saveRecord(ledger, 'workSession', { ...session, ...work, amountPaise }, id);
 }
 
+const DETAIL_COLUMNS = {
+  ...getTableColumns(workSessions),
+  farmerName: farmers.name,
+  village: farmers.village,
+  tractorName: tractors.name,
+  implement: { kind: farmImplements.kind, name: farmImplements.name },
+  unpaidPaise,
+};
+
 function selectSessions(
   ledger: Ledger,
   condition: SQL | undefined,
   request: PageRequest,
 ): Page<SessionDetails> {
-  const keyset = buildKeyset(getEntryKey(workSessions), 'desc', request);
   // CROSS JOIN keeps `workSessions` as the outer table, so that its index supplies the order.
   // A deleted session has no account entry, so the join also excludes it.
-  const rows = ledger.database
-    .select({
-      ...getTableColumns(workSessions),
-      farmerName: farmers.name,
-      village: farmers.village,
-      tractorName: tractors.name,
-      implement: { kind: farmImplements.kind, name: farmImplements.name },
-      unpaidPaise,
-    })
+  const query = ledger.database
+    .select(DETAIL_COLUMNS)
     .from(workSessions)
     .crossJoin(accountEntries)
     .leftJoin(farmers, eq(farmers.id, workSessions.farmerId))
     .leftJoin(tractors, eq(tractors.id, workSessions.tractorId))
-    .leftJoin(farmImplements, eq(farmImplements.id, workSessions.implementId))
-    .where(and(eq(accountEntries.id, workSessions.id), condition, keyset.condition))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.rowLimit)
-    .all();
-  const sessions = rows.map((row) => ({
+    .leftJoin(farmImplements, eq(farmImplements.id, workSessions.implementId));
+  const hasEntry = eq(accountEntries.id, workSessions.id);
+  const page = readEntryPage(query.$dynamic(), DETAIL_COLUMNS, and(hasEntry, condition), request);
+  const items = page.items.map((row) => ({
     ...row,
     paidStatus: row.contractId === null ? getPaidStatus(row.amountPaise, row.unpaidPaise) : null,
   }));
-  return buildPage(sessions, keyset, getEntryKey);
+  return { ...page, items };
+}
+
+/** Keeps the sessions of `farmerIds`, a list or a subquery in parentheses. Only `accountEntries` is indexed by farmer. */
+export function filterByFarmers(farmerIds: string[] | SQL): SQL {
+  return sql`${workSessions.id} in (select id from ${accountEntries} where farmer_id in ${farmerIds})`;
 }
 
 const COMMON_MATCH_COUNT = 40;
-const SEARCH_TARGETS = [
-  { table: farmerSearchKeys, recordId: workSessions.farmerId },
-  { table: sessionSearchKeys, recordId: workSessions.id },
-];
 
 /** A common query fills a page soonest by testing sessions in date order; a rare one, by looking up its matches. */
 function filterBySearch({ database }: Ledger, search: string | undefined): SQL | undefined {
   const queryKeys = parseSearchQuery(search);
   if (queryKeys.length === 0) return undefined;
-  const isCommon = SEARCH_TARGETS.some(
-    ({ table }) =>
+  const isCommon = [farmerSearchKeys, sessionSearchKeys].some(
+    (table) =>
       countMatches(database, selectMatchingIds(table, queryKeys, COMMON_MATCH_COUNT)) === COMMON_MATCH_COUNT,
   );
-  const conditions = SEARCH_TARGETS.map(({ table, recordId }) =>
-    isCommon
-      ? matchesRecord(table, recordId, queryKeys)
-      : sql`${recordId} in (${selectMatchingIds(table, queryKeys)})`,
+  if (isCommon) {
+    return or(
+      matchesRecord(farmerSearchKeys, workSessions.farmerId, queryKeys),
+      matchesRecord(sessionSearchKeys, workSessions.id, queryKeys),
+    );
+  }
+  return or(
+    filterByFarmers(sql`(${selectMatchingIds(farmerSearchKeys, queryKeys)})`),
+    sql`${workSessions.id} in (${selectMatchingIds(sessionSearchKeys, queryKeys)})`,
   );
-  return or(...conditions);
 }
 
 /** Lists sessions, newest first. */
@@ -138,7 +134,7 @@ export function listSessions(
   request: SessionFilters & PageRequest = {},
 ): Page<SessionDetails> {
   const condition = and(
-    filterByValue(workSessions.farmerId, request.farmerId),
+    request.farmerId ? filterByFarmers([request.farmerId]) : undefined,
     filterByValue(workSessions.tractorId, request.tractorId),
     filterByValue(workSessions.implementId, request.implementId),
     filterByValue(workSessions.contractId, request.contractId),

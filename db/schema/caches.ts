@@ -1,6 +1,6 @@
 // Derived tables. They never sync, and only `db/caches/` writes them.
 import { sql } from 'drizzle-orm';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { AccountEntryKind } from '@/domain/allocation';
 import type { DriverAccountKind } from '@/domain/driverAccount';
@@ -35,7 +35,8 @@ export const accountEntries = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    index('account_entries_farmer').on(table.farmerId, table.date, table.createdAt),
+    // Each insert changes another page of an index by farmer, so sessions and payments share this narrow one.
+    index('account_entries_farmer').on(table.farmerId, table.date),
     index('account_entries_order').on(table.date, table.createdAt),
     index('account_entries_unpaid')
       .on(table.farmerId, table.date, table.unpaidPaise)
@@ -43,6 +44,12 @@ export const accountEntries = sqliteTable(
     index('account_entries_write_off')
       .on(table.kind, table.date, table.createdAt)
       .where(sql`kind = 'write_off'`),
+    index('account_entries_tractor')
+      .on(table.tractorId, table.date, table.amountPaise)
+      .where(sql`tractor_id is not null`),
+    index('account_entries_implement')
+      .on(table.implementId, table.date, table.amountPaise)
+      .where(sql`implement_id is not null`),
     index('account_entries_contract')
       .on(table.contractId)
       .where(sql`contract_id is not null`),
@@ -63,7 +70,7 @@ export const costEntries = sqliteTable(
   },
   (table) => [
     index('cost_entries_order').on(table.date, table.createdAt),
-    index('cost_entries_tractor').on(table.tractorId, table.date, table.createdAt),
+    index('cost_entries_tractor').on(table.tractorId, table.date, table.createdAt, table.costPaise),
   ],
 );
 
@@ -129,6 +136,8 @@ export const farmerBalances = sqliteTable(
     index('farmer_balances_balance').on(table.balancePaise, table.lastActivityAt, table.farmerId),
     index('farmer_balances_activity').on(table.lastActivityAt, table.farmerId),
     index('farmer_balances_due').on(table.dueSinceDate, table.farmerId),
+    index('farmer_balances_village_name').on(table.villageKey, table.sortName, table.farmerId),
+    index('farmer_balances_village_activity').on(table.villageKey, table.lastActivityAt, table.farmerId),
     index('farmer_balances_village_due').on(table.villageKey, table.dueSinceDate, table.farmerId),
     index('farmer_balances_village_balance').on(
       table.villageKey,
@@ -143,6 +152,20 @@ export const farmerBalances = sqliteTable(
       .on(table.archived)
       .where(sql`archived = 1`),
   ],
+);
+
+/** The sums of `farmerBalances` by village and archive state. A row remains when its last farmer leaves. */
+export const villageTotals = sqliteTable(
+  'village_totals',
+  {
+    villageKey: text('village_key').notNull(),
+    archived: integer('archived', { mode: 'boolean' }).notNull(),
+    farmerCount: integer('farmer_count').notNull(),
+    /** The number of farmers with a positive balance. */
+    debtorCount: integer('debtor_count').notNull(),
+    outstandingPaise: integer('outstanding_paise').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.villageKey, table.archived] })],
 );
 
 /** One row per contract, deleted ones included. */

@@ -45,7 +45,6 @@ export const workSessions = sqliteTable(
     index('work_sessions_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('work_sessions_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
     index('work_sessions_order').on(table.date, table.createdAt, table.id),
-    index('work_sessions_farmer').on(table.farmerId, table.date),
     index('work_sessions_tractor').on(table.tractorId, table.date),
     index('work_sessions_implement').on(table.implementId, table.date),
     index('work_sessions_price').on(table.implementId, table.unit, table.date),
@@ -71,7 +70,9 @@ export const payments = sqliteTable(
   (table) => [
     index('payments_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('payments_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
-    index('payments_farmer').on(table.farmerId, table.date),
+    index('payments_session')
+      .on(table.sessionId)
+      .where(sql`session_id is not null`),
   ],
 );
 
