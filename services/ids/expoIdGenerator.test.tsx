@@ -1,6 +1,7 @@
-import '@/test/native/nativeModules';
-
 import { expoIdGenerator } from '@/services/ids/expoIdGenerator';
+
+// The package's own Jest mock returns a constant.
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 function createIdAt(epochMs: number) {
   jest.spyOn(Date, 'now').mockReturnValueOnce(epochMs);

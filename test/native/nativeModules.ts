@@ -1,6 +1,6 @@
 // Stand-ins for the Kotlin and Swift halves of packages, written from their source. Each package's own
 // JavaScript runs above them. jest-expo supplies the modules that are not listed here.
-import { randomFillSync, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -35,8 +35,6 @@ const createDialogModule = () => ({ open: createAsyncMock(), dismiss: createAsyn
 
 export const DATABASE_DIRECTORY = path.join(tmpdir(), `halbahi-sqlite-${randomUUID()}`);
 registerExpoModule('ExpoSQLite', createSqliteModule(DATABASE_DIRECTORY));
-
-registerExpoModule('ExpoCrypto', { getRandomValues: randomFillSync });
 
 export const cameraModule = registerExpoModule('ExpoCamera', {
   getCameraPermissionsAsync: createPermissionMock(),
