@@ -23,18 +23,22 @@ export function convertToSyncRecord<Type extends EntityType>(
   return { id, entityType, createdAt, updatedAt, deleted, payload };
 }
 
-/**
- * Validates the payload (`InvalidRecordError`) and normalises both timestamps to UTC with milliseconds,
- * because SQLite orders them as text.
- */
+const UTC_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+
+/** Returns UTC with milliseconds, because SQLite orders timestamps as text. Testing is faster than converting. */
+function normalizeTimestamp(timestamp: string): string {
+  return UTC_TIMESTAMP_PATTERN.test(timestamp) ? timestamp : new Date(timestamp).toISOString();
+}
+
+/** Validates the payload (`InvalidRecordError`) and normalises both timestamps. */
 export function convertToLedgerRecord<Type extends EntityType>(
   record: VersionedSyncRecord<Type>,
   syncState: SyncState,
 ): LedgerRecord<Type> {
   return {
     id: record.id,
-    createdAt: new Date(record.createdAt).toISOString(),
-    updatedAt: new Date(record.updatedAt).toISOString(),
+    createdAt: normalizeTimestamp(record.createdAt),
+    updatedAt: normalizeTimestamp(record.updatedAt),
     deleted: record.deleted,
     syncState,
     version: record.version,
