@@ -1,3 +1,4 @@
+import { groupItems } from './collections';
 import type { BusinessDate } from './dates';
 import { sumPaise } from './money';
 
@@ -73,9 +74,9 @@ function applyLinks(remainders: readonly Remainder[]): void {
   const credits = remainders.filter(isCredit);
   const charges = remainders.filter(({ entry }) => isCharge(entry.kind));
   for (const field of LINK_FIELDS) {
+    const chargesByLink = groupItems(charges, ({ entry }) => entry[field]);
     for (const credit of credits.filter(({ entry }) => entry[field] !== null)) {
-      const linkedCharges = charges.filter(({ entry }) => entry[field] === credit.entry[field]);
-      offsetRemainders(credit, linkedCharges);
+      offsetRemainders(credit, chargesByLink.get(credit.entry[field]) ?? []);
     }
   }
 }
@@ -85,7 +86,7 @@ function applyRefunds(remainders: readonly Remainder[]): void {
   for (const [index, refund] of remainders.entries()) {
     if (refund.entry.kind !== 'refund') continue;
 
-    const unlinkedParts = remainders.map((whole) => ({ ...whole, whole }));
+    const unlinkedParts = remainders.map((whole) => ({ whole, ...whole }));
     applyLinks(unlinkedParts);
     const earlierParts = unlinkedParts.slice(0, index).filter(isCredit).reverse();
     for (const { paise, whole } of earlierParts) {

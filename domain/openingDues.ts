@@ -15,9 +15,11 @@ export function splitOpeningDues(entries: readonly DatedEntry[]): OpeningDuePort
 
   const { charges, credits } = applyRefundsAndLinks(entries);
   const portions: OpeningDuePortion[] = [];
+  let creditIndex = 0;
   for (const charge of charges) {
     while (charge.paise > 0) {
-      const credit = credits.find(({ paise }) => paise > 0);
+      while (credits[creditIndex]?.paise === 0) creditIndex += 1;
+      const credit = credits[creditIndex];
       const amountPaise = credit ? Math.min(charge.paise, credit.paise) : charge.paise;
       charge.paise -= amountPaise;
       if (credit) credit.paise -= amountPaise;
