@@ -3,7 +3,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { refreshDailyTotals } from '@/db/caches/dailyTotals';
 import { refreshDriverAccount } from '@/db/caches/driverAccounts';
 import { refreshFarmerAccounts } from '@/db/caches/farmerAccounts';
-import { rebuildIntervalsFrom, refreshFuelIntervals, updateFillPositions } from '@/db/caches/fuelIntervals';
+import { rebuildIntervals, refreshFuelIntervals, updateFillPositions } from '@/db/caches/fuelIntervals';
 import type { Database } from '@/db/database';
 import { staleAggregates } from '@/db/schema';
 import { memoizePerDatabase } from '@/db/statements';
@@ -91,7 +91,7 @@ function refreshBatch(database: Database, kind: AggregateKind, keys: string[]): 
     case 'fuelFill':
       return { tractor: [...updateFillPositions(database, keys).keys()] };
     case 'tractor':
-      for (const tractorId of keys) rebuildIntervalsFrom(database, tractorId, ALL_TIME.from);
+      for (const tractorId of keys) rebuildIntervals(database, tractorId, ALL_TIME);
       return {};
     case 'date':
       refreshDailyTotals(database, keys);

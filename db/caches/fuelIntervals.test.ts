@@ -70,3 +70,23 @@ it('keeps the interval cache equal to a full recomputation after any sequence of
     { seed: 4, numRuns: 20 },
   );
 });
+
+it('updates the baseline of the five intervals after the one that contains an edited partial fill', () => {
+  const ledger = createTestLedger();
+  const [tractorId] = TRACTOR_IDS;
+  const fills = Array.from({ length: 12 }, (_, index) =>
+    addFuelFill(ledger, {
+      tractorId,
+      date: addDays('2026-05-01', index),
+      hourMeter: String(index * 10),
+      litres: String(30 + index),
+      fullTank: index !== 2,
+    }),
+  );
+
+  updateRecord(ledger, 'fuelFill', fills[2].id, { litres: '200' });
+
+  expect(indexByClosingFill(ledger.database.select().from(fuelIntervals).all())).toEqual(
+    indexByClosingFill(recomputeIntervals(ledger, tractorId)),
+  );
+});
