@@ -3,9 +3,8 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Ledger } from '@/db/ledger';
 import { filterByValue, getEntryKey } from '@/db/page';
 import { findRecord } from '@/db/records';
-import { filterByFarmers } from '@/db/repositories/sessions';
 import { listActiveTractors } from '@/db/repositories/tractors';
-import { workSessions } from '@/db/schema';
+import { accountEntries, workSessions } from '@/db/schema';
 import type { Unit, WorkSession } from '@/domain/entities';
 
 type Equipment = Pick<WorkSession, 'tractorId' | 'implementId'>;
@@ -22,16 +21,29 @@ export interface PriceSuggestion extends Price {
   origin: 'farmer' | 'implement';
 }
 
-function findLatestSession(
-  ledger: Ledger,
-  ...conditions: (SQL | undefined)[]
-): (Equipment & Price) | undefined {
+function findLatestSession(ledger: Ledger, condition?: SQL): (Equipment & Price) | undefined {
   const { tractorId, implementId, unit, ratePaise } = workSessions;
   return ledger.database
     .select({ tractorId, implementId, unit, ratePaise })
     .from(workSessions)
-    .where(and(eq(workSessions.deleted, false), ...conditions))
+    .where(and(eq(workSessions.deleted, false), condition))
     .orderBy(...getEntryKey(workSessions).map(desc))
+    .limit(1)
+    .get();
+}
+
+/** Sessions have no index by farmer. CROSS JOIN keeps `accountEntries`, which has one, as the outer table. */
+function findLatestFarmerPrice(
+  ledger: Ledger,
+  farmerId: string,
+  condition: SQL | undefined,
+): Price | undefined {
+  return ledger.database
+    .select({ unit: workSessions.unit, ratePaise: workSessions.ratePaise })
+    .from(accountEntries)
+    .crossJoin(workSessions)
+    .where(and(eq(accountEntries.farmerId, farmerId), eq(workSessions.id, accountEntries.id), condition))
+    .orderBy(...getEntryKey(accountEntries).map(desc))
     .limit(1)
     .get();
 }
@@ -53,29 +65,22 @@ export function suggestPrice(
   ledger: Ledger,
   { farmerId, implementId, unit }: PriceQuery,
 ): PriceSuggestion | null {
-  // A unary plus excludes a column's index from the query plan; the other condition is the selective one.
-  const isComparable = and(sql`+${workSessions.contractId} is null`, filterByValue(workSessions.unit, unit));
+  // A unary plus excludes a column's index from the query plan; the other conditions are the selective ones.
+  const isComparable = and(
+    sql`+${workSessions.contractId} is null`,
+    sql`${workSessions.implementId} is ${implementId}`,
+    filterByValue(workSessions.unit, unit),
+  );
 
-  const farmerPrice =
-    farmerId &&
-    findLatestSession(
-      ledger,
-      isComparable,
-      filterByFarmers([farmerId]),
-      sql`+${workSessions.implementId} is ${implementId}`,
-    );
-  if (farmerPrice) return { unit: farmerPrice.unit, ratePaise: farmerPrice.ratePaise, origin: 'farmer' };
+  const farmerPrice = farmerId && findLatestFarmerPrice(ledger, farmerId, isComparable);
+  if (farmerPrice) return { ...farmerPrice, origin: 'farmer' };
 
   const implement = implementId ? findRecord(ledger, 'implement', implementId) : null;
   if (implement?.defaultRatePaise && (!unit || unit === implement.defaultUnit)) {
     return { unit: implement.defaultUnit, ratePaise: implement.defaultRatePaise, origin: 'implement' };
   }
 
-  const latestPrice = findLatestSession(
-    ledger,
-    isComparable,
-    sql`${workSessions.implementId} is ${implementId}`,
-  );
+  const latestPrice = findLatestSession(ledger, isComparable);
   return latestPrice
     ? { unit: latestPrice.unit, ratePaise: latestPrice.ratePaise, origin: 'implement' }
     : null;

@@ -37,7 +37,6 @@ export interface SessionDetails extends WorkSession {
 export interface SessionFilters {
   /** Matches the session's note, and the farmer's name, father's name, village and phone. */
   search?: string;
-  farmerId?: string | null;
   tractorId?: string | null;
   implementId?: string | null;
   contractId?: string | null;
@@ -101,11 +100,6 @@ function selectSessions(
   return { ...page, items };
 }
 
-/** Keeps the sessions of `farmerIds`, a list or a subquery in parentheses. Only `accountEntries` is indexed by farmer. */
-export function filterByFarmers(farmerIds: string[] | SQL): SQL {
-  return sql`${workSessions.id} in (select id from ${accountEntries} where farmer_id in ${farmerIds})`;
-}
-
 const COMMON_MATCH_COUNT = 40;
 
 /** A common query fills a page soonest by testing sessions in date order; a rare one, by looking up its matches. */
@@ -122,10 +116,9 @@ function filterBySearch({ database }: Ledger, search: string | undefined): SQL |
       matchesRecord(sessionSearchKeys, workSessions.id, queryKeys),
     );
   }
-  return or(
-    filterByFarmers(sql`(${selectMatchingIds(farmerSearchKeys, queryKeys)})`),
-    sql`${workSessions.id} in (${selectMatchingIds(sessionSearchKeys, queryKeys)})`,
-  );
+  return sql`${workSessions.id} in (
+    select id from ${accountEntries} where farmer_id in (${selectMatchingIds(farmerSearchKeys, queryKeys)})
+    union all ${selectMatchingIds(sessionSearchKeys, queryKeys)})`;
 }
 
 /** Lists sessions, newest first. */
@@ -134,7 +127,6 @@ export function listSessions(
   request: SessionFilters & PageRequest = {},
 ): Page<SessionDetails> {
   const condition = and(
-    request.farmerId ? filterByFarmers([request.farmerId]) : undefined,
     filterByValue(workSessions.tractorId, request.tractorId),
     filterByValue(workSessions.implementId, request.implementId),
     filterByValue(workSessions.contractId, request.contractId),
