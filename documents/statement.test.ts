@@ -23,37 +23,37 @@ function extractText(markup) {
 }
 
 describe('renderStatement', () => {
-  it('continues a period from the balance brought forward', () => {
-    expect(extractText(createFixture().renderHtml(MAY))).toContain(
+  it('continues a period from the balance brought forward', async () => {
+    expect(extractText(await createFixture().renderHtml(MAY))).toContain(
       'Balance brought forward ₹2,400 10 May 2026 Tractor work 2 acre × ₹1,200 ₹2,400 ₹4,800 Total',
     );
   });
 
-  it("asks for today's balance in a statement of a past period", () => {
-    expect(createFixture().renderHtml(MAY)).toContain('am=7200');
+  it("asks for today's balance in a statement of a past period", async () => {
+    expect(await createFixture().renderHtml(MAY)).toContain('am=7200');
   });
 
-  it('omits the link without a UPI ID', () => {
+  it('omits the link without a UPI ID', async () => {
     const { ledger, renderHtml } = createFixture();
     updateProfile(ledger, { upiId: null });
-    expect(renderHtml()).not.toContain('upi://');
+    expect(await renderHtml()).not.toContain('upi://');
   });
 
-  it('omits the link when nothing is due', () => {
+  it('omits the link when nothing is due', async () => {
     const { ledger, farmerId, renderHtml } = createFixture();
     addPayment(ledger, { farmerId, amountPaise: 720_000 });
-    expect(renderHtml()).not.toContain('upi://');
+    expect(await renderHtml()).not.toContain('upi://');
   });
 
-  it('names a negative balance an advance', () => {
+  it('names a negative balance an advance', async () => {
     const { ledger, farmerId, renderHtml } = createFixture();
     addPayment(ledger, { farmerId, amountPaise: 800_000 });
-    expect(extractText(renderHtml())).toContain('Advance today ₹800');
+    expect(extractText(await renderHtml())).toContain('Advance today ₹800');
   });
 
-  it("leaves out the owner's notes", () => {
+  it("leaves out the owner's notes", async () => {
     const { ledger, farmerId, renderHtml } = createFixture();
     addAdjustment(ledger, { farmerId, kind: 'write_off', note: 'Never pays' });
-    expect(renderHtml()).not.toContain('Never pays');
+    expect(await renderHtml()).not.toContain('Never pays');
   });
 });

@@ -6,6 +6,7 @@ import { html, type HtmlContent, renderDocument, renderTable, type SafeHtml } fr
 import { renderQrCode } from '@/documents/layout/qrCode';
 import { isCharge } from '@/domain/allocation';
 import { getBalanceStatus } from '@/domain/balanceStatus';
+import { mapInBatches } from '@/domain/batches';
 import { formatPhone } from '@/domain/phone';
 import { buildUpiLink, getUpiPayee, MAX_UPI_AMOUNT_PAISE } from '@/domain/upi';
 import type { Localizer } from '@/i18n/localizer';
@@ -66,10 +67,10 @@ function buildEntryRow(entry: FarmerLedgerEntry, localizer: Localizer): HtmlCont
   ];
 }
 
-function renderEntryTable(statement: FarmerStatement, localizer: Localizer): SafeHtml {
+async function renderEntryTable(statement: FarmerStatement, localizer: Localizer): Promise<SafeHtml> {
   const { t, format } = localizer;
   const { range, entries, broughtForwardPaise, chargesPaise, creditsPaise, closingBalancePaise } = statement;
-  const rows = entries.map((entry) => buildEntryRow(entry, localizer));
+  const rows = await mapInBatches(entries, (batch) => batch.map((entry) => buildEntryRow(entry, localizer)));
   if (rows.length === 0) rows.push([null, t('statement.noEntries')]);
   if (range) {
     rows.unshift([
@@ -101,7 +102,7 @@ function renderEntryTable(statement: FarmerStatement, localizer: Localizer): Saf
 }
 
 /** The balance and the way to pay it precede the entries, so they are on the first page of a long statement. */
-export function renderStatement(statement: FarmerStatement, localizer: Localizer): string {
+export async function renderStatement(statement: FarmerStatement, localizer: Localizer): Promise<string> {
   const { language, t, format } = localizer;
   return renderDocument({
     language,
@@ -111,7 +112,7 @@ export function renderStatement(statement: FarmerStatement, localizer: Localizer
     body: [
       renderSummary(statement, localizer),
       renderPaymentRequest(statement, localizer),
-      renderEntryTable(statement, localizer),
+      await renderEntryTable(statement, localizer),
     ],
     footer: t('documents.footer', { date: format.date(statement.issueDate) }),
   });

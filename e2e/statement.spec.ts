@@ -40,7 +40,7 @@ test.describe('a statement of 300 entries', () => {
 
   test.beforeAll(async ({ browser }, testInfo) => {
     const page = await browser.newPage();
-    await page.setContent(renderLongStatement());
+    await page.setContent(await renderLongStatement());
     bodyText = await page.innerText('body');
     pdf = await page.pdf({ preferCSSPageSize: true, path: testInfo.outputPath('statement.pdf') });
     pageTexts = execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' })

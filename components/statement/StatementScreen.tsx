@@ -29,7 +29,7 @@ function StatementOptions({ farmer }: { farmer: FarmerBalance }): ReactElement {
     const { renderStatement } = await import('@/documents/statement');
     const statement = loadFarmerStatement(ledger, farmer.id, range);
     return {
-      html: renderStatement(statement, localizer),
+      html: await renderStatement(statement, localizer),
       title: `${farmer.name} - ${localizer.t('statement.title')} ${statement.issueDate}`,
       phone: farmer.phone,
       message: buildStatementMessage(statement, localizer),
