@@ -1,5 +1,8 @@
+import { sql } from 'drizzle-orm';
+
 import { createApiClient } from '@/api/client';
 import { createWorkload } from '@/bench/workload/createWorkload';
+import { DiskFullError } from '@/db/errors';
 import { type Ledger, openLedger } from '@/db/ledger';
 import { getLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { pinBaseVersions } from '@/db/pinnedVersions';
@@ -212,5 +215,28 @@ describe('pullChanges', () => {
     const reopenedLedger = openLedger(ledger);
 
     expect(findFarmerBalance(reopenedLedger, farmer.id)?.balancePaise).toBe(240_000);
+  });
+
+  describe('when the disk fills between pages', () => {
+    beforeEach(() => {
+      createWorkload(otherLedger, { recordCount: 400, seed: 7 });
+      resetRecordVersions(otherLedger);
+      const records = [...readPendingBatches(otherLedger)]
+        .flat()
+        .map((record) => ({ ...record, version: 1 }));
+      applyPulledPage(ledger, buildPulledPage(records, { hasMore: true }));
+      ledger.database.run(sql`pragma max_page_count = 1`);
+    });
+
+    it('refuses to open the ledger with stale balances', () => {
+      expect(() => openLedger(ledger)).toThrow(DiskFullError);
+    });
+
+    it('updates the balances at the first start with space', () => {
+      expect(() => openLedger(ledger)).toThrow();
+      ledger.database.run(sql`pragma max_page_count = 1000000`);
+
+      expect(readDerivedTables(openLedger(ledger))).toEqual(readDerivedTables(otherLedger));
+    });
   });
 });

@@ -65,6 +65,20 @@ describe('pushChanges', () => {
     });
   });
 
+  it('sends an edit that the second batch gets during the first request', async () => {
+    const { id } = runWrite(ledger, () => Array.from({ length: 501 }, () => addFarmer(ledger))).at(-1);
+    api.setResponse('/sync/push', (request) => {
+      if (parsePushedRecords(request).length === 500) updateRecord(ledger, 'farmer', id, { name: 'Suresh' });
+      return acceptAllRecords(request);
+    });
+
+    await runPush();
+    await runPush();
+
+    const pushedRecords = api.listRequests('/sync/push').flatMap(parsePushedRecords);
+    expect(pushedRecords.at(-1)).toMatchObject({ id, payload: { name: 'Suresh' } });
+  });
+
   it('leaves records pending when the request fails', async () => {
     addFarmer(ledger);
     api.setResponse('/sync/push', buildErrorResponse(500, 'internal_error'));
