@@ -8,6 +8,7 @@ import { getLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { loadTotals } from '@/db/reports/totals';
 import { listDrivers } from '@/db/repositories/drivers';
 import { listFarmerBalances } from '@/db/repositories/farmerBalances';
+import { sumFarmerDues } from '@/db/repositories/farmerTotals';
 import { getOwner } from '@/sync/account/ownership';
 import { countUnsyncedRecords } from '@/sync/status';
 import { listBalances, restoreBackupText } from '@/test/backupHelpers';
@@ -17,39 +18,54 @@ import { buildContentKey, listAllRecords } from '@/test/ledgerContent';
 import { createTemporaryDirectory } from '@/test/temporaryDirectory';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'format1');
+const DATABASE_FILES = ['ledger.db', 'ledger-version4.db'];
+const BACKUP_FILE = 'backup.json';
 
-let ledgers: Record<'database' | 'backup', TestLedger>;
+const ledgers: Record<string, TestLedger> = {};
 
 beforeAll(async () => {
-  const filePath = path.join(createTemporaryDirectory(), 'ledger.db');
-  copyFileSync(path.join(FIXTURE_DIRECTORY, 'ledger.db'), filePath);
-  ledgers = { database: createTestLedger({ filePath }), backup: createTestLedger() };
-  await restoreBackupText(ledgers.backup, readFileSync(path.join(FIXTURE_DIRECTORY, 'backup.json'), 'utf8'));
+  for (const fileName of DATABASE_FILES) {
+    const filePath = path.join(createTemporaryDirectory(), fileName);
+    copyFileSync(path.join(FIXTURE_DIRECTORY, fileName), filePath);
+    ledgers[fileName] = createTestLedger({ filePath });
+  }
+  ledgers[BACKUP_FILE] = createTestLedger();
+  await restoreBackupText(
+    ledgers[BACKUP_FILE],
+    readFileSync(path.join(FIXTURE_DIRECTORY, BACKUP_FILE), 'utf8'),
+  );
 });
 
-afterAll(() => ledgers?.database.close());
+afterAll(() => Object.values(ledgers).forEach((ledger) => ledger.close()));
 
-describe.each(['database', 'backup'] as const)('a %s file of format 1', (fileKind) => {
+describe.each([...DATABASE_FILES, BACKUP_FILE])('%s of format 1', (fileName) => {
   it('holds all 18 entity types', () => {
-    const entityTypes = listAllRecords(ledgers[fileKind]).map(({ entityType }) => entityType);
+    const entityTypes = listAllRecords(ledgers[fileName]).map(({ entityType }) => entityType);
 
     expect(new Set(entityTypes).size).toBe(18);
   });
 
   it("keeps each farmer's balance", () => {
-    expect(listBalances(ledgers[fileKind])).toMatchObject([
+    expect(listBalances(ledgers[fileName])).toMatchObject([
       { name: 'Suresh', balancePaise: 3_000_000 },
       { name: 'रमेश', balancePaise: 370_000 },
       { name: 'Anil', balancePaise: -25_000 },
     ]);
   });
 
+  it("keeps the sum of the farmers' dues", () => {
+    expect(sumFarmerDues(ledgers[fileName], { archived: null })).toEqual({
+      farmerCount: 2,
+      outstandingPaise: 3_370_000,
+    });
+  });
+
   it("keeps the driver's balance", () => {
-    expect(listDrivers(ledgers[fileKind])).toMatchObject([{ name: 'Mohan', balancePaise: 80_000 }]);
+    expect(listDrivers(ledgers[fileName])).toMatchObject([{ name: 'Mohan', balancePaise: 80_000 }]);
   });
 
   it("keeps the year's totals", () => {
-    expect(loadTotals(ledgers[fileKind], { from: '2026-01-01', to: '2026-12-31' })).toMatchObject({
+    expect(loadTotals(ledgers[fileName], { from: '2026-01-01', to: '2026-12-31' })).toMatchObject({
       revenuePaise: 5_470_000,
       receivedPaise: 2_225_000,
       costsPaise: 900_000,
@@ -57,7 +73,7 @@ describe.each(['database', 'backup'] as const)('a %s file of format 1', (fileKin
   });
 });
 
-describe('a migrated database of format 1', () => {
+describe.each(DATABASE_FILES)('%s after its migrations', (fileName) => {
   /** `ALTER TABLE` rewrites a table's SQL text, so tables are compared by column. */
   const describeSchema = ({ database }: Ledger) =>
     database.all(sql`
@@ -66,26 +82,28 @@ describe('a migrated database of format 1', () => {
       order by item.name, info.name`);
 
   it('has the schema of a new file', () => {
-    expect(describeSchema(ledgers.database)).toEqual(describeSchema(createTestLedger()));
+    expect(describeSchema(ledgers[fileName])).toEqual(describeSchema(createTestLedger()));
   });
 
   it('has the derived tables that this release computes', () => {
-    expect(readDerivedTables(ledgers.database)).toEqual(recomputeDerivedTables(ledgers.database));
+    expect(readDerivedTables(ledgers[fileName])).toEqual(recomputeDerivedTables(ledgers[fileName]));
   });
 
   it('holds the same records as its backup', () => {
-    expect(listAllRecords(ledgers.database).map(buildContentKey)).toEqual(
-      listAllRecords(ledgers.backup).map(buildContentKey),
+    expect(listAllRecords(ledgers[fileName]).map(buildContentKey)).toEqual(
+      listAllRecords(ledgers[BACKUP_FILE]).map(buildContentKey),
     );
   });
 
   it('finds a farmer through its stored search index', () => {
-    expect(listFarmerBalances(ledgers.database, { search: 'ramesh' }).items).toMatchObject([{ name: 'रमेश' }]);
+    expect(listFarmerBalances(ledgers[fileName], { search: 'ramesh' }).items).toMatchObject([
+      { name: 'रमेश' },
+    ]);
   });
 
   it('keeps its owner, its cursor and its unsynced records', () => {
-    expect(getOwner(ledgers.database)?.phone).toBe('+919876543210');
-    expect(getLocalValue(ledgers.database, SYNC_CURSOR)).toBe('2026-06-15T06:30:00.123456Z');
-    expect(countUnsyncedRecords(ledgers.database)).toMatchObject({ pendingCount: 1, conflictCount: 1 });
+    expect(getOwner(ledgers[fileName])?.phone).toBe('+919876543210');
+    expect(getLocalValue(ledgers[fileName], SYNC_CURSOR)).toBe('2026-06-15T06:30:00.123456Z');
+    expect(countUnsyncedRecords(ledgers[fileName])).toMatchObject({ pendingCount: 1, conflictCount: 1 });
   });
 });
