@@ -1,6 +1,6 @@
 import type { Ledger } from '@/db/ledger';
 import { findStoredRecord, runWrite, upsertRecords } from '@/db/records';
-import { deleteSyncIssue, findSyncIssue, saveSyncIssue } from '@/db/repositories/syncIssues';
+import { deleteSyncIssue, findSyncIssue, saveConflictingRecord } from '@/db/repositories/syncIssues';
 import type { ConflictingRecord } from '@/db/schema';
 import {
   convertToLedgerRecord,
@@ -45,6 +45,7 @@ export function resolveConflict(ledger: Ledger, conflict: Conflict, chosenSide: 
   runWrite(ledger, () => {
     upsertRecords(ledger, edit.entityType, [convertToLedgerRecord(edit, 'pending')]);
     deleteSyncIssue(ledger, edit.id);
+    queueConflicts(ledger, server.queuedVersions ?? []);
   });
 }
 
@@ -75,14 +76,37 @@ export function storeConflict(ledger: Ledger, serverRecord: ConflictingRecord): 
     resolveConflict(ledger, conflict, 'server');
     return;
   }
-  const { id, entityType } = serverRecord;
-  upsertRecords(ledger, entityType, [convertToLedgerRecord(conflict.local, 'conflict')]);
-  saveSyncIssue(ledger, { recordId: id, entityType, serverRecord: conflict.server, error: null });
+  upsertRecords(ledger, serverRecord.entityType, [convertToLedgerRecord(conflict.local, 'conflict')]);
+  saveConflictingRecord(ledger, conflict.server);
 }
 
-/** Replaces the server's side with a pulled version. An unsent side stays; the push after the choice conflicts again. */
+/** Makes the local record conflict with each of `versions` in turn. The last one gives the next push its base. */
+export function queueConflicts(ledger: Ledger, versions: readonly ConflictingRecord[]): void {
+  const [firstVersion, ...queuedVersions] = versions;
+  if (firstVersion) {
+    storeConflict(ledger, { ...firstVersion, queuedVersions });
+  }
+}
+
+/** Returns every version that the local record conflicts with, in the order in which the user sees them. */
+export function listConflictingVersions(ledger: Ledger, recordId: string): ConflictingRecord[] {
+  const serverRecord = findSyncIssue(ledger, recordId)?.serverRecord;
+  if (!serverRecord) {
+    return [];
+  }
+  const { queuedVersions = [], ...firstVersion } = serverRecord;
+  return [firstVersion, ...queuedVersions];
+}
+
+/** Versions on the server start at 1, so version 0 marks a copy from before a restore or an account deletion. */
+function isStoredOnServer({ isUnsent, version }: ConflictingRecord): boolean {
+  return !isUnsent && version > 0;
+}
+
+/** Replaces the other side with a pulled version. An only copy stays; the push after the choice conflicts again. */
 export function refreshConflict(ledger: Ledger, serverRecord: VersionedSyncRecord): void {
-  if (!findSyncIssue(ledger, serverRecord.id)?.serverRecord?.isUnsent) {
-    storeConflict(ledger, serverRecord);
+  const [otherSide, ...queuedVersions] = listConflictingVersions(ledger, serverRecord.id);
+  if (!otherSide || isStoredOnServer(otherSide) || hasSameContent(otherSide, serverRecord)) {
+    queueConflicts(ledger, [serverRecord, ...queuedVersions]);
   }
 }

@@ -1,7 +1,7 @@
 import { count, eq, gt } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { syncIssues } from '@/db/schema';
+import { type ConflictingRecord, syncIssues } from '@/db/schema';
 import { upsertRows } from '@/db/statements';
 
 /** A conflict has `serverRecord`; a rejection has `error`, the path of the refused field. */
@@ -14,6 +14,11 @@ export interface SyncIssueCounts {
 
 export function saveSyncIssue(ledger: Ledger, issue: SyncIssue): void {
   upsertRows(ledger.database, syncIssues, [issue]);
+}
+
+export function saveConflictingRecord(ledger: Ledger, serverRecord: ConflictingRecord): void {
+  const { id, entityType } = serverRecord;
+  saveSyncIssue(ledger, { recordId: id, entityType, serverRecord, error: null });
 }
 
 export function deleteSyncIssue(ledger: Ledger, recordId: string): void {
@@ -35,6 +40,23 @@ export function listSyncIssues(
     .orderBy(syncIssues.recordId)
     .limit(limit)
     .all();
+}
+
+/** Returns the other side of every conflict. */
+export function listConflictingRecords(ledger: Ledger): ConflictingRecord[] {
+  const issues = ledger.database.select().from(syncIssues).all();
+  return issues.flatMap((issue) => issue.serverRecord ?? []);
+}
+
+function resetVersion(record: ConflictingRecord): ConflictingRecord {
+  return { ...record, version: 0, queuedVersions: record.queuedVersions?.map(resetVersion) };
+}
+
+/** Deletes the rejections. Each conflict remains, at version 0, because its other side may now be the only copy. */
+export function resetSyncIssues(ledger: Ledger): void {
+  const records = listConflictingRecords(ledger).map(resetVersion);
+  ledger.database.delete(syncIssues).run();
+  records.forEach((record) => saveConflictingRecord(ledger, record));
 }
 
 export function countSyncIssues(ledger: Ledger): SyncIssueCounts {

@@ -4,7 +4,6 @@ import { ENTITY_TABLES } from '@/db/entityTables';
 import { decodeRecords } from '@/db/findRecords';
 import type { Ledger } from '@/db/ledger';
 import { buildKeyset, buildPage, type Page, type PageRequest } from '@/db/page';
-import { syncIssues } from '@/db/schema';
 import { IS_PENDING } from '@/db/schema/metadata';
 import { memoizePerDatabase } from '@/db/statements';
 import { ENTITY_TYPES, type EntityType, type LedgerRecord } from '@/domain/entities';
@@ -68,14 +67,13 @@ export function storeAcknowledgements(
     .run();
 }
 
-/** Makes every record new to any server: pending at version 0. Untouched defaults remain as they are. */
+/** Makes every record new to any server: version 0, and pending unless in conflict. Skips untouched defaults. */
 export function resetRecordVersions(ledger: Ledger): void {
   for (const table of Object.values(ENTITY_TABLES)) {
     ledger.database
       .update(table)
-      .set({ version: 0, syncState: 'pending' })
+      .set({ version: 0, syncState: sql`iif(${table.syncState} = 'conflict', 'conflict', 'pending')` })
       .where(or(gt(table.version, 0), ne(table.syncState, 'synced')))
       .run();
   }
-  ledger.database.delete(syncIssues).run();
 }

@@ -4,6 +4,7 @@ import type { Ledger } from '@/db/ledger';
 import { defineLocalValue, getLocalValue, OWNER_ID, setLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { runWrite } from '@/db/records';
 import { resetSyncedPhotos } from '@/db/repositories/photos';
+import { resetSyncIssues } from '@/db/repositories/syncIssues';
 import { resetRecordVersions } from '@/db/repositories/syncQueue';
 import { LAST_SYNCED_AT } from '@/sync/status';
 
@@ -32,6 +33,7 @@ export function assignOwner(ledger: Ledger, { ownerId, phone }: Owner): void {
 /** Makes every record and photo new to any server, and the next pull start from the first record. */
 function resetSyncProgress(ledger: Ledger): void {
   resetRecordVersions(ledger);
+  resetSyncIssues(ledger);
   resetSyncedPhotos(ledger);
   setLocalValue(ledger, SYNC_CURSOR, null);
   setLocalValue(ledger, LAST_SYNCED_AT, null);
