@@ -29,7 +29,7 @@ const pullProfile = (ledger: Ledger, businessName: string, version: number) =>
 /** Chooses the other side of each conflict in turn, and returns every business name that was offered. */
 function resolveProfileConflicts(ledger: Ledger) {
   const offeredNames = [getProfile(ledger).businessName];
-  for (let conflict; (conflict = findConflict(ledger, PROFILE_ID)); ) {
+  for (let conflict; (conflict = findConflict(ledger, PROFILE_ID));) {
     resolveConflict(ledger, conflict, 'server');
     offeredNames.push(getProfile(ledger).businessName);
   }

@@ -2,9 +2,9 @@ import { isUntouchedDefault } from '@/db/defaults';
 import type { Ledger } from '@/db/ledger';
 import { findStoredRecords, runWrite, upsertRecords } from '@/db/records';
 import { listConflictingRecords } from '@/db/repositories/syncIssues';
-import { localValues } from '@/db/schema';
 import { convertToLedgerRecord, convertToSyncRecord, type SyncRecord } from '@/db/syncRecords';
 import type { EntityType } from '@/domain/entities';
+import { mergeLocalValues } from '@/sync/account/mergeLocalValues';
 import { findConflict, listConflictingVersions, queueConflicts } from '@/sync/conflicts';
 import { readPendingBatches } from '@/sync/pendingBatches';
 import { hasSameContent } from '@/sync/recordContent';
@@ -54,9 +54,6 @@ export function mergeLedgers(unownedLedger: Ledger, target: Ledger): void {
       }
     }
     copyConflicts(unownedLedger, target);
-    // Local values hold work in progress, such as a running timer.
-    for (const row of unownedLedger.database.select().from(localValues).all()) {
-      target.database.insert(localValues).values(row).onConflictDoNothing().run();
-    }
+    mergeLocalValues(unownedLedger, target);
   });
 }

@@ -11,8 +11,8 @@ import { ENTITY_TYPES } from '@/domain/entities';
 
 const MAX_BACKUP_DELAY_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** The `exportedAt` of the newest backup file that holds this ledger. */
-const LAST_BACKUP_FILE_AT = defineLocalValue('lastBackupFileAt', z.string());
+/** The `exportedAt` of the newest backup file that holds this ledger and is known to have left the phone. */
+export const LAST_BACKUP_FILE_AT = defineLocalValue('lastBackupFileAt', z.string());
 
 export function findLastBackupFileTime(ledger: Ledger): string | null {
   return getLocalValue(ledger, LAST_BACKUP_FILE_AT);
