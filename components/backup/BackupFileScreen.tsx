@@ -1,14 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ScreenIntro } from '@/components/account/ScreenIntro';
 import { JobProgress } from '@/components/backup/JobProgress';
 import { useRecordCount } from '@/components/backup/queries';
+import { ShareConfirmation } from '@/components/backup/ShareConfirmation';
 import { type StartPhase, useBatchJob } from '@/components/backup/useBatchJob';
 import { useLastBackupFileText } from '@/components/backup/useLastBackupFileText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
+import { useFeedback } from '@/components/common/hooks/useFeedback';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useServices } from '@/components/common/hooks/useServices';
@@ -28,6 +30,8 @@ export function BackupFileScreen({ navigation }: ScreenProps<'BackupFile'>): Rea
   const recordCountQuery = useRecordCount();
   const lastFileText = useLastBackupFileText();
   const { status, runJob } = useBatchJob();
+  const { runAction } = useFeedback();
+  const [unconfirmedExportedAt, setUnconfirmedExportedAt] = useState<string | null>(null);
 
   async function shareBackup(startPhase: StartPhase): Promise<void> {
     const startedAt = ledger.getNow();
@@ -37,22 +41,36 @@ export function BackupFileScreen({ navigation }: ScreenProps<'BackupFile'>): Rea
       chunks: await createBackup(ledger, await startPhase('writing')),
     });
     await sharing.shareFile({ file, title: t('backup.file.title') });
-    recordBackupFile(ledger, startedAt.toISOString());
+    setUnconfirmedExportedAt(startedAt.toISOString());
   }
 
-  const footer = status ? (
-    <JobProgress status={status} />
-  ) : (
-    <Button
-      variant="accent"
-      icon="share-variant"
-      label={t('backup.file.create')}
-      onPress={() => runJob(shareBackup)}
-    />
-  );
+  async function confirmBackup(exportedAt: string): Promise<void> {
+    const isRecorded = await runAction(() => recordBackupFile(ledger, exportedAt));
+    if (isRecorded) setUnconfirmedExportedAt(null);
+  }
+
+  function renderFooter(): ReactElement {
+    if (status) return <JobProgress status={status} />;
+    if (unconfirmedExportedAt) {
+      return (
+        <ShareConfirmation
+          onConfirm={() => confirmBackup(unconfirmedExportedAt)}
+          onDeny={() => setUnconfirmedExportedAt(null)}
+        />
+      );
+    }
+    return (
+      <Button
+        variant="accent"
+        icon="share-variant"
+        label={t('backup.file.create')}
+        onPress={() => runJob(shareBackup)}
+      />
+    );
+  }
 
   return (
-    <Screen title={t('backup.file.title')} footer={recordCountQuery.data ? footer : null}>
+    <Screen title={t('backup.file.title')} footer={recordCountQuery.data ? renderFooter() : null}>
       <QueryView query={recordCountQuery}>
         {(recordCount) =>
           recordCount === 0 ? (

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecord, findRecord } from '@/db/records';
 import { updateProfile } from '@/db/repositories/profile';
+import { findLastBackupFileTime } from '@/sync/backup/backupAge';
 import { createBackupText, listBalances } from '@/test/backupHelpers';
 import { addPayment } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
@@ -21,18 +22,41 @@ async function readSharedText({ files, sharing }: FakeServices) {
   return files.readText(sharing.fileShares[0].file.uri);
 }
 
-it("removes Home's prompt once a backup file is shared", async () => {
-  const { services } = await renderApp({
-    seedLedger: (ledger) => addPayment({ ...ledger, getNow: () => new Date('2026-11-01') }),
+describe('the backup file screen', () => {
+  async function shareBackupFile() {
+    const app = await renderApp({
+      seedLedger: (ledger) => addPayment({ ...ledger, getNow: () => new Date('2026-11-01') }),
+    });
+    await pressButton('Back up now');
+    await pressButton('Make and share file');
+    await screen.findByText('Did you send the file?');
+    return app;
+  }
+
+  it('shares every record', async () => {
+    const { services } = await shareBackupFile();
+
+    expect(JSON.parse(await readSharedText(services)).records).toHaveLength(2);
   });
 
-  await pressButton('Back up now');
-  await pressButton('Make and share file');
+  it("removes Home's prompt once the user confirms that the file was sent", async () => {
+    await shareBackupFile();
 
-  expect(JSON.parse(await readSharedText(services)).records).toHaveLength(2);
-  await pressButton('Back');
-  await screen.findByRole('tab', { name: 'Home' });
-  await waitFor(() => expect(screen.queryAllByText('No backup for a week').length).toBe(0));
+    await pressButton('Yes');
+
+    await pressButton('Back');
+    await screen.findByRole('tab', { name: 'Home' });
+    await waitFor(() => expect(screen.queryAllByText('No backup for a week').length).toBe(0));
+  });
+
+  it('records no backup when the file was not sent', async () => {
+    const { ledger } = await shareBackupFile();
+
+    await pressButton('No');
+
+    await screen.findByText('Make and share file');
+    expect(findLastBackupFileTime(ledger)).toBeNull();
+  });
 });
 
 it('shares the chosen sheet as CSV', async () => {

@@ -90,6 +90,14 @@ export const SCREEN_STATES: ScreenState[] = [
     },
   },
   { name: 'backup-file-ready', arrange: (app) => app.navigate('BackupFile') },
+  {
+    name: 'backup-file-confirmation',
+    arrange: async (app) => {
+      await app.navigate('BackupFile');
+      await app.press(app.t('backup.file.create'));
+      await app.takeOutput();
+    },
+  },
   { name: 'backup-file-empty', ledger: 'empty', arrange: (app) => app.navigate('BackupFile') },
   { name: 'restore-start', ledger: 'empty', arrange: (app) => app.navigate('Restore') },
   { name: 'restore-preview', ledger: 'empty', arrange: chooseBackup },

@@ -12,7 +12,7 @@ export interface WhatsAppFileShare extends FileShare {
   message?: string;
 }
 
-/** Dismissing the share sheet is not an error, and Android does not report it. */
+/** Each method also resolves when the user dismisses the share sheet, so success does not mean that anything was sent. */
 export interface Sharing {
   /** Preselects WhatsApp on Android. On iOS, or without WhatsApp, it opens the share sheet. */
   shareFileOnWhatsApp: (share: WhatsAppFileShare) => Promise<void>;
