@@ -10,6 +10,8 @@ const LEDGER_TEXT = 'Ramesh Patil';
 // React Native's own handler turns a fatal error into a native crash, which Crashlytics also uploads.
 const defaultErrorHandler = jest.fn();
 ErrorUtils.setGlobalHandler(defaultErrorHandler);
+let rejectionTracker;
+globalThis.HermesInternal = { enablePromiseRejectionTracker: (options) => (rejectionTracker = options) };
 const reporter = createCrashlyticsReporter();
 
 /** Serialises every argument that has left JavaScript. */
@@ -52,4 +54,32 @@ test.each([
 
   expect(crashlyticsModule.recordErrorPromise).toHaveBeenCalledTimes(1);
   expect(serializeNativeCalls()).not.toContain(LEDGER_TEXT);
+});
+
+describe('an unhandled promise rejection', () => {
+  async function rejectWithoutHandler(reason: unknown) {
+    rejectionTracker.onUnhandled(1, reason);
+    await waitFor(() => expect(crashlyticsModule.recordErrorPromise).toHaveBeenCalledTimes(1));
+  }
+
+  it('is tracked for every error type', () => {
+    expect(rejectionTracker.allRejections).toBe(true);
+  });
+
+  it('is sent as a non-fatal error with its type and stack', async () => {
+    await rejectWithoutHandler(new RangeError(LEDGER_TEXT));
+
+    expect(serializeNativeCalls()).toMatch(/RangeError.*crashlyticsReporter\.test\.tsx/s);
+    expect(defaultErrorHandler).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['an error', new TypeError(LEDGER_TEXT)],
+    ['a string', LEDGER_TEXT],
+    ['an object', { name: LEDGER_TEXT, message: LEDGER_TEXT }],
+  ])('with %s is sent without ledger text', async (_kind, reason) => {
+    await rejectWithoutHandler(reason);
+
+    expect(serializeNativeCalls()).not.toContain(LEDGER_TEXT);
+  });
 });

@@ -1,5 +1,6 @@
 import type { CrashReporter } from '@/services/crashReporter/CrashReporter';
 import { redactError } from '@/services/crashReporter/redactError';
+import { trackUnhandledRejections } from '@/services/crashReporter/trackUnhandledRejections';
 
 async function loadCrashlytics(): Promise<CrashReporter> {
   const { getCrashlytics, recordError, setUserId } = await import('@react-native-firebase/crashlytics');
@@ -9,10 +10,13 @@ async function loadCrashlytics(): Promise<CrashReporter> {
   const crashlyticsHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => crashlyticsHandler(redactError(error), isFatal));
 
-  return {
+  const reporter: CrashReporter = {
     setUserId: (userId) => void setUserId(crashlytics, userId ?? ''),
     reportError: (error) => recordError(crashlytics, redactError(error)),
   };
+  // The package's own tracker, which would upload messages, watches only a Promise polyfill that Hermes does not use.
+  trackUnhandledRejections(reporter.reportError);
+  return reporter;
 }
 
 /** Call it only in a build that has the Firebase config files: otherwise the native module is not linked. */
