@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { App } from '@/app/App';
 import { createDeviceServices } from '@/services/createDeviceServices';
 
-/** Set by app.config.ts. A build without `API_BASE_URL` works offline, and signing in finds no server. */
+/** Set by app.config.ts. Only a development build can lack `API_BASE_URL`: metro.config.js fails a release. */
 const buildSettingsSchema = z.object({
   apiBaseUrl: z
     .string()
