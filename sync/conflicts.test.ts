@@ -3,10 +3,12 @@ import { findStoredRecord, updateRecord } from '@/db/records';
 import { getProfile } from '@/db/repositories/profile';
 import type { Payment } from '@/domain/entities';
 import { PROFILE_ID } from '@/domain/ids';
+import { applyServerRestore } from '@/sync/account/ownership';
 import { type Conflict, findConflict, getNewerSide, resolveConflict, storeConflict } from '@/sync/conflicts';
+import { applyPulledPage } from '@/sync/pull';
 import { addPayment } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
-import { buildServerRecord } from '@/test/syncBuilders';
+import { buildPulledPage, buildServerRecord } from '@/test/syncBuilders';
 
 let ledger: Ledger;
 let payment: Payment;
@@ -95,5 +97,18 @@ describe('a profile from onboarding', () => {
     resolveConflict(ledger, findConflict(ledger, PROFILE_ID) as Conflict, 'local');
 
     expect(getProfile(ledger)).toMatchObject({ businessName: 'Patil and Sons', upiId: 'patil@ybl' });
+  });
+});
+
+describe('a profile that was synced before a server restore', () => {
+  it('does not take back a UPI ID that the user removed', () => {
+    const outdatedProfile = buildServerRecord('profile', getProfile(ledger), { upiId: 'patil@ybl' });
+    applyPulledPage(ledger, buildPulledPage([outdatedProfile]));
+    updateRecord(ledger, 'profile', PROFILE_ID, { upiId: null });
+    applyServerRestore(ledger, '2026-11-01T00:00:00.000Z');
+
+    storeConflict(ledger, outdatedProfile);
+
+    expect(getProfile(ledger)).toMatchObject({ upiId: null, syncState: 'conflict' });
   });
 });

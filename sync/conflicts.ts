@@ -8,6 +8,7 @@ import {
   type SyncRecord,
   type VersionedSyncRecord,
 } from '@/db/syncRecords';
+import { isFirstProfile } from '@/sync/firstProfile';
 import { fillBlankFields, getSupersedingTimestamp, hasSameContent } from '@/sync/recordContent';
 import { isRepeatedImport } from '@/sync/repeatedImport';
 
@@ -50,9 +51,9 @@ export function resolveConflict(ledger: Ledger, conflict: Conflict, chosenSide: 
 }
 
 /** A profile from onboarding never saw the account's, so a field that is blank on one side was not erased. */
-function mergeFirstProfile(conflict: Conflict): Conflict {
+function mergeFirstProfile(ledger: Ledger, conflict: Conflict): Conflict {
   const { local, server } = conflict;
-  if (local.entityType !== 'profile' || local.version > 0) {
+  if (!isFirstProfile(ledger, local)) {
     return conflict;
   }
   return {
@@ -67,7 +68,7 @@ export function storeConflict(ledger: Ledger, serverRecord: ConflictingRecord): 
   if (!localRecord) {
     return;
   }
-  const conflict = mergeFirstProfile({ local: localRecord, server: serverRecord });
+  const conflict = mergeFirstProfile(ledger, { local: localRecord, server: serverRecord });
   if (hasSameContent(conflict.local, conflict.server)) {
     resolveConflict(ledger, conflict, 'local');
     return;

@@ -1,7 +1,7 @@
 import { listDevices, revokeDevice } from '@/api/account';
 import { findRecord } from '@/db/records';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
-import { updateProfile } from '@/db/repositories/profile';
+import { getProfile, updateProfile } from '@/db/repositories/profile';
 import { PROFILE_ID } from '@/domain/ids';
 import { loadCredentials } from '@/sync/account/credentials';
 import { type Conflict, findConflict, resolveConflict } from '@/sync/conflicts';
@@ -193,6 +193,20 @@ describe('merging the file of a signed-out user', () => {
     resolveConflict(device.ledger, findConflict(device.ledger, PROFILE_ID) as Conflict, 'server');
     await device.manager.syncNow();
     expect(listProfileChoices()).toEqual(['Unsent', 'Second phone']);
+  });
+
+  it("uploads the owner's unsent edit to a new account when it is chosen after a deletion", async () => {
+    updateProfile(device.ledger, { businessName: 'Unsent' });
+    await device.manager.signOut();
+    updateProfile(device.ledger, { businessName: 'Signed out' });
+    await device.signIn(phone);
+    await device.manager.deleteAccount();
+    await device.signIn(phone, async () => true);
+
+    resolveConflict(device.ledger, findConflict(device.ledger, PROFILE_ID) as Conflict, 'server');
+    await device.manager.syncNow();
+
+    expect(getProfile((await openSignedInDevice(phone)).ledger).businessName).toBe('Unsent');
   });
 
   it('refuses a save that would miss the merge', async () => {

@@ -6,6 +6,7 @@ import { runWrite } from '@/db/records';
 import { resetSyncedPhotos } from '@/db/repositories/photos';
 import { resetSyncIssues } from '@/db/repositories/syncIssues';
 import { resetRecordVersions } from '@/db/repositories/syncQueue';
+import { markProfileBeforeReset } from '@/sync/firstProfile';
 import { LAST_SYNCED_AT } from '@/sync/status';
 
 export interface Owner {
@@ -32,6 +33,7 @@ export function assignOwner(ledger: Ledger, { ownerId, phone }: Owner): void {
 
 /** Makes every record and photo new to any server, and the next pull start from the first record. */
 function resetSyncProgress(ledger: Ledger): void {
+  markProfileBeforeReset(ledger);
   resetRecordVersions(ledger);
   resetSyncIssues(ledger);
   resetSyncedPhotos(ledger);
