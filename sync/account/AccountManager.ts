@@ -108,11 +108,12 @@ export class AccountManager {
     const credentials = { token, ownerId, phone, issuedAt: clock.getNow().toISOString() };
 
     await this.stopSync();
-    await saveCredentials(secureStorage, credentials);
     const account = { ownerId, phone, restoredAt };
     await this.activateFile(await selectOwnerFile(this.services, this.file, account, confirmMove));
     this.startSync(credentials);
     this.publishSignInState();
+    // The token is stored last: after a restart it starts sync at once, without the reset for `restoredAt`.
+    this.runInBackground(saveCredentials(secureStorage, credentials));
   }
 
   /** Keeps the owner's file for the next sign-in and opens an unowned one. It also works offline. */
