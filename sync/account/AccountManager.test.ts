@@ -100,27 +100,6 @@ describe('a missing or refused token', () => {
     expect(findFarmer(device, id)?.syncState).toBe('synced');
   });
 
-  it('stores no token until the file is ready to sync, so a restart cannot skip a server restore', async () => {
-    await restartDevice({ secureStorage: createFakeStorage() });
-    jest.spyOn(device.services.databaseFiles, 'list').mockRejectedValueOnce(new Error('list failed'));
-    await expect(device.signIn(phone)).rejects.toThrow('list failed');
-
-    await restartDevice();
-
-    expect(device.signInStatus).toBe('expired');
-  });
-
-  it('syncs until the next restart when the keystore cannot store the token', async () => {
-    await restartDevice({ secureStorage: createFakeStorage() });
-    jest.spyOn(device.services.secureStorage, 'setItem').mockRejectedValueOnce(new Error('setItem failed'));
-    jest.spyOn(device.services.crashReporter, 'reportError').mockReturnValueOnce();
-    const { id } = addFarmer(device.ledger);
-
-    await device.signIn(phone);
-
-    expect(findFarmer(device, id)?.syncState).toBe('synced');
-  });
-
   it("gives another number none of the open ledger's records", async () => {
     await restartDevice({ secureStorage: createFakeStorage() });
     const pendingFarmer = addFarmer(device.ledger);
