@@ -7,28 +7,25 @@ import type { FieldBinding } from '@/components/common/form/fieldProps';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { OptionRow } from '@/components/common/OptionRow';
 import type { CostEntryDetails } from '@/db/reports/entries';
-import type { CostLinkRequest } from '@/db/repositories/linkTargets';
 
-import { getLinkedId, SEPARATE_COST } from './costLink';
+import { SEPARATE_COST } from './costLink';
 import { describeCost } from './describeCost';
-import { useLinkableCosts } from './queries';
 
 interface CostLinkFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
-  request: CostLinkRequest;
+  costs: readonly CostEntryDetails[];
   onLink: (cost: CostEntryDetails) => void;
 }
 
-/** Asks whether a cost is one that is already recorded. Renders nothing when there is no such record. */
+/** Asks whether a cost is one of the recorded `costs`. Renders nothing when there are none. */
 export function CostLinkField<Values extends FieldValues, Output>({
   control,
   name,
-  request,
+  costs,
   onLink,
 }: CostLinkFieldProps<Values, Output>): ReactElement | null {
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const { field, fieldState } = useController({ control, name });
-  const { data: costs = [] } = useLinkableCosts({ ...request, linkedId: getLinkedId(field.value) });
   if (costs.length === 0) return null;
 
   return (
@@ -42,7 +39,9 @@ export function CostLinkField<Values extends FieldValues, Output>({
           <OptionRow
             key={cost.id}
             label={t('expenses.link.same', { amount: format.rupees(cost.amountPaise) })}
-            description={describeCost(cost, localizer)}
+            description={[t(`terms.expenseCategories.${cost.category}`), describeCost(cost, localizer)]
+              .filter(Boolean)
+              .join(' · ')}
             isSelected={field.value === cost.id}
             onPress={() => {
               field.onChange(cost.id);

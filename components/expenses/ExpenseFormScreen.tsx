@@ -15,10 +15,12 @@ import { buildDeletionHandlers } from '@/components/common/recordDeletion';
 import { buildCategoryOptions } from '@/components/common/termOptions';
 import { DriverField } from '@/components/drivers/DriverField';
 import { TractorField } from '@/components/fleet/TractorField';
-import { saveRecord } from '@/db/records';
 import type { CostEntryDetails } from '@/db/reports/entries';
+import { isLineEntryId } from '@/db/repositories/expenseLines';
+import { saveExpense } from '@/db/repositories/expenses';
 import { formatRupeeInput } from '@/domain/money';
 
+import { getLinkedId } from './costLink';
 import { CostLinkField } from './CostLinkField';
 import {
   createExpenseSchema,
@@ -26,8 +28,8 @@ import {
   loadExpenseValues,
   type ExpenseValues,
 } from './expenseForm';
+import { useLinkableCosts } from './queries';
 import { RecordedServiceBanner } from './RecordedServiceBanner';
-import { SettledCostsBanner } from './SettledCostsBanner';
 
 interface ExpenseFormProps {
   initialValues: ExpenseValues;
@@ -43,7 +45,18 @@ function ExpenseForm({ initialValues, expenseId }: ExpenseFormProps): ReactEleme
     initialValues,
   );
   const { control } = form;
-  const [category, date] = useWatch({ control, name: ['category', 'date'] });
+  const [category, date, link] = useWatch({ control, name: ['category', 'date', 'link'] });
+  const { data: linkableCosts = [] } = useLinkableCosts({
+    date,
+    category,
+    targetTypes: EXPENSE_LINK_TYPES,
+    linkedId: getLinkedId(link),
+  });
+
+  /** Correcting the category keeps a saved link to a settlement line, or the cost would count twice. */
+  function resetLink(): void {
+    if (link !== initialValues.link || !isLineEntryId(link)) form.resetField('link', { defaultValue: null });
+  }
 
   function copyLinkedCost({ amountPaise, tractorId }: CostEntryDetails): void {
     form.setValue('amount', formatRupeeInput(amountPaise, language), { shouldValidate: true });
@@ -55,7 +68,7 @@ function ExpenseForm({ initialValues, expenseId }: ExpenseFormProps): ReactEleme
       title={t(expenseId ? 'expenses.edit' : 'expenses.add')}
       form={form}
       onSave={(expense) => {
-        saveRecord(ledger, 'expense', expense, expenseId);
+        saveExpense(ledger, expense, expenseId);
         return {};
       }}
       deletion={
@@ -72,17 +85,11 @@ function ExpenseForm({ initialValues, expenseId }: ExpenseFormProps): ReactEleme
         name="category"
         label={t('expenses.category')}
         options={buildCategoryOptions(t)}
-        onChange={() => form.resetField('link', { defaultValue: null })}
+        onChange={resetLink}
       />
       <AmountField control={control} name="amount" label={t('common.amount')} />
       <DateField control={control} name="date" label={t('common.date')} maximumDate={today} />
-      <CostLinkField
-        control={control}
-        name="link"
-        request={{ date, category, targetTypes: EXPENSE_LINK_TYPES }}
-        onLink={copyLinkedCost}
-      />
-      {!expenseId && <SettledCostsBanner date={date} category={category} />}
+      <CostLinkField control={control} name="link" costs={linkableCosts} onLink={copyLinkedCost} />
       {!expenseId && category === 'service' && <RecordedServiceBanner date={date} />}
       {category === 'wages' && (
         <DriverField control={control} name="driverId" hint={t('expenses.wagesHint')} />

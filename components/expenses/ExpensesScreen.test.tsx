@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Ledger } from '@/db/ledger';
 import { listCostEntries } from '@/db/reports/entries';
+import { loadTotals } from '@/db/reports/totals';
+import { ALL_TIME } from '@/domain/aging';
 import { addExpense, addFuelFill, addSettlement, addTractor } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { chooseOption, fillField, pressButton, pressDialogButton } from '@/test/userActions';
@@ -87,13 +89,49 @@ describe('diesel on a day with a fill of ₹3,600', () => {
   });
 });
 
-it('warns of a settlement line of the same day and category', async () => {
-  await openExpenses(addDieselLine);
+describe('diesel on a day with a settlement line of ₹800', () => {
+  let ledger: Ledger;
+  beforeEach(async () => {
+    ({ ledger } = await openExpenses(addDieselLine));
+    await pressButton('Add expense');
+  });
 
-  await pressButton('Add expense');
+  it('counts once when it is that line', async () => {
+    await chooseOption(/Yes, it is this ₹800/);
+    await pressButton('Save');
 
-  expect(await screen.findByText(/already counts ₹800/)).toBeOnTheScreen();
+    await screen.findByText('Saved');
+    expect(listCostEntries(ledger).items).toMatchObject([{ sourceType: 'expense', costPaise: 80_000 }]);
+  });
+
+  it('is not saved without an answer', async () => {
+    await fillField('Amount', '800');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Choose yes or no/)).toBeOnTheScreen();
+  });
 });
+
+it.each(['ExpenseForm', 'SettlementForm'])(
+  'keeps a link when %s corrects the category',
+  async (routeName) => {
+    const { ledger, seeded, openRoute } = await renderApp({
+      seedLedger: (ledger) => {
+        const cost = { category: 'spares', amountPaise: 80_000 };
+        const expenseId = addExpense(ledger, { ...cost, date }).id;
+        const expenses = [{ ...cost, id: ledger.createId(), expenseId }];
+        return { expenseId, settlementId: addSettlement(ledger, { date, expenses }).id };
+      },
+    });
+    await openRoute(routeName, seeded);
+
+    await chooseOption('Servicing');
+    await pressButton('Save');
+
+    await screen.findByText(/^Saved/);
+    expect(loadTotals(ledger, ALL_TIME).costsPaise).toBe(80_000);
+  },
+);
 
 it('opens the settlement behind a cost that a driver paid', async () => {
   const { getCurrentRoute } = await openExpenses(addDieselLine);

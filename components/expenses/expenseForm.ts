@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import type { FieldSchemas } from '@/components/common/form/fieldSchemas';
 import type { Ledger } from '@/db/ledger';
-import { findRecord, type PayloadInput } from '@/db/records';
+import { findRecord } from '@/db/records';
+import { findExpenseLinkId, type ExpenseInput } from '@/db/repositories/expenses';
 import { toBusinessDate, type BusinessDate } from '@/domain/dates';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '@/domain/entities';
 import type { Language } from '@/domain/language';
@@ -10,10 +11,10 @@ import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { formatRupeeInput } from '@/domain/money';
 import type { Localizer } from '@/i18n/localizer';
 
-import { getLinkedId, isLinkAnswerMissing, SEPARATE_COST } from './costLink';
+import { isLinkAnswerMissing, SEPARATE_COST, splitLink } from './costLink';
 import type { ExpenseRoutes } from './routes';
 
-export const EXPENSE_LINK_TYPES = ['fuelFill'] as const;
+export const EXPENSE_LINK_TYPES = ['fuelFill', 'shiftSettlement'] as const;
 
 export interface ExpenseValues {
   category: ExpenseCategory;
@@ -52,7 +53,7 @@ export function loadExpenseValues(
     tractorId,
     driverId,
     amount: formatRupeeInput(expense.amountPaise, language),
-    link: expense.fuelFillId ?? SEPARATE_COST,
+    link: findExpenseLinkId(ledger, expense.id) ?? SEPARATE_COST,
     note: expense.note ?? '',
   };
 }
@@ -61,7 +62,7 @@ export function createExpenseSchema(
   ledger: Ledger,
   fields: FieldSchemas,
   { t, format }: Localizer,
-): z.ZodType<PayloadInput<'expense'>, ExpenseValues> {
+): z.ZodType<ExpenseInput, ExpenseValues> {
   return z
     .object({
       category: z.enum(EXPENSE_CATEGORIES),
@@ -78,7 +79,7 @@ export function createExpenseSchema(
       { path: ['link'], message: t('expenses.link.required') },
     )
     .superRefine(({ amount, link }, context) => {
-      const fillId = getLinkedId(link);
+      const fillId = splitLink(link).recordId;
       const fill = fillId === null ? null : findRecord(ledger, 'fuelFill', fillId);
       // A linked expense is counted through its fill, so any excess would be counted nowhere.
       if (fill && amount > fill.totalPaise) {
@@ -92,7 +93,8 @@ export function createExpenseSchema(
     .transform(({ amount, link, driverId, ...expense }) => ({
       ...expense,
       amountPaise: amount,
-      fuelFillId: getLinkedId(link),
+      fuelFillId: splitLink(link).recordId,
+      lineEntryId: splitLink(link).lineEntryId,
       driverId: expense.category === 'wages' ? driverId : null,
     }));
 }

@@ -35,24 +35,46 @@ it('links a service to an expense of the same day without counting it twice', as
   );
 
   await pressButton('Mark done');
-  await chooseOption('₹3,200 · Servicing');
+  await chooseOption(/Yes, it is this ₹3,200/);
   await pressButton('Save');
 
   expect(listServiceRecords(ledger, taskId).items).toMatchObject([{ costPaise: 320_000 }]);
   expect(loadTotals(ledger, ALL_TIME).costsByCategory.service).toBe(320_000);
 });
 
-it('warns of servicing that a driver paid for on the same day', async () => {
-  await openMaintenance((ledger) =>
-    addSettlement(ledger, {
-      date: '2026-11-18',
-      expenses: [{ id: ledger.createId(), category: 'service', amountPaise: 320_000 }],
-    }),
-  );
+describe('a service on a day when a driver paid ₹3,200 for servicing', () => {
+  let ledger;
+  let taskId;
+  beforeEach(async () => {
+    ({ ledger, taskId } = await openMaintenance((ledger) =>
+      addSettlement(ledger, {
+        date: '2026-11-18',
+        expenses: [{ id: ledger.createId(), category: 'service', amountPaise: 320_000 }],
+      }),
+    ));
+    await pressButton('Mark done');
+  });
 
-  await pressButton('Mark done');
+  it('counts once when it is that payment', async () => {
+    await chooseOption(/Yes, it is this ₹3,200/);
+    await pressButton('Save');
 
-  expect(await screen.findByText(/already counts ₹3,200/)).toBeOnTheScreen();
+    expect(listServiceRecords(ledger, taskId).items).toMatchObject([{ costPaise: 320_000 }]);
+    expect(loadTotals(ledger, ALL_TIME).costsByCategory.service).toBe(320_000);
+  });
+
+  it('needs an answer before a cost is saved', async () => {
+    await fillField('Cost', '3200');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Choose yes or no/)).toBeOnTheScreen();
+  });
+
+  it('needs no answer without a cost', async () => {
+    await pressButton('Save');
+
+    expect(listServiceRecords(ledger, taskId).items).toMatchObject([{ costPaise: null }]);
+  });
 });
 
 it('adds a suggested task, counted from the current hours', async () => {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { ChipField } from '@/components/common/form/ChipField';
 import { AmountField } from '@/components/common/form/TextField';
 import type { AppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { SettledCostsBanner } from '@/components/expenses/SettledCostsBanner';
-import { formatPositiveRupeeInput } from '@/domain/money';
+import { getLinkedId } from '@/components/expenses/costLink';
+import { CostLinkField } from '@/components/expenses/CostLinkField';
+import { formatRupeeInput } from '@/domain/money';
 
-import { useLinkableExpenses } from './queries';
+import { useLinkableServiceCosts } from './queries';
 import type { ServiceOutput, ServiceValues } from './serviceForm';
 
 interface ServiceCostFieldsProps {
@@ -18,35 +18,27 @@ interface ServiceCostFieldsProps {
   canLinkExpense: boolean;
 }
 
-/** The day's servicing expenses are offered first, so that one bill is not entered twice. */
+/** The day's recorded servicing is offered first, so that one bill is not entered twice. */
 export function ServiceCostFields({ form, tractorId, canLinkExpense }: ServiceCostFieldsProps): ReactElement {
-  const { t, format, language } = useLocalizer();
+  const { t, language } = useLocalizer();
   const { control } = form;
-  const [date, selectedId] = useWatch({ control, name: ['date', 'expenseId'] });
-  const { data: expenses = [] } = useLinkableExpenses({ tractorId, date, selectedId });
+  const [date, link] = useWatch({ control, name: ['date', 'link'] });
+  const linkedId = getLinkedId(link);
+  const { data: linkableCosts = [] } = useLinkableServiceCosts({ tractorId, date, linkedId });
 
-  function copyExpenseAmount(expenseId: string | null): void {
-    const expense = expenses.find(({ id }) => id === expenseId);
-    form.setValue('costPaise', formatPositiveRupeeInput(expense?.amountPaise, language));
-  }
-
-  const expenseOptions = expenses.map(({ id, amountPaise, category }) => ({
-    value: id,
-    label: `${format.rupees(amountPaise)} · ${t(`terms.expenseCategories.${category}`)}`,
-  }));
   return (
     <>
-      {canLinkExpense && expenses.length > 0 && (
-        <ChipField<ServiceValues, ServiceOutput, string | null>
+      {canLinkExpense && (
+        <CostLinkField
           control={control}
-          name="expenseId"
-          label={t('maintenance.service.existingExpense')}
-          options={[{ value: null, label: t('maintenance.service.newExpense') }, ...expenseOptions]}
-          onChange={copyExpenseAmount}
+          name="link"
+          costs={linkableCosts}
+          onLink={(cost) =>
+            form.setValue('costPaise', formatRupeeInput(cost.amountPaise, language), { shouldValidate: true })
+          }
         />
       )}
-      {selectedId === null && <SettledCostsBanner date={date} category="service" />}
-      {(!canLinkExpense || selectedId === null) && (
+      {(!canLinkExpense || linkedId === null) && (
         <AmountField
           control={control}
           name="costPaise"

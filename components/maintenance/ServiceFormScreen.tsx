@@ -38,7 +38,7 @@ function ServiceForm(formData: ServiceFormData): ReactElement {
     date: service?.date ?? today,
     hourMeter: formatDecimalInput(service ? (service.hourMeter ?? '') : tractor.meterReading, language),
     costPaise: formatPositiveRupeeInput(expense?.amountPaise, language),
-    expenseId: expense?.id ?? null,
+    link: expense?.id ?? null,
   });
 
   function saveForm(output: ServiceOutput): SaveResult {

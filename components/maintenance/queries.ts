@@ -2,14 +2,15 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useLedgerPages, useLedgerQuery, type PagedQuery } from '@/components/common/hooks/useLedgerQuery';
 import type { Cursor } from '@/db/page';
+import type { CostEntryDetails } from '@/db/reports/entries';
 import { findTaskStatus, listTaskStatuses, type TaskStatus } from '@/db/repositories/maintenanceTasks';
 import {
-  listLinkableExpenses,
+  listLinkableServiceCosts,
   listServiceRecords,
-  type LinkableExpenseFilter,
+  type ServiceCostRequest,
   type ServiceDetails,
 } from '@/db/repositories/serviceRecords';
-import type { Expense, Tractor } from '@/domain/entities';
+import type { Tractor } from '@/domain/entities';
 
 export function useTractorTasks(tractor: Tractor): UseQueryResult<TaskStatus[]> {
   return useLedgerQuery(['tractorTasks', tractor.id, tractor.updatedAt], (ledger) =>
@@ -27,8 +28,8 @@ export function useServiceRecords(taskId: string): PagedQuery<ServiceDetails> {
   );
 }
 
-export function useLinkableExpenses(filter: LinkableExpenseFilter): UseQueryResult<Expense[]> {
-  return useLedgerQuery(['linkableServiceExpenses', filter], (ledger) =>
-    listLinkableExpenses(ledger, filter),
+export function useLinkableServiceCosts(request: ServiceCostRequest): UseQueryResult<CostEntryDetails[]> {
+  return useLedgerQuery(['linkableServiceCosts', request], (ledger) =>
+    listLinkableServiceCosts(ledger, request),
   );
 }

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import type { FieldSchemas } from '@/components/common/form/fieldSchemas';
+import { splitLink } from '@/components/expenses/costLink';
 import { HOUR_METER_RULES } from '@/components/fleet/HourMeterField';
 import { describeReadingViolation } from '@/components/fuel/describeReadingViolation';
 import type { Ledger } from '@/db/ledger';
 import { findRecord } from '@/db/records';
 import { findServiceReadingViolation } from '@/db/repositories/meterReadings';
-import { findExclusiveExpense } from '@/db/repositories/serviceRecords';
+import { findExclusiveExpense, listLinkableServiceCosts } from '@/db/repositories/serviceRecords';
 import { findTractorSummary, type TractorSummary } from '@/db/repositories/tractors';
 import type { Expense, MaintenanceTask, ServiceRecord } from '@/domain/entities';
 import type { Localizer } from '@/i18n/localizer';
@@ -17,7 +18,7 @@ export interface ServiceValues {
   date: string;
   hourMeter: string;
   costPaise: string;
-  expenseId: string | null;
+  link: string | null;
 }
 
 export interface ServiceOutput {
@@ -25,6 +26,7 @@ export interface ServiceOutput {
   hourMeter: string | null;
   costPaise: number | null;
   expenseId: string | null;
+  lineEntryId: string | null;
 }
 
 export interface ServiceFormData {
@@ -67,9 +69,16 @@ export function createServiceSchema(
       date: z.string(),
       hourMeter: fields.optional(fields.decimal(t('fleet.hourMeter'), HOUR_METER_RULES)),
       costPaise: fields.optional(fields.amount(t('maintenance.service.cost'))),
-      expenseId: z.string().nullable(),
+      link: z.string().nullable(),
     })
-    .transform((output, context) => {
+    .refine(
+      ({ date, costPaise, link }) =>
+        costPaise === null ||
+        link !== null ||
+        listLinkableServiceCosts(ledger, { tractorId: tractor.id, date }).length === 0,
+      { path: ['link'], message: t('expenses.link.required') },
+    )
+    .transform(({ link, ...output }, context) => {
       const position = { tractorId: tractor.id, date: output.date, record: service };
       const violation =
         output.hourMeter === null ? null : findServiceReadingViolation(ledger, position, output.hourMeter);
@@ -80,6 +89,7 @@ export function createServiceSchema(
           message: describeReadingViolation(violation, localizer),
         });
       }
-      return output;
+      const { recordId: expenseId, lineEntryId } = splitLink(link);
+      return { ...output, expenseId, lineEntryId };
     });
 }

@@ -1,7 +1,7 @@
-import { buildLineId } from '@/db/caches/deriveEntries';
 import type { Ledger } from '@/db/ledger';
-import { findRecord, updateRecord } from '@/db/records';
+import { updateRecord } from '@/db/records';
 import type { CostEntryDetails } from '@/db/reports/entries';
+import { setLineLink } from '@/db/repositories/expenseLines';
 import { listLinkableCosts } from '@/db/repositories/linkTargets';
 import type { CostEntry } from '@/db/schema';
 import type { FuelFill } from '@/domain/entities';
@@ -20,14 +20,6 @@ export function findCostMatchingFill(ledger: Ledger, fill: FuelFill): CostEntryD
 
 /** Makes `cost` count through the fill from now on. */
 export function linkCostToFill(ledger: Ledger, cost: CostEntry, fuelFillId: string): void {
-  if (cost.sourceType === 'expense') {
-    updateRecord(ledger, 'expense', cost.sourceId, { fuelFillId });
-    return;
-  }
-  const settlement = findRecord(ledger, 'shiftSettlement', cost.sourceId);
-  if (!settlement) return;
-  const expenses = settlement.expenses.map((line, index) =>
-    buildLineId(settlement.id, 'expense', index) === cost.id ? { ...line, fuelFillId } : line,
-  );
-  updateRecord(ledger, 'shiftSettlement', settlement.id, { expenses });
+  if (cost.sourceType === 'expense') updateRecord(ledger, 'expense', cost.sourceId, { fuelFillId });
+  else setLineLink(ledger, cost.id, { fuelFillId });
 }

@@ -10,7 +10,7 @@ import type { EntityType, ExpenseCategory } from '@/domain/entities';
 
 export interface CostLinkRequest {
   date: BusinessDate;
-  category: ExpenseCategory;
+  category: ExpenseCategory | ExpenseCategory[];
   targetTypes: readonly EntityType[];
   /** The current target, which is listed whatever its date. */
   linkedId?: string | null;
@@ -23,9 +23,11 @@ export function listLinkableCosts(
 ): CostEntryDetails[] {
   const isCandidate = and(
     eq(costEntries.date, date),
-    eq(costEntries.category, category),
+    inArray(costEntries.category, [category].flat()),
     inArray(costEntries.sourceType, targetTypes),
     ne(costEntries.costPaise, 0),
+    // A settlement line has one link, so a line that another record counts in part cannot take a second.
+    or(ne(costEntries.sourceType, 'shiftSettlement'), eq(costEntries.costPaise, costEntries.amountPaise)),
   );
   const condition = or(isCandidate, filterByValue(costEntries.id, linkedId));
   return selectCostEntries(ledger, condition, { limit: UNLIMITED }).items;

@@ -1,16 +1,11 @@
-import { and, eq, getTableColumns, inArray, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { buildKeyset, buildPage, filterByValue, getEntryKey, type Page, type PageRequest } from '@/db/page';
-import {
-  createRecord,
-  deleteRecord,
-  findRecord,
-  restoreRecord,
-  runWrite,
-  saveRecord,
-  updateRecord,
-} from '@/db/records';
+import { buildKeyset, buildPage, getEntryKey, type Page, type PageRequest } from '@/db/page';
+import { deleteRecord, findRecord, restoreRecord, runWrite, saveRecord, updateRecord } from '@/db/records';
+import type { CostEntryDetails } from '@/db/reports/entries';
+import { saveExpense } from '@/db/repositories/expenses';
+import { listLinkableCosts } from '@/db/repositories/linkTargets';
 import { expenses, serviceRecords } from '@/db/schema';
 import type { Expense, MaintenanceTask, Payload, ServiceRecord } from '@/domain/entities';
 
@@ -23,6 +18,8 @@ export interface ServiceInput extends Omit<Payload<'serviceRecord'>, 'taskId'> {
   costPaise: number | null;
   /** The note of a new expense. */
   expenseNote: string;
+  /** The settlement line that records the same cost as a new expense. */
+  lineEntryId?: string | null;
 }
 
 /** A service, and the expense that is deleted or restored with it. */
@@ -31,11 +28,11 @@ interface ServiceIds {
   expenseId: string | null;
 }
 
-export interface LinkableExpenseFilter {
+export interface ServiceCostRequest {
   tractorId: string;
   date: string;
-  /** An expense to include whatever its date. */
-  selectedId: string | null;
+  /** A cost entry to include whatever its date. */
+  linkedId?: string | null;
 }
 
 /** Lists a task's services, newest first. */
@@ -56,22 +53,19 @@ export function listServiceRecords(
   return buildPage(rows, keyset, getEntryKey);
 }
 
-/** Lists the day's servicing and spares expenses. One workshop bill can cover several services. */
-export function listLinkableExpenses(
+/** Lists the day's servicing and spares that a service's cost could repeat. One bill can cover several services. */
+export function listLinkableServiceCosts(
   ledger: Ledger,
-  { tractorId, date, selectedId }: LinkableExpenseFilter,
-): Expense[] {
-  const isCandidate = and(
-    eq(expenses.date, date),
-    inArray(expenses.category, ['service', 'spares']),
-    or(eq(expenses.tractorId, tractorId), isNull(expenses.tractorId)),
-  );
-  return ledger.database
-    .select()
-    .from(expenses)
-    .where(and(eq(expenses.deleted, false), or(isCandidate, filterByValue(expenses.id, selectedId))))
-    .orderBy(expenses.createdAt)
-    .all();
+  { tractorId, date, linkedId }: ServiceCostRequest,
+): CostEntryDetails[] {
+  const costs = listLinkableCosts(ledger, {
+    date,
+    category: ['service', 'spares'],
+    targetTypes: ['expense', 'shiftSettlement'],
+    linkedId,
+  });
+  // A line carries the tractor of its shift, but the driver can have paid for any tractor.
+  return costs.filter((cost) => cost.sourceType !== 'expense' || [null, tractorId].includes(cost.tractorId));
 }
 
 /** Returns the service's expense, unless another service shares it. */
@@ -93,19 +87,20 @@ function saveServiceExpense(
   input: ServiceInput,
   storedService: ServiceRecord | null,
 ): string | null {
-  const { date, costPaise, expenseId, expenseNote } = input;
+  const { date, costPaise, expenseId, expenseNote, lineEntryId = null } = input;
   const exclusiveExpense = storedService && findExclusiveExpense(ledger, storedService);
   if (costPaise === null) {
     if (exclusiveExpense) deleteRecord(ledger, 'expense', exclusiveExpense.id);
     return null;
   }
   if (expenseId === null) {
-    return createRecord(ledger, 'expense', {
+    return saveExpense(ledger, {
       category: 'service',
       amountPaise: costPaise,
       date,
       tractorId,
       note: expenseNote,
+      lineEntryId,
     }).id;
   }
   const changes =

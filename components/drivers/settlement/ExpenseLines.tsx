@@ -8,7 +8,10 @@ import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { buildCategoryOptions } from '@/components/common/termOptions';
 import { TextButton } from '@/components/common/TextButton';
+import { getLinkedId } from '@/components/expenses/costLink';
 import { CostLinkField } from '@/components/expenses/CostLinkField';
+import { useLinkableCosts } from '@/components/expenses/queries';
+import { findRecord } from '@/db/records';
 import { MAX_LINE_COUNT } from '@/domain/limits';
 import { formatRupeeInput } from '@/domain/money';
 
@@ -18,9 +21,24 @@ import { LINE_LINK_TYPES, type SettlementForm } from './settlementSchema';
 
 function ExpenseLineFields({ form, index }: { form: SettlementForm; index: number }): ReactElement {
   const { t, language } = useLocalizer();
+  const ledger = useLedger();
   const { control } = form;
   const line = `expenses.${index}` as const;
-  const [date, category] = useWatch({ control, name: ['date', `${line}.category`] });
+  const [date, category, link] = useWatch({ control, name: ['date', `${line}.category`, `${line}.link`] });
+  const { data: linkableCosts = [] } = useLinkableCosts({
+    date,
+    category,
+    targetTypes: LINE_LINK_TYPES,
+    linkedId: getLinkedId(link),
+  });
+
+  /** Correcting the category keeps a saved link to an expense, or the cost would count twice. */
+  function resetLink(): void {
+    const isSavedLink = form.formState.defaultValues?.expenses?.some((savedLine) => savedLine?.link === link);
+    if (link !== null && isSavedLink && findRecord(ledger, 'expense', link)) return;
+    form.setValue(`${line}.link`, null);
+    form.clearErrors(`${line}.link`);
+  }
 
   return (
     <>
@@ -30,10 +48,7 @@ function ExpenseLineFields({ form, index }: { form: SettlementForm; index: numbe
         label={t('expenses.category')}
         hint={category === 'wages' ? t('drivers.settlement.wagesLineHint') : null}
         options={buildCategoryOptions(t)}
-        onChange={() => {
-          form.setValue(`${line}.link`, null);
-          form.clearErrors(`${line}.link`);
-        }}
+        onChange={resetLink}
       />
       <Columns minColumnWidth={120}>
         <AmountField control={control} name={`${line}.amount`} label={t('common.amount')} />
@@ -42,7 +57,7 @@ function ExpenseLineFields({ form, index }: { form: SettlementForm; index: numbe
       <CostLinkField
         control={control}
         name={`${line}.link`}
-        request={{ date, category, targetTypes: LINE_LINK_TYPES }}
+        costs={linkableCosts}
         onLink={(cost) =>
           form.setValue(`${line}.amount`, formatRupeeInput(cost.amountPaise, language), {
             shouldValidate: true,
