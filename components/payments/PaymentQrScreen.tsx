@@ -9,6 +9,7 @@ import { Card } from '@/components/common/Card';
 import { FittedText } from '@/components/common/FittedText';
 import { createFieldSchemas } from '@/components/common/form/fieldSchemas';
 import { KeyboardScreen } from '@/components/common/form/KeyboardScreen';
+import { getAmountInputProps } from '@/components/common/form/numberInputProps';
 import { TextBox } from '@/components/common/form/TextBox';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
@@ -77,10 +78,7 @@ function PaymentQr({ farmer, payee }: PaymentQrProps): ReactElement {
       </Card>
       <TextBox
         label={t('common.amount')}
-        prefix="₹"
-        inputMode="decimal"
-        isEmphasized
-        selectTextOnFocus
+        {...getAmountInputProps(language)}
         value={amountText}
         onChangeText={setAmountText}
         hint={hint}

@@ -60,11 +60,25 @@ export function FieldFrame({
   );
 }
 
-/** The classes of the grey pill. A thicker border takes its width from the padding, so that the text stays put. */
-export function getPillClassName({ isFocused = false, hasError = false, isUncertain = false }): string {
-  const baseClassName = 'min-h-[52px] flex-row items-center gap-1 rounded-[26px]';
-  if (hasError) return `${baseClassName} border-2 border-danger bg-background px-[15px]`;
-  if (isFocused) return `${baseClassName} border-2 border-primary bg-background px-[15px]`;
-  if (isUncertain) return `${baseClassName} border-2 border-warning bg-warning-background px-[15px]`;
-  return `${baseClassName} border border-border-strong bg-surface px-4`;
+interface PillState {
+  isFocused?: boolean;
+  hasError?: boolean;
+  isUncertain?: boolean;
+}
+
+export function getPillBackgroundClassName({ isFocused, hasError, isUncertain }: PillState): string {
+  if (hasError || isFocused) return 'bg-background';
+  return isUncertain ? 'bg-warning-background' : 'bg-surface';
+}
+
+/** A thicker border takes its width from the padding, so that the text stays put. */
+function getPillBorderClassName({ isFocused, hasError, isUncertain }: PillState): string {
+  if (hasError) return 'border-2 border-danger px-[15px]';
+  if (isFocused) return 'border-2 border-primary px-[15px]';
+  return isUncertain ? 'border-2 border-warning px-[15px]' : 'border border-border-strong px-4';
+}
+
+export function getPillClassName(state: PillState): string {
+  const layoutClassName = 'min-h-[52px] flex-row items-center gap-1 rounded-[26px]';
+  return `${layoutClassName} ${getPillBorderClassName(state)} ${getPillBackgroundClassName(state)}`;
 }

@@ -2,8 +2,9 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '../AppText';
+import { FittedText } from '../FittedText';
 import { COLORS } from '../theme';
-import { FieldFrame, getPillClassName } from './FieldFrame';
+import { FieldFrame, getPillBackgroundClassName, getPillClassName } from './FieldFrame';
 import type { FieldLabelProps } from './fieldProps';
 
 export interface TextBoxProps extends FieldLabelProps, Omit<TextInputProps, 'onBlur' | 'onFocus'> {
@@ -12,6 +13,8 @@ export interface TextBoxProps extends FieldLabelProps, Omit<TextInputProps, 'onB
   suffix?: string;
   /** Larger, bold text, for a quantity or an amount. */
   isEmphasized?: boolean;
+  /** Its result covers the unfocused input. Replacing the input's own text would reset the selection on focus. */
+  formatUnfocusedText?: (text: string) => string | null;
   onBlur?: () => void;
   ref?: Ref<TextInput>;
 }
@@ -26,12 +29,15 @@ export function TextBox({
   prefix,
   suffix,
   isEmphasized = false,
+  formatUnfocusedText,
   onBlur,
   ...inputProps
 }: TextBoxProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   // A line height shifts the text of an iOS input downwards, so only the font size is set.
   const fontClassName = isEmphasized ? 'text-[18px] font-bold' : 'text-[16px]';
+  const unfocusedText = isFocused ? null : formatUnfocusedText?.(inputProps.value ?? '');
+  const pillState = { isFocused, isUncertain, hasError: Boolean(errorMessage) };
   return (
     <FieldFrame
       label={label}
@@ -40,21 +46,32 @@ export function TextBox({
       isUncertain={isUncertain}
       errorMessage={errorMessage}
     >
-      <View className={getPillClassName({ isFocused, isUncertain, hasError: Boolean(errorMessage) })}>
+      <View className={getPillClassName(pillState)}>
         {prefix ? <AppText variant="title">{prefix}</AppText> : null}
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={COLORS['text-secondary']}
-          cursorColor={COLORS.primary}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur?.();
-          }}
-          className={`min-w-12 flex-1 px-0 text-text ${fontClassName} ${inputProps.multiline ? 'min-h-24 py-3' : 'min-h-12 py-1'}`}
-          {...inputProps}
-        />
+        <View className="min-w-12 flex-1">
+          <TextInput
+            aria-label={label}
+            placeholderTextColor={COLORS['text-secondary']}
+            cursorColor={COLORS.primary}
+            textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              onBlur?.();
+            }}
+            className={`px-0 text-text ${fontClassName} ${inputProps.multiline ? 'min-h-24 py-3' : 'min-h-12 py-1'}`}
+            {...inputProps}
+          />
+          {unfocusedText ? (
+            <View
+              aria-hidden
+              pointerEvents="none"
+              className={`absolute inset-0 justify-center ${getPillBackgroundClassName(pillState)}`}
+            >
+              <FittedText variant={isEmphasized ? 'title' : 'body'}>{unfocusedText}</FittedText>
+            </View>
+          ) : null}
+        </View>
         {suffix ? (
           <AppText variant="caption" className="shrink">
             {suffix}

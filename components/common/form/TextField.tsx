@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
+import { useLocalizer } from '../hooks/useLocalizer';
 import type { FieldBinding } from './fieldProps';
+import { getAmountInputProps, NUMBER_INPUT_PROPS } from './numberInputProps';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 export type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
@@ -37,11 +39,12 @@ export function TextField<Values extends FieldValues, Output>({
 export function NumberField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {
-  return <TextField inputMode="decimal" isEmphasized selectTextOnFocus {...props} />;
+  return <TextField {...NUMBER_INPUT_PROPS} {...props} />;
 }
 
 export function AmountField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {
-  return <NumberField prefix="₹" {...props} />;
+  const { language } = useLocalizer();
+  return <TextField {...getAmountInputProps(language)} {...props} />;
 }

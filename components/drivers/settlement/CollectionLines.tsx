@@ -12,7 +12,7 @@ import { TextButton } from '@/components/common/TextButton';
 import { useLinkablePayments } from '@/components/drivers/queries';
 import type { AccountEntry } from '@/db/schema';
 import { MAX_LINE_COUNT } from '@/domain/limits';
-import { formatRupeeInput } from '@/domain/money';
+import { convertPaiseToRupees, formatRupeeInput } from '@/domain/money';
 
 import { CollectionLineFields } from './CollectionLineFields';
 import { LineCard } from './LineCard';
@@ -20,14 +20,14 @@ import type { CollectionLineValues, SettlementForm } from './settlementSchema';
 import { useTypedShift } from './useTypedShift';
 
 function CashCollectedField({ form }: { form: SettlementForm }): ReactElement {
-  const { t, format, language } = useLocalizer();
+  const { t, format } = useLocalizer();
   const { cashCollectedPaise, unassignedPaise } = useTypedShift(form);
   return (
     <AmountField
       control={form.control}
       name="cashCollected"
       label={t('drivers.settlement.cashCollected')}
-      placeholder={formatRupeeInput(cashCollectedPaise, language)}
+      placeholder={format.decimal(convertPaiseToRupees(cashCollectedPaise))}
       hint={
         unassignedPaise > 0
           ? t('drivers.settlement.unassigned', { amount: format.rupees(unassignedPaise) })
