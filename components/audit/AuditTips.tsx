@@ -3,21 +3,19 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { auditBusiness } from '@/api/assistant';
-import { describeApiError } from '@/components/account/describeApiError';
 import { useApiClient } from '@/components/account/useAccountManager';
+import { AssistantErrorState } from '@/components/assistant/AssistantErrorState';
 import { buildAuditRequest } from '@/components/audit/buildAuditRequest';
 import { TipCard } from '@/components/audit/TipCard';
 import { Banner } from '@/components/common/Banner';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { ErrorState } from '@/components/common/states/ErrorState';
 import { Skeleton } from '@/components/common/states/Skeleton';
 
 /** The tips are requested again whenever the owner returns from acting on one. */
 export function AuditTips(): ReactElement {
-  const localizer = useLocalizer();
-  const { t, language } = localizer;
+  const { t, language } = useLocalizer();
   const client = useApiClient();
   const ledger = useLedger();
   const {
@@ -32,14 +30,7 @@ export function AuditTips(): ReactElement {
     gcTime: 0,
   });
 
-  if (error && !isFetching)
-    return (
-      <ErrorState
-        title={t('assistant.failed')}
-        message={describeApiError(error, localizer)}
-        onRetry={refetch}
-      />
-    );
+  if (error && !isFetching) return <AssistantErrorState error={error} onRetry={refetch} />;
   if (!report) return <Skeleton layout="cards" />;
   return (
     <>

@@ -8,7 +8,7 @@ import { FormLoader } from '@/components/common/form/FormLoader';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { FormTotal } from '@/components/common/form/FormTotal';
 import { SwitchField } from '@/components/common/form/SwitchField';
-import { AmountField, TextField } from '@/components/common/form/TextField';
+import { AmountField, NameField } from '@/components/common/form/TextField';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import type { SaveResult } from '@/components/common/form/useFormSubmission';
 import { useLedger } from '@/components/common/hooks/useLedger';
@@ -83,7 +83,7 @@ function LoanForm({ loan }: { loan?: Loan }): ReactElement {
       }
       summary={<FormTotal label={t('credit.loans.perMonth')} value={format.rupees(monthlyEmiPaise)} />}
     >
-      <TextField control={control} name="lender" label={t('credit.loans.lender')} autoCapitalize="words" />
+      <NameField control={control} name="lender" label={t('credit.loans.lender')} />
       <AmountField control={control} name="instalment" label={t('credit.loans.instalment')} />
       <ChipField
         control={control}

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { FormLoader } from '@/components/common/form/FormLoader';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { SwitchField } from '@/components/common/form/SwitchField';
-import { AmountField, TextField } from '@/components/common/form/TextField';
+import { AmountField, NameField, TextField } from '@/components/common/form/TextField';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
@@ -55,14 +55,7 @@ function DriverForm({ driver }: { driver?: DriverBalance }): ReactElement {
           : undefined
       }
     >
-      <TextField
-        control={control}
-        name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus={!driver}
-      />
+      <NameField control={control} name="name" label={t('common.name')} autoFocus={!driver} />
       <TextField control={control} name="phone" label={t('common.phone')} inputMode="tel" isOptional />
       <AmountField
         control={control}

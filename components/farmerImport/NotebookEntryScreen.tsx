@@ -7,7 +7,7 @@ import { Columns } from '@/components/common/Columns';
 import { DateField } from '@/components/common/form/DateField';
 import { FormTotal } from '@/components/common/form/FormTotal';
 import { KeyboardScreen } from '@/components/common/form/KeyboardScreen';
-import { AmountField, TextField } from '@/components/common/form/TextField';
+import { AmountField, NameField } from '@/components/common/form/TextField';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import { type SaveResult, useFormSubmission } from '@/components/common/form/useFormSubmission';
 import { useLedger } from '@/components/common/hooks/useLedger';
@@ -31,9 +31,7 @@ import { sumPaise } from '@/domain/money';
 /** Enough rows to find the current line of the notebook again. */
 const LATEST_ROW_COUNT = 5;
 
-const NAME_INPUT_PROPS = {
-  autoCapitalize: 'words',
-  autoCorrect: false,
+const NEXT_KEY_PROPS = {
   enterKeyHint: 'next',
   submitBehavior: 'submit',
 } as const;
@@ -84,8 +82,8 @@ export function NotebookEntryScreen(): ReactElement {
 
   return (
     <KeyboardScreen title={t('farmerImport.notebook.title')} footer={footer}>
-      <TextField
-        {...NAME_INPUT_PROPS}
+      <NameField
+        {...NEXT_KEY_PROPS}
         control={control}
         name="name"
         label={t('common.name')}
@@ -94,8 +92,8 @@ export function NotebookEntryScreen(): ReactElement {
           form.setFocus(form.getValues('village') === '' ? 'village' : 'openingDuePaise')
         }
       />
-      <TextField
-        {...NAME_INPUT_PROPS}
+      <NameField
+        {...NEXT_KEY_PROPS}
         control={control}
         name="village"
         label={t('common.village')}

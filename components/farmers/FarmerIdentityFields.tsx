@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Chip } from '@/components/common/Chip';
 import { ChipRow } from '@/components/common/ChipRow';
-import { TextField } from '@/components/common/form/TextField';
+import { NameField, TextField } from '@/components/common/form/TextField';
 import type { AppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { FarmerFormOutput, FarmerFormValues } from '@/components/farmers/farmerSchema';
@@ -38,31 +38,11 @@ export function FarmerIdentityFields({ form }: FarmerIdentityFieldsProps): React
   const { control } = form;
   return (
     <>
-      <TextField
-        control={control}
-        name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <TextField
-        control={control}
-        name="village"
-        label={t('common.village')}
-        isOptional
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <NameField control={control} name="name" label={t('common.name')} />
+      <NameField control={control} name="village" label={t('common.village')} isOptional />
       <VillageSuggestions form={form} />
       <TextField control={control} name="phone" label={t('common.phone')} isOptional inputMode="tel" />
-      <TextField
-        control={control}
-        name="fatherName"
-        label={t('farmers.form.fatherName')}
-        isOptional
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <NameField control={control} name="fatherName" label={t('farmers.form.fatherName')} isOptional />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { FormLoader } from '@/components/common/form/FormLoader';
 import { FormScreen } from '@/components/common/form/FormScreen';
 import { SwitchField } from '@/components/common/form/SwitchField';
-import { NumberField, TextField } from '@/components/common/form/TextField';
+import { NameField, NumberField, TextField } from '@/components/common/form/TextField';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import type { SaveResult } from '@/components/common/form/useFormSubmission';
 import { useLedger } from '@/components/common/hooks/useLedger';
@@ -68,12 +68,11 @@ function TractorForm({ tractor, newTractorId }: TractorFormProps): ReactElement 
 
   return (
     <FormScreen title={t(tractor ? 'fleet.editTractor' : 'fleet.addTractor')} form={form} onSave={saveForm}>
-      <TextField
+      <NameField
         control={control}
         name="name"
         label={t('common.name')}
         hint={tractor ? null : t('fleet.tractorNameHint')}
-        autoCapitalize="words"
       />
       <NumberField control={control} name="hp" label={t('fleet.horsepower')} inputMode="numeric" />
       <HourMeterField

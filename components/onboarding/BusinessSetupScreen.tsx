@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { AppText } from '@/components/common/AppText';
 import { FormScreen } from '@/components/common/form/FormScreen';
-import { TextField } from '@/components/common/form/TextField';
+import { NameField } from '@/components/common/form/TextField';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { Illustration } from '@/components/common/Illustration';
@@ -48,13 +48,7 @@ export function BusinessSetupScreen({ navigation }: ScreenProps<'BusinessSetup'>
           {t('onboarding.business.message')}
         </AppText>
       </View>
-      <TextField
-        control={form.control}
-        name="businessName"
-        label={nameLabel}
-        isOptional
-        autoCapitalize="words"
-      />
+      <NameField control={form.control} name="businessName" label={nameLabel} isOptional />
       <UpiIdField control={form.control} name="upiId" />
     </FormScreen>
   );

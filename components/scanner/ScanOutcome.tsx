@@ -4,13 +4,12 @@ import { Image, View } from 'react-native';
 
 import type { ScanDocumentType } from '@/api/assistant';
 import { hasErrorCode } from '@/api/errors';
-import { describeApiError } from '@/components/account/describeApiError';
+import { AssistantErrorState } from '@/components/assistant/AssistantErrorState';
 import { PendingLine } from '@/components/assistant/PendingLine';
 import { SessionFormRedirect } from '@/components/assistant/SessionFormRedirect';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { EmptyState } from '@/components/common/states/EmptyState';
-import { ErrorState } from '@/components/common/states/ErrorState';
 import { useScan } from '@/components/scanner/queries';
 import { buildFuelFillPrefill, buildSlipExtraction } from '@/components/scanner/scanPrefill';
 import type { CapturedImage } from '@/services/photos/Photos';
@@ -22,8 +21,7 @@ interface ScanOutcomeProps {
 
 /** Sends `image`, then opens the prefilled form or says why it cannot. */
 export function ScanOutcome({ image, documentType }: ScanOutcomeProps): ReactElement {
-  const localizer = useLocalizer();
-  const { t } = localizer;
+  const { t } = useLocalizer();
   const today = useToday();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -49,14 +47,7 @@ export function ScanOutcome({ image, documentType }: ScanOutcomeProps): ReactEle
       />
     );
   }
-  if (error && !isFetching)
-    return (
-      <ErrorState
-        title={t('assistant.failed')}
-        message={describeApiError(error, localizer)}
-        onRetry={refetch}
-      />
-    );
+  if (error && !isFetching) return <AssistantErrorState error={error} onRetry={refetch} />;
   return (
     <>
       <View className="min-h-40 grow overflow-hidden rounded-3xl bg-surface">

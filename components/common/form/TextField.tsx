@@ -35,6 +35,13 @@ export function TextField<Values extends FieldValues, Output>({
   );
 }
 
+/** For a proper name, which autocorrection would replace with a dictionary word. */
+export function NameField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  return <TextField autoCapitalize="words" autoCorrect={false} {...props} />;
+}
+
 /** Opens the number pad. The form holds the text as typed; the schema parses it. */
 export function NumberField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
