@@ -63,7 +63,9 @@ export function CollectionListScreen({ route }: ScreenProps<'CollectionList'>): 
         scrollResetKey={[village, agingBucket].join()}
         query={listQuery}
         getKey={(farmer) => farmer.id}
-        getSectionTitle={(farmer) => farmer.village ?? t('reminders.collection.noVillage')}
+        getSectionTitle={({ village }) =>
+          village ? `${t('common.village')}: ${village}` : t('reminders.collection.noVillage')
+        }
         renderRow={(farmer) => <CollectionRow farmer={farmer} />}
         header={<CollectionSummary filters={filters} />}
         empty={

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { IconAction } from '@/components/common/action';
+import { AppText } from '@/components/common/AppText';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useToday } from '@/components/common/hooks/useToday';
 import { describeDueAge, describeFather } from '@/components/farmers/describeFarmer';

@@ -13,6 +13,19 @@ function seedOverdueFarmer(ledger) {
   return farmerId;
 }
 
+it('shows a promised date in the collection list', async () => {
+  const { openRoute } = await renderApp({
+    seedLedger: (ledger) => {
+      const reminderAt = toLocalDate('2026-11-25', 9).toISOString();
+      addSession(ledger, { farmerId: addFarmer(ledger, { reminderAt }).id });
+    },
+  });
+
+  await openRoute('CollectionList');
+
+  expect(await screen.findByText(/Promised: 25 Nov/)).toBeOnTheScreen();
+});
+
 describe('notification taps', () => {
   it('opens the ledger with the Call button', async () => {
     const { services } = await renderApp({ seedLedger: seedOverdueFarmer });
