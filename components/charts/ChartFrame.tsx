@@ -1,7 +1,10 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { FittedText } from '@/components/common/FittedText';
+import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { Icon } from '@/components/common/Icon';
 
 /** The narrowest column, in dp at 100% font scale, that holds a value and a label. */
 const MIN_COLUMN_WIDTH = 42;
@@ -19,6 +22,19 @@ export interface ChartPoint {
 interface ChartFrameProps {
   points: readonly ChartPoint[];
   renderPlot: (columnWidth: number) => ReactNode;
+}
+
+/** Only whole columns are visible, so nothing else shows that the chart scrolls. */
+function ScrollHint(): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <View className="flex-row items-center justify-center gap-1.5 pt-2">
+      <Icon name="gesture-swipe-right" size={20} tone="secondary" />
+      <AppText variant="caption" className="shrink">
+        {t('reports.swipeForEarlier')}
+      </AppText>
+    </View>
+  );
 }
 
 /** One labelled column per point. Columns that do not fit scroll sideways, starting at the latest. */
@@ -60,6 +76,7 @@ export function ChartFrame({ points, renderPlot }: ChartFrameProps): ReactElemen
           </View>
         </View>
       </ScrollView>
+      {frameWidth > 0 && visibleColumnCount < points.length && <ScrollHint />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -11,11 +12,15 @@ export function CashFlowCard({ terms }: { terms: CashFlowTerms }): ReactElement 
   const cashFlowPaise = calculateCashFlowPaise(terms);
   const rows = [
     { label: t('reports.received'), paise: terms.receivedPaise },
-    { label: t('terms.paymentModes.in_kind'), paise: -terms.goodsPaise },
+    { label: t('reports.cashFlowTerms.goods'), paise: -terms.goodsPaise },
     { label: t('terms.adjustmentKinds.refund'), paise: -terms.refundsPaise },
     { label: t('reports.costs'), paise: -terms.costsPaise },
     {
-      label: t(terms.driverBalanceChangePaise > 0 ? 'drivers.statement.credit' : 'drivers.statement.debit'),
+      label: t(
+        terms.driverBalanceChangePaise > 0
+          ? 'reports.cashFlowTerms.fromDrivers'
+          : 'reports.cashFlowTerms.toDrivers',
+      ),
       paise: terms.driverBalanceChangePaise,
     },
   ].filter(({ paise }) => paise !== 0);
@@ -26,7 +31,9 @@ export function CashFlowCard({ terms }: { terms: CashFlowTerms }): ReactElement 
         {format.rupees(cashFlowPaise)}
       </AppText>
       {rows.map(({ label, paise }) => (
-        <DetailRow key={label} label={label} value={format.signedRupees(paise)} />
+        <View key={label} className="mt-1 border-t border-border pt-1">
+          <DetailRow label={label} value={format.signedRupees(paise)} />
+        </View>
       ))}
     </Card>
   );
