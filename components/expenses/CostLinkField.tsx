@@ -8,12 +8,14 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { OptionRow } from '@/components/common/OptionRow';
 import type { CostEntryDetails } from '@/db/reports/entries';
 
-import { SEPARATE_COST } from './costLink';
+import { getLinkedId, SEPARATE_COST } from './costLink';
 import { describeCost } from './describeCost';
 
 interface CostLinkFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
   costs: readonly CostEntryDetails[];
   onLink: (cost: CostEntryDetails) => void;
+  /** Called when the answer changes from one of `costs` to a separate cost. */
+  onUnlink?: () => void;
 }
 
 /** Asks whether a cost is one of the recorded `costs`. Renders nothing when there are none. */
@@ -22,6 +24,7 @@ export function CostLinkField<Values extends FieldValues, Output>({
   name,
   costs,
   onLink,
+  onUnlink,
 }: CostLinkFieldProps<Values, Output>): ReactElement | null {
   const localizer = useLocalizer();
   const { t, format } = localizer;
@@ -52,7 +55,10 @@ export function CostLinkField<Values extends FieldValues, Output>({
         <OptionRow
           label={t('expenses.link.separate')}
           isSelected={field.value === SEPARATE_COST}
-          onPress={() => field.onChange(SEPARATE_COST)}
+          onPress={() => {
+            if (getLinkedId(field.value) !== null) onUnlink?.();
+            field.onChange(SEPARATE_COST);
+          }}
         />
       </View>
     </FieldFrame>

@@ -178,5 +178,5 @@ it("warns of the day's recorded servicing on a new servicing expense", async () 
 
   await openRoute('ExpenseForm', { category: 'service' });
 
-  expect(await screen.findByText('₹3,200 already counted · Engine oil')).toBeOnTheScreen();
+  expect(await screen.findByText(/₹3,200 · Engine oil/)).toBeOnTheScreen();
 });

@@ -15,9 +15,13 @@ export function RecordedServiceBanner({ date }: { date: BusinessDate }): ReactEl
   if (costs.length === 0) return null;
 
   const lines = costs.map((cost) =>
-    [t('expenses.alreadyCounted', { amount: format.rupees(cost.amountPaise) }), describeCost(cost, localizer)]
-      .filter(Boolean)
-      .join(' · '),
+    [format.rupees(cost.amountPaise), describeCost(cost, localizer)].filter(Boolean).join(' · '),
   );
-  return <Banner tone="warning" title={t('expenses.link.question')} message={lines.join('\n')} />;
+  return (
+    <Banner
+      tone="warning"
+      title={t('expenses.recordedService.title')}
+      message={[...lines, t('expenses.recordedService.hint')].join('\n')}
+    />
+  );
 }

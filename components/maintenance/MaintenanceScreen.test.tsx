@@ -63,6 +63,13 @@ describe('a service on a day when a driver paid ₹3,200 for servicing', () => {
     expect(loadTotals(ledger, ALL_TIME).costsByCategory.service).toBe(320_000);
   });
 
+  it('clears the copied cost when the answer changes to no', async () => {
+    await chooseOption(/Yes, it is this ₹3,200/);
+    await chooseOption('No, it is a different expense');
+
+    expect(screen.getByLabelText('Cost')).toHaveDisplayValue('');
+  });
+
   it('needs an answer before a cost is saved', async () => {
     await fillField('Cost', '3200');
     await pressButton('Save');

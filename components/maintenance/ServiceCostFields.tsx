@@ -36,6 +36,7 @@ export function ServiceCostFields({ form, tractorId, canLinkExpense }: ServiceCo
           onLink={(cost) =>
             form.setValue('costPaise', formatRupeeInput(cost.amountPaise, language), { shouldValidate: true })
           }
+          onUnlink={() => form.setValue('costPaise', '')}
         />
       )}
       {(!canLinkExpense || linkedId === null) && (
