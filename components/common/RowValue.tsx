@@ -9,15 +9,22 @@ interface RowValueProps {
   tone?: Tone;
   caption?: string | null;
   captionTone?: Tone;
+  isStruckThrough?: boolean;
 }
 
 /** The `trailing` part of a `ListRow`: an amount above its caption. */
-export function RowValue({ value, tone, caption, captionTone }: RowValueProps): ReactElement {
+export function RowValue({
+  value,
+  tone,
+  caption,
+  captionTone,
+  isStruckThrough,
+}: RowValueProps): ReactElement {
   // A long caption wraps, so that the amount stays beside the row's title. A narrow layout puts both below it.
   const captionClassName = useIsNarrowLayout() ? 'shrink' : 'max-w-[140px] text-right';
   return (
     <>
-      <AppText variant="strong" tone={tone} className="text-right">
+      <AppText variant="strong" tone={tone} className={`text-right ${isStruckThrough ? 'line-through' : ''}`}>
         {value}
       </AppText>
       {caption ? (

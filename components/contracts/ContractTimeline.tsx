@@ -16,6 +16,7 @@ interface Appearance {
   icon: IconName;
   tone: StatusTone;
   statusText: string | null;
+  isDropped?: boolean;
 }
 
 /** Shows the token, the milestones and any closing charge in the order in which they fall due. */
@@ -35,7 +36,12 @@ export function ContractTimeline({ contract, state }: ContractSummary): ReactEle
         statusText: t('contracts.amountDue', { amount: format.rupees(unpaidPaise) }),
       },
       paid: { icon: 'check', tone: 'success', statusText: t('contracts.milestones.paid') },
-      dropped: { icon: 'close', tone: 'neutral', statusText: t('contracts.milestones.dropped') },
+      dropped: {
+        icon: 'close',
+        tone: 'neutral',
+        statusText: t('contracts.milestones.dropped'),
+        isDropped: true,
+      },
     };
     return appearances[status];
   }

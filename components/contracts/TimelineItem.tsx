@@ -16,6 +16,7 @@ interface TimelineItemProps {
   amount: string;
   /** The payment status in words, shown below `amount`. */
   statusText: string | null;
+  isDropped?: boolean;
   isLast: boolean;
   children?: ReactNode;
 }
@@ -27,6 +28,7 @@ export function TimelineItem({
   subtitle,
   amount,
   statusText,
+  isDropped,
   isLast,
   children,
 }: TimelineItemProps): ReactElement {
@@ -37,7 +39,11 @@ export function TimelineItem({
         {!isLast && <View className={`w-0.5 flex-1 ${tone === 'success' ? 'bg-accent' : 'bg-border'}`} />}
       </View>
       <View className={`flex-1 ${isLast ? '' : 'pb-4'}`}>
-        <SplitRow trailing={<RowValue value={amount} caption={statusText} captionTone={tone} />}>
+        <SplitRow
+          trailing={
+            <RowValue value={amount} caption={statusText} captionTone={tone} isStruckThrough={isDropped} />
+          }
+        >
           <AppText variant="strong">{title}</AppText>
           <AppText variant="caption">{subtitle}</AppText>
         </SplitRow>

@@ -6,7 +6,7 @@ import type { DocumentExport, ExportDestination } from '@/components/documents/u
 
 const APPEARANCES = {
   whatsApp: { labelKey: 'documents.sendOnWhatsApp', icon: 'whatsapp', variant: 'accent' },
-  shareSheet: { labelKey: 'common.share', icon: 'file-document-outline', variant: 'primary' },
+  shareSheet: { labelKey: 'common.share', icon: 'share-variant-outline', variant: 'primary' },
   printer: { labelKey: 'documents.print', icon: 'printer-outline', variant: 'outline' },
 } as const;
 

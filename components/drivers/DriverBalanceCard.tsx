@@ -15,9 +15,7 @@ export function DriverBalanceCard({ driver }: { driver: DriverBalance }): ReactE
     <BalanceCard
       label={t(`drivers.balance.${state}`)}
       amount={format.rupees(Math.abs(balancePaise))}
-      caption={
-        dailyWagePaise ? t('drivers.wagePerDay', { amount: format.rupees(dailyWagePaise) }) : undefined
-      }
+      caption={dailyWagePaise ? `${t('drivers.dailyWage')} ${format.rupees(dailyWagePaise)}` : undefined}
       tone={DRIVER_BALANCE_TONES[state]}
     />
   );

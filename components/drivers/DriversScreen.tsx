@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Action } from '@/components/common/action';
 import { ArchivableList } from '@/components/common/ArchivableList';
 import { Columns } from '@/components/common/Columns';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
@@ -35,7 +36,11 @@ function DriverList({ drivers }: { drivers: DriverBalance[] }): ReactElement {
 export function DriversScreen({ navigation }: ScreenProps<'Drivers'>): ReactElement {
   const { t } = useLocalizer();
   const driversQuery = useDrivers();
-  const addAction = { label: t('drivers.add'), onPress: () => navigation.navigate('DriverForm') };
+  const addAction: Action = {
+    icon: 'plus',
+    label: t('drivers.add'),
+    onPress: () => navigation.navigate('DriverForm'),
+  };
 
   return (
     <Screen title={t('drivers.title')} fab={driversQuery.data?.length ? addAction : undefined} hasAdBanner>

@@ -5,5 +5,5 @@ import type { DriverBalanceState } from '@/domain/driverAccount';
 export const DRIVER_BALANCE_TONES: Record<DriverBalanceState, StatusTone> = {
   ownerOwes: 'warning',
   driverOwes: 'danger',
-  settled: 'success',
+  settled: 'neutral',
 };

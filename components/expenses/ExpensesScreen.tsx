@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Action } from '@/components/common/action';
 import { ChipRow } from '@/components/common/ChipRow';
 import { FilterChip } from '@/components/common/FilterChip';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
@@ -28,7 +29,8 @@ export function ExpensesScreen({ navigation, route: { params } }: ScreenProps<'E
   const entriesQuery = useExpenseEntries({ range, category, tractorId });
   const { data: costsByCategory } = useCostsByCategory(range, tractorId);
   const { data: tractors = [] } = useTractors();
-  const addAction = {
+  const addAction: Action = {
+    icon: 'plus',
     label: t('expenses.add'),
     onPress: () => navigation.navigate('ExpenseForm', { category, tractorId }),
   };

@@ -27,8 +27,8 @@ export function HomeScreen(): ReactElement {
             <PendingTranscriptsBanner />
             <HomeActions />
             <BackupPrompt />
-            <MonthFigures range={summary.monthRange} totals={summary.monthTotals} />
             {!summary.hasFarmers && <FirstSessionCard />}
+            <MonthFigures range={summary.monthRange} totals={summary.monthTotals} />
             <TodayReminders />
           </ScrollBody>
         )}

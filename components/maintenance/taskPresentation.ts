@@ -42,7 +42,7 @@ export function describeNextDue({ dueHours, dueDate }: MaintenanceStatus, { t, f
   return joinAlternatives(dueHours && format.hours(dueHours), dueDate && format.date(dueDate), t);
 }
 
-/** `40 h left`, `Due now` or `9 days overdue` */
+/** `40 h left`, `Due now` or `9 days late` */
 export function describeCountdown(
   { state, limitingUnit, remainingAmount }: MaintenanceStatus,
   { t, format }: Localizer,

@@ -14,18 +14,21 @@ import { useFleetScore } from '@/components/reports/queries';
 
 export function FleetScoreScreen({ navigation }: ScreenProps<'FleetScore'>): ReactElement {
   const { t } = useLocalizer();
+  const scoreQuery = useFleetScore();
   return (
     <Screen
       title={t('reports.fleetScore.title')}
       footer={
-        <Button
-          icon="lightbulb-on-outline"
-          label={t('audit.open')}
-          onPress={() => navigation.replace('Audit')}
-        />
+        scoreQuery.data?.fleetScore && (
+          <Button
+            icon="lightbulb-on-outline"
+            label={t('audit.open')}
+            onPress={() => navigation.replace('Audit')}
+          />
+        )
       }
     >
-      <QueryView query={useFleetScore()} skeleton="cards">
+      <QueryView query={scoreQuery} skeleton="cards">
         {({ fleetScore }) =>
           fleetScore ? (
             <ScrollBody>

@@ -86,3 +86,13 @@ it('offers sign-in to an owner who is signed out', async () => {
 
   expect(getCurrentRoute().name).toBe('SignIn');
 });
+
+it('offers typing to an owner who cannot scan', async () => {
+  const { openRoute, getCurrentRoute } = await renderApp();
+  await openRoute('Scanner');
+  await screen.findByText('Sign in to use this');
+
+  await pressButton('Type it instead');
+
+  expect(getCurrentRoute().name).toBe('FuelFillForm');
+});

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { SCAN_DOCUMENT_TYPES, type ScanDocumentType } from '@/api/assistant';
 import { AssistantGate } from '@/components/assistant/AssistantGate';
+import { useAssistantBlocker } from '@/components/assistant/useAssistantBlocker';
 import type { Action, IconAction } from '@/components/common/action';
 import { Button } from '@/components/common/Button';
 import { useFeedback } from '@/components/common/hooks/useFeedback';
@@ -23,6 +24,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactElem
   const { camera, photos } = useServices();
   const { runAction } = useFeedback();
   const permission = usePermission(camera);
+  const blocker = useAssistantBlocker();
   const [documentType, setDocumentType] = useState<ScanDocumentType>('fuel_bill');
   const [image, setImage] = useState<CapturedImage | null>(null);
   const title = t('scanner.title');
@@ -66,7 +68,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactElem
     );
   }
   return (
-    <Screen title={title}>
+    <Screen title={title} footer={blocker && <Button variant="outline" {...typeAction} />}>
       <AssistantGate>
         <TopTabs
           value={documentType}

@@ -66,7 +66,7 @@ export function TextBox({
             <View
               aria-hidden
               pointerEvents="none"
-              className={`absolute inset-0 justify-center ${getPillBackgroundClassName(pillState)}`}
+              className={`absolute bottom-1 left-0 right-0 top-1 justify-center ${getPillBackgroundClassName(pillState)}`}
             >
               <FittedText variant={isEmphasized ? 'title' : 'body'}>{unfocusedText}</FittedText>
             </View>
