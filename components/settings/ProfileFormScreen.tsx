@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { FormScreen } from '@/components/common/form/FormScreen';
-import { TextField } from '@/components/common/form/TextField';
+import { NameField, TextField } from '@/components/common/form/TextField';
 import { useAppForm } from '@/components/common/form/useAppForm';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
@@ -31,19 +31,8 @@ export function ProfileFormScreen(): ReactElement {
   const { control } = form;
   return (
     <FormScreen title={t('settings.profile.title')} form={form} onSave={saveProfile}>
-      <TextField
-        control={control}
-        name="businessName"
-        label={t('settings.profile.businessName')}
-        autoCapitalize="words"
-      />
-      <TextField
-        control={control}
-        name="ownerName"
-        label={t('settings.profile.ownerName')}
-        isOptional
-        autoCapitalize="words"
-      />
+      <NameField control={control} name="businessName" label={t('settings.profile.businessName')} />
+      <NameField control={control} name="ownerName" label={t('settings.profile.ownerName')} isOptional />
       <TextField control={control} name="phone" label={t('common.phone')} isOptional inputMode="tel" />
       <TextField
         control={control}
