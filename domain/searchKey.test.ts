@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildSearchKeys, matchesSearchQuery } from './searchKey';
+import { buildSearchKey, matchesSearchQuery } from './searchKey';
 
 // prettier-ignore
 const EQUIVALENT_NAMES = [
@@ -17,9 +17,7 @@ const EQUIVALENT_NAMES = [
   ['Manjunath', 'ಮಂಜುನಾಥ'], ['Basavaraj', 'ಬಸವರಾಜ್'], ['Angel', 'Ángel'], ['Munoz', 'Muñoz'],
 ];
 
-describe('buildSearchKeys', () => {
-  const buildPrimaryKey = (text: string) => buildSearchKeys(text)[0];
-
+describe('buildSearchKey', () => {
   it.each([
     ['ram', 'Ramesh'],
     ['ram', 'Sitaram'],
@@ -35,15 +33,15 @@ describe('buildSearchKeys', () => {
     ['43210', '+919876543210'],
     ['९८७६५ ४३२१०', '+919876543210'],
   ])('makes the key of %s a substring of the key of %s', (query, text) => {
-    expect(buildPrimaryKey(text)).toContain(buildPrimaryKey(query));
+    expect(buildSearchKey(text)).toContain(buildSearchKey(query));
   });
 
   it('ignores zero-width joiners', () => {
-    expect(buildPrimaryKey('लक्\u200dष्मी')).toBe(buildPrimaryKey('लक्ष्मी'));
+    expect(buildSearchKey('लक्\u200dष्मी')).toBe(buildSearchKey('लक्ष्मी'));
   });
 
   it('keeps repeated digits', () => {
-    expect(buildPrimaryKey('9900')).toBe('9900');
+    expect(buildSearchKey('9900')).toBe('9900');
   });
 });
 

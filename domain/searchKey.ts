@@ -58,6 +58,14 @@ export function buildSearchKeys(text: string): string[] {
   return [...new Set(keys)];
 }
 
+/**
+ * Builds the primary key of `text`: lower-case Latin with spelling differences folded.
+ * A stable export with callers outside the app, which itself uses `buildSearchKeys`.
+ */
+export function buildSearchKey(text: string): string {
+  return buildSearchKeys(text)[0] ?? '';
+}
+
 /** Matches in memory, for short lists that are not in the search index. */
 export function matchesSearchQuery(text: string, query: string): boolean {
   const textKeys = buildSearchKeys(text).join('\n');
