@@ -18,7 +18,7 @@ function createProject(name, testMatch) {
     id: `halbahi-${name}`,
     displayName: name,
     testMatch,
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/emptyStylesheet.ts', '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/emptyStylesheet.ts', '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/(dist|dev/dist|dev/public|server)/'],
   };
 }
@@ -27,7 +27,8 @@ function createNodeProject(testMatch) {
   return {
     ...createProject('node', testMatch),
     transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    setupFiles: ['<rootDir>/test/setupSqlite.ts'],
+    setupFiles: ['<rootDir>/test/setup/sqlite.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleError.ts'],
   };
 }
 
@@ -47,8 +48,12 @@ function createNativeProject(platform, testMatch) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
     ),
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setupSqlite.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/sqlite.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/unmountAfterEach.ts',
+      '<rootDir>/test/setup/reactNative.ts',
+      '<rootDir>/test/setup/failOnConsoleError.ts',
+    ],
   };
 }
 

@@ -1,4 +1,3 @@
-import { act } from '@testing-library/react-native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type ModalProps, Platform, View } from 'react-native';
 
@@ -18,20 +17,21 @@ function usePresentationLock(isPresented: boolean) {
 
 /** Follows RCTModalHostViewComponentView.mm: the dismissal is asynchronous, and ends with `onDismiss`. */
 function IosModal({ visible = true, onDismiss, ...props }: ModalProps) {
-  const [isPresented, setIsPresented] = useState(false);
-  if (visible && !isPresented) setIsPresented(true);
+  const [state, setState] = useState<'initial' | 'presented' | 'dismissed'>('initial');
+  const isPresented = state === 'presented';
+  if (visible && !isPresented) setState('presented');
   usePresentationLock(isPresented);
-
-  const finishDismissal = useEffectEvent(() => {
-    act(() => setIsPresented(false));
-    act(() => onDismiss?.());
-  });
 
   useEffect(() => {
     if (visible || !isPresented) return;
-    const timeout = setTimeout(() => finishDismissal());
+    const timeout = setTimeout(() => setState('dismissed'));
     return () => clearTimeout(timeout);
   }, [isPresented, visible]);
+
+  const notifyDismissal = useEffectEvent(() => onDismiss?.());
+  useEffect(() => {
+    if (state === 'dismissed') notifyDismissal();
+  }, [state]);
 
   return isPresented ? <View {...props} /> : null;
 }

@@ -1,10 +1,15 @@
 import { rmSync } from 'node:fs';
 
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { DATABASE_DIRECTORY } from '@/test/native/nativeModules';
 
 afterAll(() => rmSync(DATABASE_DIRECTORY, { recursive: true, force: true }));
+
+// The Jest preset reports version 1000, for which React Navigation uses the deprecated InteractionManager.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: jest.requireActual('@/test/native/NativeModal').NativeModal,
