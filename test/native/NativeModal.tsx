@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { type ModalProps, Platform, View } from 'react-native';
 
+export const MODAL_TEST_ID = 'native-modal';
+
 let isPresenting = false;
 
 /** UIKit ignores a presentation until the previous one is dismissed. Here that fails the test. */
@@ -33,11 +35,11 @@ function IosModal({ visible = true, onDismiss, ...props }: ModalProps) {
     if (state === 'dismissed') notifyDismissal();
   }, [state]);
 
-  return isPresented ? <View {...props} /> : null;
+  return isPresented ? <View {...props} testID={MODAL_TEST_ID} /> : null;
 }
 
 function AndroidModal({ visible = true, ...props }: ModalProps) {
-  return visible ? <View {...props} /> : null;
+  return visible ? <View {...props} testID={MODAL_TEST_ID} /> : null;
 }
 
 export const NativeModal = Platform.OS === 'ios' ? IosModal : AndroidModal;
