@@ -11,8 +11,6 @@ export interface LaunchOptions {
   /** Skips onboarding and opens this ledger. `none` is a first launch. */
   ledger?: 'none' | 'empty' | 'demo';
   phone?: Partial<PreviewState>;
-  /** Stored in the settings and the secure storage before the app starts. */
-  storage?: Record<string, string>;
   apiBaseUrl?: string;
 }
 

@@ -19,6 +19,8 @@ import { expoDevice } from '@/services/device/expoDevice';
 import type { Services } from '@/services/Services';
 import { standardWebSockets } from '@/services/webSockets/standardWebSockets';
 
+const PICKED_CONTACT = { name: 'Dattu Bhujbal', phoneNumbers: ['098220 45678'] };
+
 export function createPreviewServices(
   { apiBaseUrl, language }: LaunchOptions,
   databaseFiles: DatabaseFiles,
@@ -30,7 +32,7 @@ export function createPreviewServices(
     appLifecycle: previewAppLifecycle,
     camera: { ...previewPermission, Preview: SimulatedCameraPreview },
     clock: previewClock,
-    contacts: { ...previewPermission, pickContact: async () => previewState.contact },
+    contacts: { ...previewPermission, pickContact: async () => PICKED_CONTACT },
     crashReporter: {
       setUserId: () => undefined,
       reportError: (error) => {

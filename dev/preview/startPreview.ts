@@ -30,11 +30,9 @@ async function applyLaunchOptions({
   language = 'en',
   ledger = 'none',
   phone = {},
-  storage = {},
 }: LaunchOptions): Promise<void> {
   updatePreviewState(phone);
   if (ledger !== 'none') await savePreferences(previewStorage, { language, hasFinishedOnboarding: true });
-  for (const [key, value] of Object.entries(storage)) await previewStorage.setItem(key, value);
 }
 
 /** Builds the browser's stand-ins, and connects them to the control panel and to `window.preview`. */

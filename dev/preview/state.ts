@@ -1,4 +1,3 @@
-import type { PickedContact } from '@/services/contacts/Contacts';
 import type { PermissionStatus } from '@/services/permission';
 import type { SpeechErrorCode } from '@/services/speech/Speech';
 import { createEmitter } from '@/services/subscription';
@@ -15,8 +14,6 @@ export interface PreviewState {
   isSpeechAvailable: boolean;
   speechTranscript: string;
   speechError: SpeechErrorCode | null;
-  /** What the contact picker returns; `null` cancels it. */
-  contact: PickedContact | null;
   isDiskFull: boolean;
   /** Opening a database fails. */
   hasOpenFault: boolean;
@@ -34,7 +31,6 @@ export const previewState: PreviewState = {
   isSpeechAvailable: true,
   speechTranscript: 'Ramesh rotavator 3 acre 1200',
   speechError: null,
-  contact: { name: 'Dattu Bhujbal', phoneNumbers: ['098220 45678'] },
   isDiskFull: false,
   hasOpenFault: false,
   hasReadFault: false,

@@ -11,6 +11,7 @@ import { getLocalizer } from '@/i18n/localizer';
 /** The date on the preview's stopped clock. */
 export const TODAY = '2026-11-18';
 const NOW = `${TODAY}T10:00:00+05:30`;
+const LAUNCH_TIMEOUT_MS = 45_000;
 
 export const CONTROL_SELECTOR = `button, a[href], input, textarea, ${['button', 'checkbox', 'combobox', 'link', 'menuitem', 'option', 'radio', 'switch', 'tab'].map((role) => `[role=${role}]`).join(', ')}`;
 
@@ -36,14 +37,13 @@ export class AppDriver {
     language = 'en',
     ledger = 'demo',
     phone,
-    storage,
     apiBaseUrl = `${this.previewUrl}/api`,
   }: OpenOptions = {}) {
     ({ t: this.t, format: this.format } = getLocalizer(language));
     await this.page.routeWebSocket('**/api/sync/changes', () => undefined);
     for (const [apiPath, stub] of Object.entries(api)) this.stubApi(apiPath, stub);
     this.launchOptions = { language, apiBaseUrl, phone: { now: NOW, ...phone } };
-    await this.launch({ ...this.launchOptions, ledger, storage });
+    await this.launch({ ...this.launchOptions, ledger });
   }
 
   /** Kills the app and starts it again on the stored data. */
@@ -125,7 +125,7 @@ export class AppDriver {
   private async launch(options: LaunchOptions) {
     await this.page.goto(`${this.previewUrl}/?launch=${encodeURIComponent(JSON.stringify(options))}`);
     await this.page.waitForFunction(() => document.getElementById('root')?.textContent, null, {
-      timeout: 45_000,
+      timeout: LAUNCH_TIMEOUT_MS,
     });
   }
 }

@@ -6,7 +6,6 @@ import { createFakeContacts } from '@/test/fakes/fakeContacts';
 import { createFakeCrashReporter } from '@/test/fakes/fakeCrashReporter';
 import { createFakeDatabaseFiles } from '@/test/fakes/fakeDatabaseFiles';
 import { createFakeFiles } from '@/test/fakes/fakeFiles';
-import { createFakeHaptics } from '@/test/fakes/fakeHaptics';
 import { createFakeLinks } from '@/test/fakes/fakeLinks';
 import { createFakeNetwork } from '@/test/fakes/fakeNetwork';
 import { createFakeNotifier } from '@/test/fakes/fakeNotifier';
@@ -48,7 +47,7 @@ export function createHeadlessServices(options: FakeServicesOptions = {}) {
       appVersion: '1.0.0',
     },
     files: createFakeFiles(),
-    haptics: createFakeHaptics(),
+    haptics: { notifySuccess: (): void => undefined, notifyError: (): void => undefined },
     ids: { createId: (): string => randomUUID() },
     links: createFakeLinks(),
     network: createFakeNetwork(options.isOnline),

@@ -1,4 +1,4 @@
-export const DEFAULT_NOW = new Date(2026, 10, 18, 10, 0);
+const DEFAULT_NOW = new Date(2026, 10, 18, 10, 0);
 
 /** A clock that moves only when the test moves it. */
 export function createFakeClock(initialNow: Date | string = DEFAULT_NOW) {

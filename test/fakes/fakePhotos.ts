@@ -5,12 +5,11 @@ export const FAKE_IMAGE: CapturedImage = { uri: 'file:///cache/photo.jpg', width
 export function createFakePhotos() {
   const savedUris = new Map<string, string>();
   const uploads: PhotoTransfer[] = [];
-  let nextImage: CapturedImage | null = FAKE_IMAGE;
   return {
     savedUris,
     uploads,
-    takePhoto: async () => nextImage,
-    pickPhoto: async () => nextImage,
+    takePhoto: async () => FAKE_IMAGE,
+    pickPhoto: async () => FAKE_IMAGE,
     compressPhoto: async (image: CapturedImage) => image,
     createFormPart: async (image: CapturedImage) => new Blob([image.uri]),
     savePhoto: async (photoId: string, image: CapturedImage) => {
@@ -26,10 +25,6 @@ export function createFakePhotos() {
     },
     downloadPhoto: async ({ photoId }: PhotoTransfer) => {
       savedUris.set(photoId, FAKE_IMAGE.uri);
-    },
-    /** Sets the image that the camera and the gallery return; `null` cancels them. */
-    setNextImage: (image: CapturedImage | null) => {
-      nextImage = image;
     },
   };
 }
