@@ -75,19 +75,19 @@ export function saveDemoJob(ledger: Ledger, { id, kind, quantity, ...job }: Demo
   );
 }
 
-/** A third of the jobs are paid on the spot. Most others are paid within three months, and a few only in part. */
+/** A third of the jobs are paid on the same day. Most others are paid within three months, and a few only in part. */
 function addPayment({ ledger, random, today }: DemoContext, session: WorkSession): void {
-  const isPaidOnTheSpot = random.pickBoolean(0.35);
-  const date = isPaidOnTheSpot ? session.date : addDays(session.date, random.pickInteger(3, 80));
+  const isPaidSameDay = random.pickBoolean(0.35);
+  const date = isPaidSameDay ? session.date : addDays(session.date, random.pickInteger(3, 80));
   if (date > today) return;
 
-  const partAmountPaise = Math.ceil(session.amountPaise / 100_000) * 50_000;
+  const partialAmountPaise = Math.ceil(session.amountPaise / 100_000) * 50_000;
   saveRecord(ledger, 'payment', {
     farmerId: session.farmerId,
     date,
-    amountPaise: random.pickBoolean(0.04) ? partAmountPaise : session.amountPaise,
+    amountPaise: random.pickBoolean(0.04) ? partialAmountPaise : session.amountPaise,
     mode: random.pickItem(['cash', 'cash', 'cash', 'upi', 'upi', 'bank'] as const),
-    sessionId: isPaidOnTheSpot ? session.id : null,
+    sessionId: isPaidSameDay ? session.id : null,
   });
 }
 

@@ -8,31 +8,17 @@ import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { IconButton } from '@/components/common/IconButton';
 import { BottomSheet } from '@/components/common/overlay/BottomSheet';
 import { Touchable } from '@/components/common/Touchable';
-import {
-  addDays,
-  addMonths,
-  countDaysBetween,
-  getMonthRange,
-  toBusinessDate,
-  toLocalDate,
-} from '@/domain/dates';
+import { listMonthWeeks, WEEKDAYS } from '@/domain/calendar';
+import { addMonths, toBusinessDate, toLocalDate } from '@/domain/dates';
 import type { DateTimePickerProps } from '@/services/dateTimePicker/DateTimePicker';
 
-interface SelectorProps extends Pick<
-  DateTimePickerProps,
-  'value' | 'title' | 'language' | 'minimumDate' | 'maximumDate'
-> {
+interface SelectorProps extends Pick<DateTimePickerProps, 'value' | 'title' | 'minimumDate' | 'maximumDate'> {
   onChange: (value: Date) => void;
 }
 
-function MonthGrid({ value, language, minimumDate, maximumDate, onChange }: SelectorProps): ReactElement {
-  const { format } = useLocalizer();
+function MonthGrid({ value, minimumDate, maximumDate, onChange }: SelectorProps): ReactElement {
+  const { t, format } = useLocalizer();
   const [visibleDate, setVisibleDate] = useState(toBusinessDate(value));
-  const { from, to } = getMonthRange(visibleDate);
-  const firstSunday = addDays(from, -toLocalDate(from).getDay());
-  const dates = Array.from({ length: countDaysBetween(firstSunday, to) + 1 }, (_, index) =>
-    addDays(firstSunday, index),
-  );
 
   function renderDay(date: string): ReactElement {
     const isSelected = date === toBusinessDate(value);
@@ -59,26 +45,28 @@ function MonthGrid({ value, language, minimumDate, maximumDate, onChange }: Sele
         <IconButton
           icon="chevron-left"
           label="Previous month"
-          onPress={() => setVisibleDate(addMonths(from, -1))}
+          onPress={() => setVisibleDate(addMonths(visibleDate, -1))}
         />
-        <AppText>{format.monthYear(from)}</AppText>
+        <AppText>{format.monthYear(visibleDate)}</AppText>
         <IconButton
           icon="chevron-right"
           label="Next month"
-          onPress={() => setVisibleDate(addMonths(from, 1))}
+          onPress={() => setVisibleDate(addMonths(visibleDate, 1))}
         />
       </View>
       <View className="-mx-1 flex-row flex-wrap">
-        {dates.slice(0, 7).map((date) => (
-          <View key={date} className="w-[14.28%] items-center">
-            <AppText>{toLocalDate(date).toLocaleDateString(language, { weekday: 'narrow' })}</AppText>
+        {WEEKDAYS.map((weekday) => (
+          <View key={weekday} className="w-[14.28%] items-center">
+            <AppText variant="caption">{t(`dates.weekdays.${weekday}`)}</AppText>
           </View>
         ))}
-        {dates.map((date) => (
-          <View key={date} className="w-[14.28%]">
-            {date >= from && renderDay(date)}
-          </View>
-        ))}
+        {listMonthWeeks(visibleDate)
+          .flat()
+          .map((date, cellIndex) => (
+            <View key={cellIndex} className="w-[14.28%]">
+              {date && renderDay(date)}
+            </View>
+          ))}
       </View>
     </View>
   );

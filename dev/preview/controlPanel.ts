@@ -2,20 +2,6 @@ import { createButton, createElement } from '@/dev/preview/dom';
 import { notificationTaps, presentedNotifications } from '@/dev/preview/notifier';
 import { previewState, updatePreviewState, type PreviewState } from '@/dev/preview/state';
 
-// The fonts are the ones that Android ships for the Indic scripts, and text has React Native's flex defaults.
-// Fields draw their own focus ring. The transform confines modals, whose position is fixed, to the body.
-const PAGE_CSS = `
-  body :is([dir=auto], input, textarea) {
-    font-family: 'Noto Sans', 'Noto Sans Bengali', 'Noto Sans Devanagari', 'Noto Sans Gujarati',
-      'Noto Sans Gurmukhi', 'Noto Sans Kannada', 'Noto Sans Tamil', 'Noto Sans Telugu', system-ui;
-  }
-  :where([dir=auto]) { flex-shrink: 0; min-width: 0; max-width: 100% }
-  input, textarea { outline: none }
-  @media (min-width: 768px) {
-    html { display: flex; justify-content: center; overflow: hidden; background: gainsboro }
-    body { width: 390px; transform: translateX(0) }
-  }`;
-
 function createSwitch(label: string, getChanges: (isChecked: boolean) => Partial<PreviewState>): HTMLElement {
   const input = createElement('input', { type: 'checkbox' });
   input.onchange = () => updatePreviewState(getChanges(input.checked));
@@ -37,7 +23,7 @@ async function eraseAllData(): Promise<void> {
   location.assign('/');
 }
 
-/** In a wide window, narrows the app to a phone's width and shows the simulated phone's controls beside it. */
+/** In a wide window, shows the simulated phone's controls beside the app. */
 export function showControlPanel(onLoadDemo: () => void): void {
   const panel = createElement(
     'aside',
@@ -56,6 +42,5 @@ export function showControlPanel(onLoadDemo: () => void): void {
       createElement('button', { className, onclick: () => notificationTaps.emit(data) }, `${title}: ${body}`),
     );
   });
-  document.head.append(createElement('style', {}, PAGE_CSS));
   document.body.after(panel);
 }

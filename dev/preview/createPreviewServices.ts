@@ -2,6 +2,7 @@ import { getDevApiBaseUrl } from '@/dev/apiAddress';
 import { PlaceholderAdBanner } from '@/dev/PlaceholderAdBanner';
 import type { LaunchOptions } from '@/dev/preview/bridge';
 import { CalendarPicker } from '@/dev/preview/CalendarPicker';
+import { SimulatedCameraPreview } from '@/dev/preview/camera';
 import { previewFiles, previewLinks, previewPdf, previewSharing } from '@/dev/preview/files';
 import { previewNotifier } from '@/dev/preview/notifier';
 import {
@@ -12,7 +13,7 @@ import {
   previewSpeech,
   previewStorage,
 } from '@/dev/preview/phone';
-import { previewPhotos, SimulatedCameraPreview } from '@/dev/preview/photos';
+import { previewPhotos } from '@/dev/preview/photos';
 import { previewState } from '@/dev/preview/state';
 import type { DatabaseFiles } from '@/services/databaseFiles/DatabaseFiles';
 import { expoDevice } from '@/services/device/expoDevice';

@@ -10,6 +10,7 @@ import type { LaunchOptions } from '@/dev/preview/bridge';
 import { showControlPanel } from '@/dev/preview/controlPanel';
 import { createPreviewServices } from '@/dev/preview/createPreviewServices';
 import { previewOutputs, showOutput } from '@/dev/preview/outputs';
+import { applyPageStyle } from '@/dev/preview/pageStyle';
 import { previewStorage } from '@/dev/preview/phone';
 import { previewState, updatePreviewState } from '@/dev/preview/state';
 import { simulateTextSizing } from '@/dev/preview/textSize';
@@ -74,6 +75,7 @@ export async function startPreview(navigation: NavigationContainerRef<RootRoutes
   };
   previewOutputs.subscribe((output) => window.preview.outputs.push(output));
   previewOutputs.subscribe(showOutput);
+  applyPageStyle();
   showControlPanel(() => addDemoLedger(getOpenLedger()));
 
   return { ...services, databaseFiles };

@@ -55,11 +55,11 @@ export async function createWasmDatabaseFiles(): Promise<WasmDatabaseFiles> {
     caches.open('templates'),
   ]);
   let nextSeed: DatabaseSeed | undefined;
-  let persisted: Promise<unknown> = Promise.resolve();
+  let pendingWrites: Promise<unknown> = Promise.resolve();
 
   async function openDatabase(fileName: string): Promise<DatabaseConnection> {
     if (previewState.hasOpenFault) throw new Error(`SQLITE_CANTOPEN: unable to open ${fileName}`);
-    await persisted;
+    await pendingWrites;
     const storedImage = await images.match(`/${fileName}`);
     const seed = nextSeed;
     nextSeed = undefined;
@@ -71,7 +71,7 @@ export async function createWasmDatabaseFiles(): Promise<WasmDatabaseFiles> {
       if (connection.changes(true) === persistedChangeCount) return;
       persistedChangeCount = connection.changes(true);
       const image = exportImage(sqlite3, connection);
-      persisted = persisted.then(() => images.put(`/${fileName}`, image));
+      pendingWrites = pendingWrites.then(() => images.put(`/${fileName}`, image));
     });
 
     const database = drizzle(createWasmClient(connection, persistImage));
@@ -90,16 +90,16 @@ export async function createWasmDatabaseFiles(): Promise<WasmDatabaseFiles> {
   return {
     open: openDatabase,
     list: async () => {
-      await persisted;
+      await pendingWrites;
       return (await images.keys()).map((request) => new URL(request.url).pathname.slice(1));
     },
     delete: async (fileName) => {
-      await persisted;
+      await pendingWrites;
       await images.delete(`/${fileName}`);
     },
     seedNextDatabase: (seed) => {
       nextSeed = seed;
     },
-    waitUntilPersisted: () => persisted,
+    waitUntilPersisted: () => pendingWrites,
   };
 }
