@@ -1,22 +1,10 @@
 import { expect, test } from '@/e2e/driver/fixtures';
 import { signIn } from '@/e2e/driver/signIn';
-import { type DevServer, SERVER_START_TIMEOUT_MS, startDevServer } from '@/test/server/devServer';
 
-let server: DevServer;
-
-test.describe.configure({ mode: 'default' });
-
-test.beforeAll(async () => {
-  test.setTimeout(SERVER_START_TIMEOUT_MS);
-  server = await startDevServer();
-});
-
-test.afterAll(() => server?.stop());
-
-test.beforeEach(async ({ app }) => {
-  await app.open({ apiBaseUrl: server.baseUrl });
+test.beforeEach(async ({ app, devServer }) => {
+  await app.open({ apiBaseUrl: devServer.baseUrl });
   await app.navigate('SignIn');
-  await signIn(app, server.createPhone());
+  await signIn(app, devServer.createPhone());
   await expect(app.getText('To collect')).toBeVisible();
 });
 

@@ -19,7 +19,7 @@ export interface ScreenState extends Omit<OpenOptions, 'language'> {
 const SCREENS_DIRECTORY = path.join(__dirname, 'screens');
 
 /** Longer than the search box's debounce. */
-const SETTLED_QUIET_MS = 200;
+const FINAL_IDLE_MS = 200;
 
 export function listScreenStates(): (ScreenState & { feature: string })[] {
   const loadModule = createRequire(__filename);
@@ -32,5 +32,5 @@ export function listScreenStates(): (ScreenState & { feature: string })[] {
 export async function showScreenState(app: AppDriver, state: ScreenState, language: Language) {
   await app.open({ ...state, language });
   await state.arrange?.(app);
-  await waitUntilIdle(app.page, SETTLED_QUIET_MS);
+  await waitUntilIdle(app.page, FINAL_IDLE_MS);
 }

@@ -1,4 +1,4 @@
-import { listConsoleErrors } from '@/e2e/audit/auditScreen';
+import { listConsoleErrors } from '@/e2e/audit/listConsoleErrors';
 import { expect, test } from '@/e2e/driver/fixtures';
 import { TRANSLATED_LANGUAGES } from '@/i18n/translations';
 
@@ -17,7 +17,7 @@ for (const language of TRANSLATED_LANGUAGES) {
       await app.press(t('onboarding.business.start'));
     });
 
-    await test.step('write 2 acres at ₹1,200 for a new farmer', async () => {
+    await test.step('save a session of 2 acres at ₹1,200 for a new farmer', async () => {
       await app.press(t('common.tabs.sessions'));
       await app.press(t('sessions.empty.action'));
       await app.press(t('common.farmer'));
@@ -30,7 +30,7 @@ for (const language of TRANSLATED_LANGUAGES) {
       await app.press(t('common.save'));
     });
 
-    await test.step('take ₹1,000', async () => {
+    await test.step('save a payment of ₹1,000', async () => {
       await app.press(t('payments.add'));
       await app.fill(t('common.amount'), '1000');
       await app.press(t('common.save'));

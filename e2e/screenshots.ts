@@ -34,7 +34,7 @@ for (const language of languages) {
       try {
         await showScreenState(app, { ...state, phone: { ...state.phone, fontScale } }, language);
       } finally {
-        // After a failed step, the picture shows where it stopped.
+        // After a failed step, the screenshot shows where it stopped.
         await captureScreen(app, state, filePath);
       }
     });

@@ -2,16 +2,6 @@ import { AppDriver } from '@/e2e/driver/AppDriver';
 import { expect, test } from '@/e2e/driver/fixtures';
 import { signIn } from '@/e2e/driver/signIn';
 import { DEMO_FARMER_IDS } from '@/dev/demo/ids';
-import { type DevServer, SERVER_START_TIMEOUT_MS, startDevServer } from '@/test/server/devServer';
-
-let server: DevServer;
-
-test.beforeAll(async () => {
-  test.setTimeout(SERVER_START_TIMEOUT_MS);
-  server = await startDevServer();
-});
-
-test.afterAll(() => server?.stop());
 
 async function renameFarmer(app: AppDriver, farmerId: string, name: string) {
   await app.navigate('FarmerForm', { farmerId });
@@ -22,17 +12,18 @@ async function renameFarmer(app: AppDriver, farmerId: string, name: string) {
 test('acceptance check 9: two offline edits show as synced after reconnecting, and appear on a second device', async ({
   app,
   browser,
+  devServer,
   previewUrl,
 }) => {
-  const phone = server.createPhone();
-  await app.open({ apiBaseUrl: server.baseUrl });
+  const phone = devServer.createPhone();
+  await app.open({ apiBaseUrl: devServer.baseUrl });
   await app.navigate('SignIn');
   await signIn(app, phone);
   await expect(app.getText('Backed up')).toBeVisible();
 
   const secondContext = await browser.newContext();
   const secondApp = new AppDriver(await secondContext.newPage(), previewUrl);
-  await secondApp.open({ apiBaseUrl: server.baseUrl, ledger: 'none' });
+  await secondApp.open({ apiBaseUrl: devServer.baseUrl, ledger: 'none' });
   await secondApp.press('Continue');
   await signIn(secondApp, phone);
   await secondApp.press('Farmers');
@@ -46,7 +37,7 @@ test('acceptance check 9: two offline edits show as synced after reconnecting, a
   await app.updatePhone({ isOnline: true });
   await expect(app.getText('Backed up')).toBeVisible();
 
-  // Nobody touches the second device: the server's change notification makes it pull.
+  // The second device gets no input: the server's change notification makes it pull.
   await expect(secondApp.getText('Ramesh Deshpande')).toBeVisible();
   await expect(secondApp.getText('Sunil Deshpande')).toBeVisible();
   await secondContext.close();

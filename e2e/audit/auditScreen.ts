@@ -6,25 +6,8 @@ import { findContrastDefects } from '@/e2e/audit/findContrastDefects';
 import { findControlDefects } from '@/e2e/audit/findControlDefects';
 import { findOverflowDefects } from '@/e2e/audit/findOverflowDefects';
 import { findOverlappingTexts } from '@/e2e/audit/findOverlappingTexts';
+import { listConsoleErrors } from '@/e2e/audit/listConsoleErrors';
 import { CONTROL_SELECTOR } from '@/e2e/driver/AppDriver';
-
-/** Chromium logs every failed request, and the offline and error states fail theirs on purpose. */
-const API_FAILURE_PATTERN = /^(Failed to load resource|WebSocket connection).*\/api\//;
-
-/**
- * react-native-web calls an `onLayout` handler after a timeout, so FlashList can receive the index of a row that a
- * search has just removed. A phone calls the current handler. The same error during a render is still logged.
- */
-const STALE_LAYOUT_ERROR = 'Error: index out of bounds, not enough layouts';
-
-export async function listConsoleErrors(page: Page): Promise<string[]> {
-  const consoleErrors = (await page.consoleMessages())
-    .filter((message) => message.type() === 'error')
-    .map((message) => `${message.text()} ${message.location().url}`)
-    .filter((text) => !API_FAILURE_PATTERN.test(text));
-  const uncaughtErrors = (await page.pageErrors()).map(String).filter((text) => text !== STALE_LAYOUT_ERROR);
-  return [...consoleErrors, ...uncaughtErrors].map((text) => `console error: ${text.slice(0, 500)}`);
-}
 
 /** Returns a line for each defect on the current screen. Only a text containing `truncatableText` may be truncated. */
 export async function auditScreen(page: Page, truncatableText?: string): Promise<string[]> {

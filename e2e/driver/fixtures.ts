@@ -1,9 +1,18 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its first parameter. */
 import { test as baseTest, type Page } from '@playwright/test';
 
 import { AppDriver } from '@/e2e/driver/AppDriver';
 import { apiStubs, startPreviewServer } from '@/e2e/driver/previewServer';
+import { type DevServer, SERVER_START_TIMEOUT_MS, startDevServer } from '@/test/server/devServer';
 
 export { expect } from '@playwright/test';
+
+interface WorkerFixtures {
+  /** Starts only in a worker whose tests use it. */
+  devServer: DevServer;
+  previewUrl: string;
+  previewPage: Page;
+}
 
 /** Stops the app, and erases everything that the previous test left. */
 async function resetPreview(page: Page, previewUrl: string) {
@@ -21,9 +30,16 @@ async function resetPreview(page: Page, previewUrl: string) {
   apiStubs.clear();
 }
 
-export const test = baseTest.extend<{ app: AppDriver }, { previewUrl: string; previewPage: Page }>({
+export const test = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
+  devServer: [
+    async ({}, provide) => {
+      const server = await startDevServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
+  ],
   previewUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const server = await startPreviewServer();
       await provide(server.url);

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 /** A screen that animates forever, such as a skeleton, counts as idle after this time. */
 const TIMEOUT_MS = 3_000;
 
-/** Waits until the DOM has not changed for `quietMs`. */
-export async function waitUntilIdle(page: Page, quietMs = 100) {
+/** Waits until the DOM has not changed for `idleMs`. */
+export async function waitUntilIdle(page: Page, idleMs = 100) {
   await page.evaluate(
     async (limits) => {
       let hasChanged = true;
@@ -18,12 +18,12 @@ export async function waitUntilIdle(page: Page, quietMs = 100) {
       const deadline = performance.now() + limits.timeoutMs;
       while (hasChanged && performance.now() < deadline) {
         hasChanged = false;
-        await new Promise((resolve) => setTimeout(resolve, limits.quietMs));
+        await new Promise((resolve) => setTimeout(resolve, limits.idleMs));
         await new Promise(requestAnimationFrame);
       }
       observer.disconnect();
       await document.fonts.ready;
     },
-    { quietMs, timeoutMs: TIMEOUT_MS },
+    { idleMs, timeoutMs: TIMEOUT_MS },
   );
 }
