@@ -7,7 +7,7 @@ import { renderApp } from '@/test/renderApp';
 import { renderFarmerLedger } from '@/test/renderFarmerLedger';
 import { chooseOption, fillField, openTab, pressButton } from '@/test/userActions';
 
-test('acceptance check 2: a cash payment of ₹1,000 on ₹2,400 leaves ₹1,400 and both entries', async () => {
+it('acceptance check 2: a cash payment of ₹1,000 on ₹2,400 leaves ₹1,400 and both entries', async () => {
   await renderFarmerLedger();
 
   await pressButton('Add payment');
@@ -20,7 +20,7 @@ test('acceptance check 2: a cash payment of ₹1,000 on ₹2,400 leaves ₹1,400
   expect(await screen.findByText('₹1,400')).toBeOnTheScreen();
 });
 
-test('acceptance check 3: a shared statement carries a UPI link with am=1400', async () => {
+it('acceptance check 3: a shared statement carries a UPI link with am=1400', async () => {
   const { services } = await renderFarmerLedger({
     seedAccount(ledger, farmerId) {
       updateProfile(ledger, { businessName: 'Patil Tractors', upiId: 'patil@okaxis' });
@@ -41,7 +41,7 @@ test('acceptance check 3: a shared statement carries a UPI link with am=1400', a
   );
 });
 
-test('acceptance check 12: searching 500 farmers for "ram" lists only the matches', async () => {
+it('acceptance check 12: searching 500 farmers for "ram" lists only the matches', async () => {
   const matchingNames = ['Ramesh', 'Sitaram', 'रमेश'];
   const otherNames = Array.from({ length: 497 }, (_, index) => `Rima Sharma ${index}`);
   await renderApp({

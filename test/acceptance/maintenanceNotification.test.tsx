@@ -4,7 +4,7 @@ import { addMaintenanceTask } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { fillField, pressButton } from '@/test/userActions';
 
-test('acceptance check 7: a fill at 350 h notifies that engine oil, last done at 100 h, is due', async () => {
+it('acceptance check 7: a fill at 350 h notifies that engine oil, last done at 100 h, is due', async () => {
   const {
     services,
     seeded: task,

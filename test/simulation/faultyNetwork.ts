@@ -23,14 +23,14 @@ function buildResponseError(config: InternalAxiosRequestConfig, status: number, 
   return new AxiosError(code, undefined, config, undefined, response);
 }
 
-/** Sits between the devices' API clients and the real server, and disturbs their sync requests at random. */
+/** Injects random faults into the sync requests between the devices' API clients and the real server. */
 export function createFaultyNetwork(random: Random) {
   const injectedFaults: Fault[] = [];
   const lateRequests: InternalAxiosRequestConfig[] = [];
-  let isRepaired = false;
+  let isInjecting = true;
 
   function pickFault(config: InternalAxiosRequestConfig): Fault | null {
-    if (isRepaired || !config.url?.startsWith('/sync/') || !random.pickBoolean(FAULT_PROBABILITY))
+    if (!isInjecting || !config.url?.startsWith('/sync/') || !random.pickBoolean(FAULT_PROBABILITY))
       return null;
     const fault = random.pickItem(FAULTS);
     injectedFaults.push(fault);
@@ -66,7 +66,7 @@ export function createFaultyNetwork(random: Random) {
     }
   }
 
-  /** Sends one held request to the server. Nobody receives its response. */
+  /** Sends one delayed request to the server, and discards its response. */
   async function deliverLateRequest() {
     const [config] = lateRequests.splice(random.pickInteger(0, lateRequests.length - 1), 1);
     if (config) await sendRequest({ ...config, signal: undefined });
@@ -78,9 +78,9 @@ export function createFaultyNetwork(random: Random) {
     attachClient: (client: ApiClient, editInFlight: () => void) => {
       client.defaults.adapter = (config) => sendWithFault(config, editInFlight);
     },
-    /** Stops injecting faults, and delivers every held request. */
-    repair: async () => {
-      isRepaired = true;
+    /** Stops injecting faults, and delivers every delayed request. */
+    stopFaults: async () => {
+      isInjecting = false;
       while (lateRequests.length > 0) await deliverLateRequest();
     },
   };

@@ -8,8 +8,8 @@ function listDifferences(lists: unknown[][]) {
 
 /** Each function returns the violations of the invariant that names it. */
 export const INVARIANTS: Record<string, (result: SimulationResult) => unknown[]> = {
-  'converge on the same records': ({ devices, unacceptableId }) =>
-    listDifferences(devices.map(({ records }) => records.filter(({ id }) => id !== unacceptableId))),
+  'converge on the same records': ({ devices, rejectedId }) =>
+    listDifferences(devices.map(({ records }) => records.filter(({ id }) => id !== rejectedId))),
 
   'converge on the same derived tables': ({ devices }) =>
     listDifferences(devices.map(({ derivedTables }) => derivedTables)),
@@ -25,9 +25,9 @@ export const INVARIANTS: Record<string, (result: SimulationResult) => unknown[]>
   'overwrite no version that a user has not seen': ({ devices }) =>
     devices.flatMap(({ lostVersions }) => lostVersions),
 
-  'back up everything except the one rejected record': ({ devices, unacceptableId }) =>
+  'back up everything except the one rejected record': ({ devices, rejectedId }) =>
     listDifferences([
-      [{ id: unacceptableId, syncState: 'rejected' }],
+      [{ id: rejectedId, syncState: 'rejected' }],
       devices
         .flatMap(({ records }) => records)
         .filter(({ syncState }) => syncState !== 'synced')

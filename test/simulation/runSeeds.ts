@@ -23,7 +23,7 @@ function reportResult(seed: number, result: SimulationResult) {
 
 async function runSeeds(firstSeed: number, lastSeed: number) {
   const server = await startDevServer();
-  // The default action of SIGINT would leave the server's database behind.
+  // The default action of SIGINT would exit before the server's database is dropped.
   let isInterrupted = false;
   process.on('SIGINT', () => (isInterrupted = true));
   try {

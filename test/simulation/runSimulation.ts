@@ -37,7 +37,7 @@ async function openSimulatedDevice(server: DevServer, phone: string, now: string
   return { services, manager: device.manager, ledger: device.ledger, syncOnce };
 }
 
-/** Drives three devices of one owner through random edits and faults, then lets them sync undisturbed. */
+/** Drives three devices of one owner through random edits and faults, then syncs them without faults. */
 export async function runSimulation(server: DevServer, seed: number) {
   const random = createRandom(seed);
   const user = createSimulatedUser(random);
@@ -80,24 +80,24 @@ export async function runSimulation(server: DevServer, seed: number) {
     for (const { manager, ledger } of devices)
       network.attachClient(manager.client, () => user.editRecord(ledger));
     // The app accepts a NUL character, which PostgreSQL cannot store.
-    const unacceptableId = addLoan(random.pickItem(devices).ledger, { lender: 'Gramin\u0000Bank' }).id;
+    const rejectedId = addLoan(random.pickItem(devices).ledger, { lender: 'Gramin\u0000Bank' }).id;
     for (const entityType of ENTITY_TYPES) user.addRecord(random.pickItem(devices).ledger, entityType);
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) await runRandomStep();
 
-    await network.repair();
+    await network.stopFaults();
     let roundCount = 0;
     while (roundCount < MAX_FINAL_ROUND_COUNT && (await runFinalRound())) roundCount += 1;
 
     return {
-      unacceptableId,
+      rejectedId,
       injectedFaults: network.injectedFaults,
       resolvedConflictCount: user.getResolvedConflictCount(),
       savedPaymentIds: [...user.paymentIds],
       devices: devices.map(({ ledger, services }) => ({
         records: listAllRecords(ledger),
         derivedTables: readDerivedTables(ledger),
-        // The rejected record rightly stays on the one device that wrote it.
-        lostVersions: user.listLostVersions(ledger).filter((key) => !key.includes(unacceptableId)),
+        // The rejected record is stored only on the device that wrote it.
+        lostVersions: user.listLostVersions(ledger).filter((key) => !key.includes(rejectedId)),
         reportedErrors: services.crashReporter.reportedErrors,
       })),
     };

@@ -11,7 +11,7 @@ describe.each([1, 2, 3])('with seed %i, three devices on a faulty network', (see
     result = await runSimulation(getServer(), seed);
   });
 
-  it('meet faults and conflicts', () => {
+  it('receive injected faults and resolve conflicts', () => {
     expect(result.injectedFaults).not.toEqual([]);
     expect(result.resolvedConflictCount).toBeGreaterThan(0);
   });
