@@ -10,6 +10,8 @@ describe('parseDecimalInput', () => {
     ['२.५', '2.5'],
     ['₹ 1,250.50', '1250.5'],
     ['Rs. 500/-', '500'],
+    ['500 Rs', '500'],
+    ['500 ₹/-', '500'],
     ['1,25,000', '125000'],
     ['1,250,000', '1250000'],
     ['1 25 000', '125000'],
@@ -22,6 +24,10 @@ describe('parseDecimalInput', () => {
     expect(parseDecimalInput(text, 'hi')).toBe(expected);
   });
 
+  it('ignores the invisible direction marks around pasted text', () => {
+    expect(parseDecimalInput('\u202a₹500\u202c', 'en')).toBe('500');
+  });
+
   it.each([
     ['1.250', '1250'],
     ['1.250,5', '1250.5'],
@@ -32,7 +38,7 @@ describe('parseDecimalInput', () => {
     expect(parseDecimalInput(text, 'es')).toBe(expected);
   });
 
-  it.each(['', '.', '₹', '1.2.3', '1,2,3', '12,3456', '0,125', '-5', '1e3', 'abc', '9'.repeat(41)])(
+  it.each(['', '.', '₹', '1.2.3', '1,2,3', '12,3456', '0,125', '-5', '1e3', 'abc', '2 hrs', '9'.repeat(41)])(
     'rejects "%s"',
     (text) => {
       expect(parseDecimalInput(text, 'en')).toBeNull();

@@ -5,6 +5,9 @@ import type { Language } from './language';
 
 const MAX_INPUT_LENGTH = 40;
 
+/** Whitespace, and the zero-width and direction marks of pasted text. */
+const BLANK_CHARACTERS = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+
 /** Each pattern captures the integer part, with any group separators, and the fraction. */
 const DECIMAL_POINT = /^(\d*)(?:\.(\d*))?$/;
 const WESTERN_GROUPING = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
@@ -18,9 +21,10 @@ const SPANISH_PATTERNS = [SPANISH_GROUPING, DECIMAL_COMMA, DECIMAL_POINT];
 
 function stripCurrencyNotation(text: string): string {
   return text
-    .replace(/\s/g, '')
+    .replace(BLANK_CHARACTERS, '')
     .replace(/^(₹|rs\.?)/i, '')
-    .replace(/(\/-|₹)$/, '');
+    .replace(/\/-$/, '')
+    .replace(/(₹|rs\.?)$/i, '');
 }
 
 /**
