@@ -8,6 +8,9 @@ const MAX_INPUT_LENGTH = 40;
 /** Whitespace, and the zero-width and direction marks of pasted text. */
 const BLANK_CHARACTERS = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
+const CURRENCY = String.raw`(₹|inr|रुपये|(rs|रु)\.?)`;
+const CURRENCY_NOTATION = new RegExp(`^${CURRENCY}|(${CURRENCY}|/-){1,2}$`, 'gi');
+
 /** Each pattern captures the integer part, with any group separators, and the fraction. */
 const DECIMAL_POINT = /^(\d*)(?:\.(\d*))?$/;
 const WESTERN_GROUPING = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
@@ -20,11 +23,7 @@ const DEFAULT_PATTERNS = [DECIMAL_POINT, WESTERN_GROUPING, INDIAN_GROUPING, SHOR
 const SPANISH_PATTERNS = [SPANISH_GROUPING, DECIMAL_COMMA, DECIMAL_POINT];
 
 function stripCurrencyNotation(text: string): string {
-  return text
-    .replace(BLANK_CHARACTERS, '')
-    .replace(/^(₹|rs\.?)/i, '')
-    .replace(/\/-$/, '')
-    .replace(/(₹|rs\.?)$/i, '');
+  return text.replace(BLANK_CHARACTERS, '').replace(CURRENCY_NOTATION, '');
 }
 
 /**

@@ -67,9 +67,8 @@ function isAmbiguousAmount(text: string, language: Language): boolean {
   );
 }
 
-export function parseAmountCell(cell: string, language: Language): CellResult<number> {
-  const text = cell.replace(/^(inr|रु\.?)|(inr|rs\.?|रु\.?|रुपये)$/gi, '');
-  if (/^(₹|rs\.?)? ?[-−(]|\d-$/i.test(text)) return { reason: 'negativeAmount' };
+export function parseAmountCell(text: string, language: Language): CellResult<number> {
+  if (/^(₹|inr|(rs|रु)\.?)? ?[-−(]|\d-$/i.test(text)) return { reason: 'negativeAmount' };
   if (isAmbiguousAmount(text, language)) return { reason: 'ambiguousAmount' };
   const paise = parseRupeeInput(text, language);
   if (paise === null) return { reason: 'invalidAmount' };
