@@ -37,6 +37,10 @@ describe('parseFarmerCsv', () => {
     ['a totals row', `${FARMER_CSV}Grand Total,,,"1,25,850.50"`],
     ['a Hindi totals row', `${FARMER_CSV},,कुल योग,125850.50`],
     ['a totals row without a label', `${FARMER_CSV},,,125850.50`],
+    ['a totals row that names the currency', `${FARMER_CSV}Net Total Rs.,,,125000`],
+    ['a totals row with other words', `${FARMER_CSV}Total of 3 accounts,,,125850.50`],
+    ['a romanised totals row', `${FARMER_CSV}Kul,,,125850.50`],
+    ['a balance heading with the word date', replaceHeader('Name,Village,Phone,Balance as on date')],
     ['a separator line', `${FARMER_CSV}=======`],
     ['a repeated header', `${FARMER_CSV}Name,Village,Phone,Opening due`],
     ['₹ and lakh grouping', FARMER_CSV.replace('125000', '"₹ 1,25,000/-"')],
@@ -104,6 +108,46 @@ describe('parseFarmerCsv', () => {
 
   it('keeps a farmer whose name starts with a word for total', () => {
     expect(parseFarmerCsv('Name\nयोग राज\nTotal Agro Farm', 'en').farmers).toHaveLength(2);
+  });
+
+  it('keeps a farmer named Suma, which is also Spanish for sum', () => {
+    expect(parseFarmerCsv('Name,Dues\nRamesh,500\nSuma,700', 'kn').farmers).toHaveLength(2);
+  });
+
+  it.each([
+    ['name', (label: string) => `${label},`],
+    ['village', (label: string) => `,${label}`],
+  ])('skips the subtotal of each village, labelled in the %s column', (_, buildCells) => {
+    const text = `Name,Village,Dues
+      Ramesh,Rampur,500
+      Suresh,Rampur,600
+      ${buildCells('Rampur Total')},1100
+      Anil,Wadgaon,700
+      ${buildCells('Wadgaon Total')},700
+      ,,1800`;
+
+    expect(parseFarmerCsv(text, 'en')).toMatchObject({
+      farmers: [{ name: 'Ramesh' }, { name: 'Suresh' }, { name: 'Anil' }],
+      errors: [],
+    });
+  });
+
+  it.each([
+    ['the village', 'Name,Dues,Village\nRamesh,1,250', '1,250'],
+    ['a column without a heading', 'Name,Dues,,\nRamesh,₹1,25,500/-', '₹1,25,500/-'],
+    ['the remarks of a row that is too long', 'Name,Dues,Remarks\nRamesh,1,250,', '1,250'],
+    ['the remarks as zeros', 'Name,Dues,Remarks\nRamesh,25,000', '25,000'],
+  ])('reports an unquoted amount that continues in %s', (_, text, value) => {
+    expect(parseFarmerCsv(text, 'en').errors).toMatchObject([
+      { reason: 'ambiguousAmount', rowNumber: 2, value },
+    ]);
+  });
+
+  it.each([
+    ['another amount', 'Name,Dues,Paid\nRamesh,500,200'],
+    ['a phone number in groups', 'Name,Dues,Phone\nRamesh,500,987 654 3210'],
+  ])('reads dues that are followed by %s', (_, text) => {
+    expect(parseFarmerCsv(text, 'en').farmers).toMatchObject([{ openingDuePaise: 50_000 }]);
   });
 
   it('prefers the balance column to the billed and paid amounts', () => {

@@ -35,9 +35,11 @@ function listDataRowIndexes({ rows, firstRowIndex, hasHeader }: FarmerTable): nu
 function createRowReader(table: FarmerTable, options: RowOptions): (rowIndex: number) => RowOutcome[] {
   const rowNumbersByIdentity = new Map<string, number>();
   let totalPaise = 0;
+  let subtotalPaise = 0;
 
   function checkFarmer(farmer: ImportedFarmer, rowNumber: number): RowOutcome {
     totalPaise += farmer.openingDuePaise;
+    subtotalPaise += farmer.openingDuePaise;
     const identityKey = buildIdentityKey(farmer);
     const otherRowNumber = rowNumbersByIdentity.get(identityKey);
     if (otherRowNumber !== undefined)
@@ -46,18 +48,26 @@ function createRowReader(table: FarmerTable, options: RowOptions): (rowIndex: nu
     return farmer;
   }
 
+  function skipTotalRow(): RowOutcome[] {
+    subtotalPaise = 0;
+    return [];
+  }
+
   return function readRow(rowIndex) {
+    const rowNumber = rowIndex + 1;
     const row = parseRow(table, rowIndex, options);
     switch (row.kind) {
       case 'skipped':
         return [];
       case 'invalid':
         return row.errors;
-      case 'amountOnly':
-        // The sum of the rows above is a total without a label.
-        return row.amountPaise === totalPaise ? [] : [{ reason: 'missingName', rowNumber: rowIndex + 1 }];
+      case 'total':
+        return skipTotalRow();
+      case 'possibleTotal':
+        if ([totalPaise, subtotalPaise].includes(row.amountPaise)) return skipTotalRow();
+        return [row.farmer ? checkFarmer(row.farmer, rowNumber) : { reason: 'missingName', rowNumber }];
       case 'farmer':
-        return [checkFarmer(row.farmer, rowIndex + 1)];
+        return [checkFarmer(row.farmer, rowNumber)];
     }
   };
 }

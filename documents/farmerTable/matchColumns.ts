@@ -21,8 +21,11 @@ interface HeadingMatch {
   isExact: boolean;
 }
 
+/** The column "Balance as on date" holds amounts. */
+const AS_OF_DATE = /\b(as o[nf]|till|(up ?)?to) date\b/i;
+
 function matchHeading(heading: string, columnIndex: number): HeadingMatch[] {
-  const words = splitWords(heading);
+  const words = splitWords(heading.replace(AS_OF_DATE, '') || heading);
   if (words.some((word) => UNRELATED_WORDS.includes(word))) return [];
   for (const [field, keywords] of HEADING_KEYWORDS) {
     const rank = keywords.findIndex((keyword) => words.includes(keyword));

@@ -8,8 +8,9 @@ import {
   parseTextCell,
 } from '@/documents/farmerTable/parseCells';
 import type { FarmerTable } from '@/documents/farmerTable/readFarmerTable';
-import { type FarmerField, isTotalLabel } from '@/documents/farmerTable/vocabulary';
+import { containsTotalWord, type FarmerField, isTotalLabel } from '@/documents/farmerTable/vocabulary';
 import type { BusinessDate } from '@/domain/dates';
+import { toAsciiDigits } from '@/domain/digits';
 import type { ImportedFarmer } from '@/domain/importedFarmer';
 import type { Language } from '@/domain/language';
 
@@ -39,20 +40,46 @@ export interface RowOptions {
 export type ParsedRow =
   | { kind: 'skipped' }
   | { kind: 'invalid'; errors: FarmerCsvError[] }
-  | { kind: 'amountOnly'; amountPaise: number }
+  | { kind: 'total' }
+  // A total if `amountPaise` is the sum of the rows above it, and otherwise `farmer`, which is `null` without a name.
+  | { kind: 'possibleTotal'; amountPaise: number; farmer: ImportedFarmer | null }
   | { kind: 'farmer'; farmer: ImportedFarmer };
+
+/** Matches cells, joined by commas, that start with the digit groups of one amount. */
+const GROUPED_AMOUNT = /^[^\d,]*[1-9]\d{0,2}(,\d\d)*,\d{3}(\.\d+)?(\/-)?(?=,|$)/;
 
 function getCell({ columnIndexes }: FarmerTable, cells: string[], field: FarmerField): string {
   const columnIndex = columnIndexes[field];
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
 }
 
-/** Matches an empty row, a labelled total, and a header that a printed list repeats on each page. */
+/** Matches an empty row, and a header that a printed list repeats on each page. */
 function isLayoutRow(table: FarmerTable, cells: string[]): boolean {
   const name = getCell(table, cells, 'name');
-  if (name === '') return cells.every((cell) => cell === '') || cells.some(isTotalLabel);
+  if (name === '') return cells.every((cell) => cell === '');
   const nameHeading = cleanCell(getCell(table, table.rows[table.firstRowIndex] ?? [], 'name'));
-  return isTotalLabel(name) || (table.hasHeader && name === nameHeading);
+  return table.hasHeader && name === nameHeading;
+}
+
+function isTotalRow(table: FarmerTable, cells: string[]): boolean {
+  const name = getCell(table, cells, 'name');
+  return name === '' ? cells.some(isTotalLabel) : isTotalLabel(name);
+}
+
+/** Finds an unquoted `1,250` whose digits continue in the next column, unless that column can hold a number itself. */
+function findSplitAmount(table: FarmerTable, cells: string[]): string | null {
+  const { openingDue: columnIndex } = table.columnIndexes;
+  if (columnIndex === undefined || cells[columnIndex]?.includes(',')) return null;
+  const amountText = GROUPED_AMOUNT.exec(toAsciiDigits(cells.slice(columnIndex).join(',')))?.[0];
+  if (amountText === undefined) return null;
+
+  const firstRow = table.rows[table.firstRowIndex] ?? [];
+  const isSeparateNumber =
+    cells.length <= firstRow.length &&
+    firstRow[columnIndex + 1]?.trim() !== '' &&
+    !Object.values(table.columnIndexes).includes(columnIndex + 1) &&
+    !amountText.includes(',0');
+  return isSeparateNumber ? null : amountText;
 }
 
 function parseFields(table: FarmerTable, cells: string[], rowNumber: number, options: RowOptions): ParsedRow {
@@ -77,14 +104,15 @@ function parseFields(table: FarmerTable, cells: string[], rowNumber: number, opt
   const dueDate = parseField('dueDate', (text) => parseDateCell(text, options.maximumDate));
 
   if (errors.length > 0) return { kind: 'invalid', errors };
-  if (name !== null) {
-    const optionalFields = { ...(fatherName && { fatherName }), ...(dueDate && { dueDate }) };
-    return { kind: 'farmer', farmer: { name, village, phone, openingDuePaise, ...optionalFields } };
-  }
-  if (fatherName ?? village ?? phone ?? dueDate)
-    return { kind: 'invalid', errors: [{ reason: 'missingName', rowNumber }] };
-  // Without an amount, the row holds only something that is not imported, such as a serial number.
-  return openingDuePaise > 0 ? { kind: 'amountOnly', amountPaise: openingDuePaise } : { kind: 'skipped' };
+  const optionalFields = { ...(fatherName && { fatherName }), ...(dueDate && { dueDate }) };
+  const farmer = name === null ? null : { name, village, phone, openingDuePaise, ...optionalFields };
+  const texts = [name, fatherName, village, phone, dueDate].filter((text) => text !== null);
+  if (openingDuePaise > 0 && texts.length <= 1 && texts.every(containsTotalWord))
+    return { kind: 'possibleTotal', amountPaise: openingDuePaise, farmer };
+  if (farmer) return { kind: 'farmer', farmer };
+  // Without any text, the row holds only something that is not imported, such as a serial number.
+  if (texts.length === 0) return { kind: 'skipped' };
+  return { kind: 'invalid', errors: [{ reason: 'missingName', rowNumber }] };
 }
 
 export function parseRow(table: FarmerTable, rowIndex: number, options: RowOptions): ParsedRow {
@@ -94,10 +122,14 @@ export function parseRow(table: FarmerTable, rowIndex: number, options: RowOptio
 
   const cells = (table.rows[rowIndex] ?? []).map(cleanCell);
   if (isLayoutRow(table, cells)) return { kind: 'skipped' };
+  if (isTotalRow(table, cells)) return { kind: 'total' };
 
   // An unquoted 1,25,000 would otherwise be read as 1.
   const extraText = cells.slice(table.rows[table.firstRowIndex]?.length).filter(Boolean).join(',');
   if (extraText !== '')
     return { kind: 'invalid', errors: [{ reason: 'extraCells', rowNumber, value: extraText }] };
+  const splitAmount = findSplitAmount(table, cells);
+  if (splitAmount !== null)
+    return { kind: 'invalid', errors: [{ reason: 'ambiguousAmount', rowNumber, value: splitAmount }] };
   return parseFields(table, cells, rowNumber, options);
 }

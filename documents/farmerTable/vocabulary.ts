@@ -54,10 +54,13 @@ export const HEADING_KEYWORDS: [FarmerField, string[]][] = [
 export const UNRELATED_WORDS = splitWords('id code paid received advance paise जमा पेशगी pagado');
 
 const TOTAL_WORDS = splitWords(
-  'total totals subtotal sum कुल योग जोड़ टोटल एकूण કુલ ਕੁੱਲ মোট மொத்தம் మొత్తం ಒಟ್ಟು suma',
+  'total totals subtotal sum कुल योग महायोग जोड़ टोटल एकूण કુલ ਕੁੱਲ মোট மொத்தம் మొత్తం ಒಟ್ಟು',
 );
+/** Words for a total that are also given names. */
+const AMBIGUOUS_TOTAL_WORDS = splitWords('suma kul yog');
 const TOTAL_QUALIFIERS = [
-  ...splitWords('grand sub general'),
+  ...splitWords('grand g sub general net rs inr rupees रु रुपये'),
+  ...AMBIGUOUS_TOTAL_WORDS,
   ...HEADING_KEYWORDS.flatMap(([, words]) => words),
 ];
 const TOTAL_LABEL_WORDS = new Set([...TOTAL_WORDS, ...TOTAL_QUALIFIERS]);
@@ -68,4 +71,9 @@ export function isTotalLabel(text: string): boolean {
   return (
     words.some((word) => TOTAL_WORDS.includes(word)) && words.every((word) => TOTAL_LABEL_WORDS.has(word))
   );
+}
+
+/** Matches "Rampur Total", and also names such as "Total Agro Farm" and "Suma". */
+export function containsTotalWord(text: string): boolean {
+  return splitWords(text).some((word) => TOTAL_WORDS.includes(word) || AMBIGUOUS_TOTAL_WORDS.includes(word));
 }
