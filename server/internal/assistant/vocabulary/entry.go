@@ -38,8 +38,12 @@ const (
 	Punctuation         // a comma or a line break
 )
 
-// UnitMinute is the Entry.Name of the words for a minute, which is not a billing unit.
-const UnitMinute = "minute"
+// The values of Entry.Name for the units that are not billing units.
+const (
+	UnitMinute = "minute"
+	// UnitCent is a hundredth of an acre.
+	UnitCent = "cent"
+)
 
 // Entry is the meaning of a word.
 type Entry struct {

@@ -58,7 +58,7 @@ func TestEveryTaskAndUnitIsOneThatTheAppKnows(t *testing.T) {
 		file, err := readLanguageFile(language)
 		require.NoError(t, err)
 		assert.Subset(t, assistant.ImplementKinds, slices.Collect(maps.Keys(file.Tasks)), language)
-		assert.Subset(t, append([]string{UnitMinute}, assistant.Units...), slices.Collect(maps.Keys(file.Units)), language)
+		assert.Subset(t, append([]string{UnitMinute, UnitCent}, assistant.Units...), slices.Collect(maps.Keys(file.Units)), language)
 	}
 }
 

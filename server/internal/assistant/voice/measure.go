@@ -8,18 +8,25 @@ import (
 	"halbahi/server/internal/assistant/vocabulary"
 )
 
-const defaultMaxQuantity = 99
+const (
+	defaultMaxQuantity = 99
+	// maxQuantityBeforePrice replaces defaultMaxQuantity when a price follows the unit.
+	maxQuantityBeforePrice = 300
+)
 
 // maxQuantities holds the units of which one job can exceed defaultMaxQuantity.
 // A larger number beside a unit is its rate, as in "900 ghanta".
 var maxQuantities = map[string]decimal.Decimal{
-	"guntha": 200, vocabulary.UnitMinute: 600, assistant.UnitQuintal: 1000, assistant.UnitBale: assistant.MaxQuantity,
+	"guntha": 200, vocabulary.UnitCent: 500, vocabulary.UnitMinute: 600,
+	assistant.UnitQuintal: 1000, assistant.UnitBale: assistant.MaxQuantity,
 }
 
 // measure is a number with its unit.
 type measure struct {
 	unit  string
 	value decimal.Decimal
+	// unitIndex is the index of the unit's term, if it follows the number.
+	unitIndex int
 }
 
 func isPlausibleQuantity(value decimal.Decimal, unit string) bool {
@@ -32,7 +39,7 @@ func (t *term) canCount(unit string) bool {
 
 // extractMeasure sets the unit, and the quantity or the duration.
 func (terms sentence) extractMeasure(session *assistant.Session) {
-	measures := terms.bindNumbersBeforeUnits()
+	measures := terms.joinAcreParts(terms.bindNumbersBeforeUnits())
 	if len(measures) == 0 {
 		measures = terms.bindNumbersAfterUnits()
 	}
@@ -40,20 +47,15 @@ func (terms sentence) extractMeasure(session *assistant.Session) {
 		measures = []measure{terms.inferMeasure()}
 	}
 	billed := selectBilledMeasure(measures, terms.findRateUnit())
-	session.Unit = getBillingUnit(billed.unit)
+	billed.value = findValue(measures, billed.unit)
+	billed = terms.convertToRateUnit(billed.convertTo(getBillingUnit(billed.unit)))
+	session.Unit = billed.unit
 	if session.Unit == assistant.UnitHour {
 		hours, minutes := findValue(measures, assistant.UnitHour), findValue(measures, vocabulary.UnitMinute)
 		session.DurationMinutes = hours.MultiplyInteger(assistant.MinutesPerHour) + minutes.MultiplyInteger(1)
-	} else if quantity := findValue(measures, billed.unit); quantity > 0 && quantity <= assistant.MaxQuantity*decimal.One {
-		session.Quantity = quantity.String()
+	} else if billed.value > 0 && billed.value <= assistant.MaxQuantity*decimal.One {
+		session.Quantity = billed.value.String()
 	}
-}
-
-func getBillingUnit(unit string) string {
-	if unit == vocabulary.UnitMinute {
-		return assistant.UnitHour
-	}
-	return unit
 }
 
 // selectBilledMeasure picks the acres in "2 hours, 3 acres at 1200 per acre".
@@ -74,14 +76,13 @@ func findValue(measures []measure, unit string) decimal.Decimal {
 	return value
 }
 
-// findRateUnit returns the first unit that has no quantity, such as the one in "per acre".
+// findRateUnitIndex finds the first unit that has no quantity, such as the one in "per acre". It returns -1 for none.
+func (terms sentence) findRateUnitIndex() int {
+	return slices.IndexFunc(terms, func(t *term) bool { return t.Kind == vocabulary.Unit && !t.isConsumed })
+}
+
 func (terms sentence) findRateUnit() string {
-	for _, index := range terms.findIndexes(vocabulary.Unit) {
-		if !terms[index].isConsumed {
-			return terms[index].Name
-		}
-	}
-	return ""
+	return terms.getTerm(terms.findRateUnitIndex()).Name
 }
 
 // bindNumbersBeforeUnits reads "3 acre", "2 hours and a half", "hora y media" and "an hour 20 minutes".
@@ -101,7 +102,7 @@ func (terms sentence) bindNumbersBeforeUnits() []measure {
 			value += fraction.Value
 		}
 		unit.isConsumed = true
-		measures = append(measures, measure{unit: unit.Name, value: value})
+		measures = append(measures, measure{unit: unit.Name, value: value, unitIndex: index})
 	}
 	return measures
 }
@@ -146,7 +147,23 @@ func (terms sentence) inferMeasure() measure {
 		if next.Kind == vocabulary.Implement && next.Name == assistant.ImplementTrolley {
 			inferred.unit = assistant.UnitTrip
 		}
-		break
+		return inferred
+	}
+	if count := terms.findLargeQuantity(); count != nil {
+		count.isConsumed, inferred.value = true, count.Value
 	}
 	return inferred
+}
+
+// findLargeQuantity finds the 120 in "120 bigha at 600", which would be a rate if no price followed.
+func (terms sentence) findLargeQuantity() *term {
+	unitIndex := terms.findRateUnitIndex()
+	count := terms.getTerm(unitIndex - 1)
+	price := terms.getTerm(terms.findNeighborIndex(unitIndex, forward,
+		vocabulary.RateMarker, vocabulary.Currency, vocabulary.Implement, vocabulary.Task, vocabulary.Punctuation))
+	isCount := count.isFreeNumber() && !count.isMoney && count.Value <= maxQuantityBeforePrice*decimal.One
+	if isCount && price.isFreeNumber() && terms.getTerm(unitIndex).Name != assistant.UnitFixed {
+		return count
+	}
+	return nil
 }

@@ -46,6 +46,7 @@ func (parser *Parser) ParseVoice(_ context.Context, request assistant.VoiceReque
 	terms.markCurrencyAmounts()
 	terms.extractMeasure(&session)
 	terms.extractPrices(&session)
+	session.RatePaise = terms.convertRateToBillingUnit(session.RatePaise, session.Unit)
 	// Several languages have one word for "in total" and "as a lump sum".
 	if session.TotalPaise > 0 && session.RatePaise == 0 && session.Unit == "" && session.Quantity == "" {
 		session.Unit = assistant.UnitFixed

@@ -81,6 +81,57 @@ func TestSpokenNumbersAreCombined(t *testing.T) {
 	}
 }
 
+func TestPartsOfAnAcreAreAddedToTheAcres(t *testing.T) {
+	for _, testCase := range []struct{ language, text, expectedAcres string }{
+		{"mr", "दोन एकर दहा गुंठे 1200", "2.25"},
+		{"kn", "1 ಎಕರೆ 20 ಗುಂಟೆ 1200", "1.5"},
+		{"pa", "2 killa 3 kanal 1200", "2.375"},
+		{"ta", "2 ஏக்கர் 50 சென்ட் 1200", "2.5"},
+		{"te", "75 సెంట్లు 1200", "0.75"},
+		{"en", "3 acres and 5 cents at 1200", "3.05"},
+	} {
+		expected := assistant.Session{Unit: "acre", Quantity: testCase.expectedAcres, RatePaise: 120_000}
+		assert.Equal(t, expected, parseText(t, testCase.language, testCase.text), testCase.text)
+	}
+}
+
+func TestAnAreaRepeatedInAnotherUnitIsNotAdded(t *testing.T) {
+	assert.Equal(t, "2", parseText(t, "en", "2 acres 80 guntha 1200").Quantity)
+}
+
+func TestAnAreaIsConvertedToTheUnitOfItsRate(t *testing.T) {
+	for text, expected := range map[string]assistant.Session{
+		"20 guntha 1600 per acre":        {Unit: "acre", Quantity: "0.5", RatePaise: 160_000},
+		"2 acre 10 guntha 50 per guntha": {Unit: "guntha", Quantity: "90", RatePaise: 5000},
+	} {
+		assert.Equal(t, expected, parseText(t, "en", text), text)
+	}
+}
+
+func TestACanalIsNotTheUnitOfTheRate(t *testing.T) {
+	assert.Equal(t, "acre", parseText(t, "en", "2 acres near the canal 1200").Unit)
+}
+
+func TestARatePerMinuteOrCentIsConvertedToTheBillingUnit(t *testing.T) {
+	for text, expected := range map[string]assistant.Session{
+		"45 minutes 20 rupees per minute": {Unit: "hour", DurationMinutes: 45, RatePaise: 120_000},
+		"60 cents 15 rupees per cent":     {Unit: "acre", Quantity: "0.6", RatePaise: 150_000},
+	} {
+		assert.Equal(t, expected, parseText(t, "en", text), text)
+	}
+}
+
+func TestALargeNumberBeforeAUnitIsTheQuantityWhenAPriceFollows(t *testing.T) {
+	expected := assistant.Session{Unit: "bigha", Quantity: "120", RatePaise: 60_000}
+	for _, text := range []string{"120 bigha 600", "120 bigha rate 600", "120 bigha at Rs 600 per bigha"} {
+		assert.Equal(t, expected, parseText(t, "en", text), text)
+	}
+}
+
+func TestALargeNumberBeforeAUnitIsTheRateWhenOnlyATotalFollows(t *testing.T) {
+	assert.Equal(t, int64(25_000), parseText(t, "en", "250 bigha total 1000").RatePaise)
+}
+
 func TestUnstatedFieldsStayEmpty(t *testing.T) {
 	assert.Equal(t, assistant.Session{FarmerName: "Ramesh", ImplementKind: "baler"}, parseText(t, "en", "Ramesh baler"))
 }

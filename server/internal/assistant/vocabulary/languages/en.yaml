@@ -53,6 +53,7 @@ units:
   hectare: hectare, hectares, hector, hectors, hectar, hektar, hekter, hekteyar, ha
   trip: trip, trips, load, loads, lod, round, rounds
   kanal: kanal, kanals, canal, canals
+  cent: cent, cents
   quintal: quintal, quintals, qtl, kvintal, kuintal, kuntal
   bale: bale, bales, bail, bails, bel, bels, bundle, bundles, bandal
   fixed: fixed, fix, fiks, fiksd, lump sum, lumpsum, lamsam, flat, fixed price, fixed rate, contract, package
