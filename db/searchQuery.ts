@@ -2,6 +2,7 @@ import { and, getTableName, or, sql, type SQL, type SQLWrapper } from 'drizzle-o
 
 import type { Database } from '@/db/database';
 import { farmerNameKeys, type farmerSearchKeys, type sessionSearchKeys } from '@/db/schema';
+import { toAsciiDigits } from '@/domain/digits';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { buildSearchKeys } from '@/domain/searchKey';
 
@@ -9,11 +10,13 @@ type SearchTable = typeof farmerSearchKeys | typeof sessionSearchKeys;
 
 const TRIGRAM_LENGTH = 3;
 const LAST_CODE_POINT = '\u{10FFFF}';
+/** The 0 of `098765 43210`, which a stored E.164 number lacks. */
+const TRUNK_PREFIX = /^\s*0(?=\d{5})/;
 
 /** Returns one key per spelling of `query`, or none if it is blank. FTS5 would end a string at a NUL. */
 export function parseSearchQuery(query: string | undefined): string[] {
   const text = (query ?? '').slice(0, MAX_NAME_LENGTH).replaceAll('\0', ' ');
-  return buildSearchKeys(text).filter((key) => key !== '');
+  return buildSearchKeys(toAsciiDigits(text).replace(TRUNK_PREFIX, '')).filter((key) => key !== '');
 }
 
 function containsWord(table: SearchTable, word: string): SQL {

@@ -34,7 +34,7 @@ it.each([
   expect(searchNames(query).sort()).toEqual([...matchingNames].sort());
 });
 
-it.each(['rampur', '43210', '+91', '98765 43210', 'shankar'])(
+it.each(['rampur', '43210', '+91', '98765 43210', '098765 43210', '०९८७६५', 'shankar'])(
   'finds a farmer by the village, phone or father in %s',
   (query) => {
     addFarmer(ledger, { name: 'Gopal', fatherName: 'Shankar', village: 'Rampur', phone: '+919876543210' });
