@@ -637,9 +637,13 @@ components:
         date: { $ref: '#/components/schemas/CalendarDate' }
     ScanResult:
       type: object
-      description: Has `fuelBill` or `session`, according to `documentType`.
+      description: Has `fuelBill` or `session`, according to `documentType`. A fuel bill's fields are also at the top level.
       required: [lowConfidenceFields]
       properties:
+        litres: { $ref: '#/components/schemas/Quantity' }
+        pricePerLitrePaise: { $ref: '#/components/schemas/PositivePaise' }
+        totalPaise: { $ref: '#/components/schemas/PositivePaise' }
+        date: { $ref: '#/components/schemas/CalendarDate' }
         fuelBill: { $ref: '#/components/schemas/ExtractedFuelBill' }
         session: { $ref: '#/components/schemas/ExtractedSession' }
         lowConfidenceFields:

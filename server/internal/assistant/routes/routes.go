@@ -49,7 +49,7 @@ func (group Group) RegisterRoutes(router *httpapi.Router) {
 	router.Handle("parseVoice", router.LimitPerOwner(voiceLimit),
 		newHandler(httpapi.DecodeJSON[assistant.VoiceRequest], services.VoiceParser.ParseVoice))
 	router.Handle("scanDocument", router.LimitPerOwner(scanLimit),
-		newHandler(decodeScanRequest, services.Scanner.ScanDocument))
+		newHandler(decodeScanRequest, group.scanDocument))
 	router.Handle("askAdvisor", router.LimitPerOwner(advisorLimit),
 		newHandler(httpapi.DecodeJSON[assistant.AdvisorRequest], services.Advisor.AnswerQuestion))
 	router.Handle("auditBusiness", router.LimitPerOwner(auditLimit),
@@ -73,6 +73,17 @@ func newHandler[Request, Response any](
 		}
 		return c.JSON(response)
 	}
+}
+
+// scanResponse has a fuel bill's fields at the top level, and again in fuelBill, where the app reads them.
+type scanResponse struct {
+	*assistant.FuelBill
+	assistant.ScanResult
+}
+
+func (group Group) scanDocument(ctx context.Context, request assistant.ScanRequest) (scanResponse, error) {
+	result, err := group.Services.Scanner.ScanDocument(ctx, request)
+	return scanResponse{FuelBill: result.FuelBill, ScanResult: result}, err
 }
 
 func decodeScanRequest(c *fiber.Ctx) (assistant.ScanRequest, error) {

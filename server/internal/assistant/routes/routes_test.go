@@ -55,7 +55,8 @@ func TestVoiceParseReturnsOnlyTheStatedFields(t *testing.T) {
 
 func TestScanReadsAFuelBill(t *testing.T) {
 	response := postScan(t, signIn(t), "fuel_bill", readFuelBill(t))
-	assert.JSONEq(t, `{"fuelBill": {"litres": "40.5", "pricePerLitrePaise": 9250, "totalPaise": 374625, "date": "2026-11-12"}, "lowConfidenceFields": []}`, string(response.Body))
+	const fields = `"litres": "40.5", "pricePerLitrePaise": 9250, "totalPaise": 374625, "date": "2026-11-12"`
+	assert.JSONEq(t, `{`+fields+`, "fuelBill": {`+fields+`}, "lowConfidenceFields": []}`, string(response.Body))
 }
 
 func TestTheAdvisorAnswersEveryTopicWithDeclaredMessages(t *testing.T) {
