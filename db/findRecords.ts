@@ -29,12 +29,12 @@ export function decodeRecords<Type extends EntityType>(
 
 /** Returns the records with these `ids`, deleted ones included, in one query and in no particular order. */
 export function findStoredRecords<Type extends EntityType>(
-  ledger: Ledger,
+  { database }: Pick<Ledger, 'database'>,
   entityType: Type,
   ids: readonly string[],
 ): LedgerRecord<Type>[] {
   if (ids.length === 0) return [];
-  const valueLists = getSelectStatement(ledger.database, entityType).values({ ids: JSON.stringify(ids) });
+  const valueLists = getSelectStatement(database, entityType).values({ ids: JSON.stringify(ids) });
   return decodeRecords(entityType, valueLists);
 }
 

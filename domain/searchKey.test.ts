@@ -15,6 +15,7 @@ const EQUIVALENT_NAMES = [
   ['Senthil', 'செந்தில்'], ['Gopal', 'கோபால்'], ['Govindan', 'கோவிந்தன்'], ['Selvam', 'செல்வம்'],
   ['Venkatesh', 'వెంకటేష్'], ['Reddy', 'రెడ్డి'], ['Srinivas', 'శ్రీనివాస్'], ['Gowda', 'ಗೌಡ'],
   ['Manjunath', 'ಮಂಜುನಾಥ'], ['Basavaraj', 'ಬಸವರಾಜ್'], ['Angel', 'Ángel'], ['Munoz', 'Muñoz'],
+  ['Dnyaneshwar', 'ज्ञानेश्वर'], ['Gaikwad', 'गायकवाड'], ['Chavan', 'चव्हाण'], ['Naik', 'नाईक'], ['D’Souza', "D'Souza"],
 ];
 
 describe('buildSearchKey', () => {

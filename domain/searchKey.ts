@@ -23,19 +23,22 @@ function normalizeText(text: string): string {
     .replace(/[\u00c0-\u024f\u1e00-\u1eff]/g, (letter) => letter.normalize('NFD'))
     .toLowerCase()
     .replace(IGNORED_MARKS, '')
+    .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .replace(/(\d)[ -](?=\d)/g, '$1')
     .trim();
 }
 
-/** Adds the phonetic form of anglicised names: Choudhary, Gowda and Balwinder. */
+/** Adds the phonetic forms of anglicised names: Choudhary, Gowda, Balwinder, and Marathi Gaikwad and Dnyanesh. */
 function listAlternativeSpellings(latin: string): string[] {
-  return [latin, latin.replace(/o[uw]/g, 'au').replace(/nder\b/g, 'ndar')];
+  const phoneticForm = latin.replace(/o[uw]/g, 'au').replace(/nder\b/g, 'ndar');
+  const marathiForm = phoneticForm.replace(/aik/g, 'ayak').replace(/dny/g, 'gy');
+  return [latin, phoneticForm, marathiForm];
 }
 
 function foldSpelling(latin: string): string {
   return latin
-    .replace(/([bcdgjkpstz])h+/g, '$1')
+    .replace(/([bcdgjkpstvz])h+/g, '$1')
     .replace(/[eyovwfqxz]/g, (letter) => EQUIVALENT_LETTERS[letter] ?? letter)
     .replace(/([a-z])\1+/g, '$1');
 }

@@ -4,7 +4,9 @@ import { refreshDailyTotals } from '@/db/caches/dailyTotals';
 import { refreshDriverAccount } from '@/db/caches/driverAccounts';
 import { refreshFarmerAccounts } from '@/db/caches/farmerAccounts';
 import { rebuildIntervals, refreshFuelIntervals, updateFillPositions } from '@/db/caches/fuelIntervals';
+import { indexFarmers, indexSessions } from '@/db/caches/searchIndex';
 import type { Database } from '@/db/database';
+import { findStoredRecords } from '@/db/findRecords';
 import { staleAggregates } from '@/db/schema';
 import { memoizePerDatabase } from '@/db/statements';
 import { ALL_TIME } from '@/domain/aging';
@@ -13,9 +15,9 @@ import { removeDuplicates } from '@/domain/collections';
 type AggregateKind = (typeof staleAggregates.$inferSelect)['kind'];
 
 /** What a write has made stale. An aggregate is a cache that reads many records, such as a farmer's balance. */
-type AggregateKeys = Record<Exclude<AggregateKind, 'tractor'>, readonly string[]>;
+type AggregateKeys = Record<'farmer' | 'driver' | 'fuelFill' | 'date', readonly string[]>;
 
-/** The queue also holds tractors, so that it can rebuild one fuel history at a time. */
+/** The queue also holds tractors, to rebuild one fuel history at a time, and a migration's stale search keys. */
 type QueuedKeys = Partial<Record<AggregateKind, readonly string[]>>;
 
 /** In refresh order: a batch makes only later kinds stale. The sizes keep a batch under 50 ms. */
@@ -25,6 +27,8 @@ const BATCH_SIZES: [AggregateKind, number][] = [
   ['fuelFill', 1_000],
   ['tractor', 1],
   ['date', 100],
+  ['farmerSearch', 250],
+  ['sessionSearch', 1_000],
 ];
 
 /** Returns the dates whose totals the refresh has changed. */
@@ -95,6 +99,12 @@ function refreshBatch(database: Database, kind: AggregateKind, keys: string[]): 
       return {};
     case 'date':
       refreshDailyTotals(database, keys);
+      return {};
+    case 'farmerSearch':
+      indexFarmers(database, findStoredRecords({ database }, 'farmer', keys));
+      return {};
+    case 'sessionSearch':
+      indexSessions(database, findStoredRecords({ database }, 'workSession', keys));
       return {};
   }
 }

@@ -25,11 +25,13 @@ export const syncIssues = sqliteTable('sync_issues', {
   error: text('error'),
 });
 
-/** The aggregates that a download has yet to refresh; `key` is an id or a date. See `db/caches/aggregates.ts`. */
+/** The aggregates that a download or a migration has yet to refresh; `key` is an id or a date. See `db/caches/aggregates.ts`. */
 export const staleAggregates = sqliteTable(
   'stale_aggregates',
   {
-    kind: text('kind', { enum: ['farmer', 'driver', 'fuelFill', 'tractor', 'date'] }).notNull(),
+    kind: text('kind', {
+      enum: ['farmer', 'driver', 'fuelFill', 'tractor', 'date', 'farmerSearch', 'sessionSearch'],
+    }).notNull(),
     key: text('key').notNull(),
   },
   (table) => [primaryKey({ columns: [table.kind, table.key] })],
