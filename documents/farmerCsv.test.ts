@@ -3,7 +3,7 @@ import { decodeCsvBytes } from '@/documents/farmerTable/decodeCsvBytes';
 import { assignColumn } from '@/documents/farmerTable/matchColumns';
 import { readFarmerTable } from '@/documents/farmerTable/readFarmerTable';
 import type { Language } from '@/domain/language';
-import { FARMER_CSV } from '@/test/backupHelpers';
+import { FARMER_CSV } from '@/test/importCsvText';
 
 const EXPECTED_RESULT = {
   farmers: [

@@ -13,21 +13,16 @@ import { ENTITY_TYPES } from '@/domain/entities';
 import { getOwner } from '@/sync/account/ownership';
 import { loadPhotoUri } from '@/sync/photos/transferPhoto';
 import { countUnsyncedRecords } from '@/sync/status';
-import {
-  createBackupText,
-  FARMER_CSV,
-  importCsvText,
-  listBalances,
-  restoreBackupText,
-} from '@/test/backupHelpers';
+import { createBackupText, restoreBackupText } from '@/test/backupHelpers';
 import { addFuelFill, addPayment } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import { createHeadlessServices } from '@/test/fakes/createHeadlessServices';
+import { FARMER_CSV, importCsvText } from '@/test/importCsvText';
 import { createHttpPhotos } from '@/test/server/httpPhotos';
 import { setUpDevServer } from '@/test/server/setUpDevServer';
 import type { TestDevice } from '@/test/server/testDevice';
 import { addRecordOfType } from '@/test/simulation/entityOperations';
-import { buildContentKey, listAllRecords } from '@/test/ledgerContent';
+import { buildContentKey, listAllRecords, listBalances } from '@/test/ledgerContent';
 import { waitUntil } from '@/test/waitUntil';
 
 const JPEG_URI = 'data:image/jpeg;base64,/9j/4AAQSkZJRgABAQAAAQABAAD/2Q==';

@@ -2,7 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import { ENTITY_TABLES } from '@/db/entityTables';
 import type { Ledger } from '@/db/ledger';
+import { UNLIMITED } from '@/db/page';
 import { parsePayload } from '@/db/payloads';
+import { listFarmerBalances } from '@/db/repositories/farmerBalances';
 import { memoizePerDatabase } from '@/db/statements';
 import { convertToSyncRecord, type SyncRecord } from '@/db/syncRecords';
 import { ENTITY_TYPES, type EntityType, type SyncState } from '@/domain/entities';
@@ -48,4 +50,14 @@ export function listAllRecords({ database }: Ledger) {
 /** Identifies one version of one record by what the user sees of it. */
 export function buildContentKey({ id, entityType, deleted, payload }: Omit<SyncRecord, 'updatedAt'>) {
   return JSON.stringify([id, entityType, deleted, parsePayload(entityType, payload)]);
+}
+
+export function listBalances(ledger: Ledger) {
+  const { items } = listFarmerBalances(ledger, { archived: null, limit: UNLIMITED });
+  return items.map(({ id, name, balancePaise, oldestUnpaidDate }) => ({
+    id,
+    name,
+    balancePaise,
+    oldestUnpaidDate,
+  }));
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { FARMER_CSV, listBalances } from '@/test/backupHelpers';
+import { FARMER_CSV } from '@/test/importCsvText';
+import { listBalances } from '@/test/ledgerContent';
 import { renderApp } from '@/test/renderApp';
 import { chooseOption, fillField, openTab, pressButton } from '@/test/userActions';
 

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import { updateRecord } from '@/db/records';
-import { importCsvText, listBalances } from '@/test/backupHelpers';
 import { addFarmer } from '@/test/builders';
 import { createTestLedger, TEST_TODAY, type TestLedger } from '@/test/createTestLedger';
+import { importCsvText } from '@/test/importCsvText';
+import { listBalances } from '@/test/ledgerContent';
 
 let ledger: TestLedger;
 

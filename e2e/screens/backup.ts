@@ -1,7 +1,8 @@
 import { deriveId, PROFILE_ID } from '@/domain/ids';
 import type { ScreenState } from '@/e2e/catalogue';
-import { type ApiStub, type AppDriver, TODAY } from '@/e2e/driver/AppDriver';
+import { type AppDriver, TODAY } from '@/e2e/driver/AppDriver';
 import { chooseFile } from '@/e2e/driver/chooseFile';
+import type { ApiStub } from '@/e2e/driver/previewServer';
 import { restartSignedIn } from '@/e2e/driver/signIn';
 import { buildErrorResponse } from '@/test/server/stubApi';
 

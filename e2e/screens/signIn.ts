@@ -1,5 +1,6 @@
 import type { ScreenState } from '@/e2e/catalogue';
-import type { ApiStub, AppDriver } from '@/e2e/driver/AppDriver';
+import type { AppDriver } from '@/e2e/driver/AppDriver';
+import type { ApiStub } from '@/e2e/driver/previewServer';
 import { requestCode, SIGN_IN_STUBS, signIn } from '@/e2e/driver/signIn';
 import { buildErrorResponse } from '@/test/server/stubApi';
 

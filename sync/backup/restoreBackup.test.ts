@@ -14,10 +14,11 @@ import { deriveImplementId } from '@/domain/ids';
 import { assignOwner } from '@/sync/account/ownership';
 import { parseBackup } from '@/sync/backup/parseBackup';
 import { planRestore, restoreBackup } from '@/sync/backup/restoreBackup';
-import { createBackupText, importCsvText, listBalances, restoreBackupText } from '@/test/backupHelpers';
+import { createBackupText, restoreBackupText } from '@/test/backupHelpers';
 import { addFarmer, addPayment } from '@/test/builders';
 import { createTestLedger, type TestLedger } from '@/test/createTestLedger';
-import { buildContentKey, listAllRecords } from '@/test/ledgerContent';
+import { importCsvText } from '@/test/importCsvText';
+import { buildContentKey, listAllRecords, listBalances } from '@/test/ledgerContent';
 import { createSimulatedUser } from '@/test/simulation/simulatedUser';
 
 let source: TestLedger;

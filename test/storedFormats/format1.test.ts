@@ -11,10 +11,10 @@ import { listFarmerBalances } from '@/db/repositories/farmerBalances';
 import { sumFarmerDues } from '@/db/repositories/farmerTotals';
 import { getOwner } from '@/sync/account/ownership';
 import { countUnsyncedRecords } from '@/sync/status';
-import { listBalances, restoreBackupText } from '@/test/backupHelpers';
+import { restoreBackupText } from '@/test/backupHelpers';
 import { createTestLedger, type TestLedger } from '@/test/createTestLedger';
 import { readDerivedTables, recomputeDerivedTables } from '@/test/derivedTables';
-import { buildContentKey, listAllRecords } from '@/test/ledgerContent';
+import { buildContentKey, listAllRecords, listBalances } from '@/test/ledgerContent';
 import { createTemporaryDirectory } from '@/test/temporaryDirectory';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'format1');
