@@ -30,6 +30,7 @@ export function TextBox({
   suffix,
   isEmphasized = false,
   formatUnfocusedText,
+  selectTextOnFocus = false,
   onBlur,
   ...inputProps
 }: TextBoxProps): ReactElement {
@@ -54,6 +55,8 @@ export function TextBox({
             placeholderTextColor={COLORS['text-secondary']}
             cursorColor={COLORS.primary}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+            // Android selects again at the first layout after focus, and the next key would erase the typed digits.
+            selectTextOnFocus={selectTextOnFocus && !isFocused}
             onFocus={() => setIsFocused(true)}
             onBlur={() => {
               setIsFocused(false);

@@ -35,6 +35,19 @@ describe('an amount field prefilled with ₹1,25,000', () => {
     expect(queryDisplayedText('1,200')).toBeOnTheScreen();
   });
 
+  it('turns selectTextOnFocus off while focused, so that an Android layout cannot select typed digits', async () => {
+    await fireAmountEvent('focus');
+
+    expect(screen.getByLabelText('Amount')).toHaveProp('selectTextOnFocus', false);
+  });
+
+  it('turns selectTextOnFocus on again when it loses focus', async () => {
+    await fireAmountEvent('focus');
+    await fireAmountEvent('blur');
+
+    expect(screen.getByLabelText('Amount')).toHaveProp('selectTextOnFocus', true);
+  });
+
   it('leaves the form unchanged when it is only focused', async () => {
     await fireAmountEvent('focus');
     await fireAmountEvent('blur');
