@@ -50,6 +50,15 @@ describe('the sync engine', () => {
     expect(api.listRequests('/sync/push')).toHaveLength(1);
   });
 
+  it('pushes a write without its delay when the app enters the background', async () => {
+    addFarmer(ledger);
+
+    services.appLifecycle.emitBackground();
+    await Promise.resolve();
+
+    expect(status.isRunning).toBe(true);
+  });
+
   it.each([
     ['reconnect', () => services.network.setOnline(true)],
     ['foreground', () => services.appLifecycle.emitForeground()],

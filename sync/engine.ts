@@ -41,7 +41,7 @@ function classifyFailure(error: unknown): SyncFailure {
   return hasErrorCode(error, 'upgrade_required') ? 'updateRequired' : 'failed';
 }
 
-/** Syncs `ledger` now, after each local write, on reconnect, on foreground and on a change notification. */
+/** Syncs `ledger` now, after each local write, on reconnect, on foreground or background, and on a change notification. */
 export function startSyncEngine({
   services,
   ledger,
@@ -104,6 +104,11 @@ export function startSyncEngine({
     }),
     services.network.subscribe(requestRun),
     services.appLifecycle.subscribeToForeground(requestRun),
+    services.appLifecycle.subscribeToBackground(() => {
+      if (countPendingRecords(ledger) > 0) {
+        requestRun();
+      }
+    }),
     subscribeToRemoteChanges(services, getToken, requestRun),
   ];
   updateStatus({ lastSyncedAt: getLocalValue(ledger, LAST_SYNCED_AT) });

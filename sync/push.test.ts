@@ -96,6 +96,15 @@ describe('pushChanges', () => {
     expect(listBatchSizes()).toEqual([500, 500, 200]);
   });
 
+  it('sends every batch while timers are paused', async () => {
+    runWrite(ledger, () => Array.from({ length: 501 }, () => addFarmer(ledger)));
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
+    await runPush().finally(() => jest.useRealTimers());
+
+    expect(listBatchSizes()).toEqual([500, 1]);
+  });
+
   it('halves a batch that exceeds the body limit', async () => {
     Array.from({ length: 4 }, () => addFarmer(ledger));
     api.setResponse('/sync/push', (request) =>

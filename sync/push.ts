@@ -58,8 +58,10 @@ export async function pushChanges(context: SyncContext): Promise<void> {
   const batches = readPendingBatches(context.ledger);
   let batch = batches.next();
   while (!batch.done) {
-    // The next batch is read once this one's request has started, while the server stores it.
-    const nextBatch = yieldToEventLoop().then(() => batches.next());
-    [, batch] = await Promise.all([pushBatch(context, batch.value), nextBatch]);
+    const request = pushBatch(context, batch.value);
+    // The yield lets the request start before the next batch is read. In the background its timer never fires.
+    await Promise.race([yieldToEventLoop(), request]);
+    batch = batches.next();
+    await request;
   }
 }

@@ -26,6 +26,17 @@ it('shows a promised date in the collection list', async () => {
   expect(await screen.findByText(/Promised: 25 Nov/)).toBeOnTheScreen();
 });
 
+it('schedules the reminders of a write without its delay when the app enters the background', async () => {
+  const { ledger, services } = await renderApp();
+
+  await act(async () => {
+    seedOverdueFarmer(ledger);
+    services.appLifecycle.emitBackground();
+  });
+
+  expect(services.notifier.scheduled.size).toBeGreaterThan(0);
+});
+
 describe('notification taps', () => {
   it('opens the ledger with the Call button', async () => {
     const { services } = await renderApp({ seedLedger: seedOverdueFarmer });

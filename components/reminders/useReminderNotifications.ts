@@ -33,12 +33,14 @@ function useNotificationReconciliation(): void {
     scheduleReconciliation();
     const unsubscribeFromLedger = ledger.subscribe(scheduleReconciliation);
     const unsubscribeFromForeground = appLifecycle.subscribeToForeground(scheduleReconciliation);
+    const unsubscribeFromBackground = appLifecycle.subscribeToBackground(scheduleReconciliation.flush);
 
     return () => {
       isActive = false;
       scheduleReconciliation.cancel();
       unsubscribeFromLedger();
       unsubscribeFromForeground();
+      unsubscribeFromBackground();
     };
   }, [appLifecycle, crashReporter, ledger, localizer, notifier]);
 }

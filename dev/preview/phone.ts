@@ -22,6 +22,8 @@ export const previewAppLifecycle: AppLifecycle = {
     previewStateChanges.subscribe(({ permission, now }) => {
       if (permission || now) listener();
     }),
+  // A browser keeps running timers in a hidden tab, so the preview has no background state.
+  subscribeToBackground: () => () => undefined,
 };
 
 export const previewPermission: PermissionSource = {

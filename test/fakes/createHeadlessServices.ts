@@ -30,12 +30,15 @@ export interface FakeServicesOptions {
 /** The fakes that render nothing, and so also load without React Native. */
 export function createHeadlessServices(options: FakeServicesOptions = {}) {
   const foregroundEvents = createEmitter();
+  const backgroundEvents = createEmitter();
   const smsCodes = createEmitter<string>();
   return {
     apiBaseUrl: options.apiBaseUrl ?? UNREACHABLE_API_BASE_URL,
     appLifecycle: {
       subscribeToForeground: foregroundEvents.subscribe,
       emitForeground: foregroundEvents.emit,
+      subscribeToBackground: backgroundEvents.subscribe,
+      emitBackground: backgroundEvents.emit,
     },
     clock: createFakeClock(options.now),
     contacts: createFakeContacts(),
