@@ -45,7 +45,7 @@ const config: ExpoConfig = {
   extra: { apiBaseUrl, hasFirebaseConfig: googleServices.isConfigured },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     googleServicesFile: googleServices.androidFile,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
@@ -63,7 +63,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     googleServicesFile: googleServices.iosFile,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...englishPrompts.ios, CFBundleAllowMixedLocalizations: true },

@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Halbahi API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     The source of the Go and TypeScript API types (`npm run generate:api`) and of request validation.
     An operation requires a bearer token unless it declares `security: []`.
