@@ -1,9 +1,10 @@
 import path from 'node:path';
 
-import { openLedger, runWithoutFsync } from '@/db/ledger';
+import { openLedger } from '@/db/ledger';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { getProfile, updateProfile } from '@/db/repositories/profile';
 import { farmImplements } from '@/db/schema';
+import { runWithoutFsync } from '@/db/writeAheadLog';
 import { addSession } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import { createTemporaryDirectory } from '@/test/temporaryDirectory';
@@ -44,7 +45,9 @@ it('makes commits durable again after runWithoutFsync throws', () => {
   const SYNCHRONOUS_FULL = 2;
   const ledger = createTestLedger();
 
-  expect(() => runWithoutFsync(ledger, () => addSession(ledger, { date: 'invalid' }))).toThrow();
+  expect(() => runWithoutFsync(ledger.database, () => addSession(ledger, { date: 'invalid' }))).toThrow(
+    'date',
+  );
 
   expect(ledger.database.get('pragma synchronous')).toEqual({ synchronous: SYNCHRONOUS_FULL });
 });

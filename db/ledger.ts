@@ -52,13 +52,3 @@ export function openLedger({ database, getNow, createId }: LedgerDependencies): 
   };
   return ledger;
 }
-
-/** The commits of `callback` are atomic, but a power loss before the next usual commit can undo them. */
-export function runWithoutFsync({ database }: Ledger, callback: () => void): void {
-  database.run(sql`pragma synchronous = normal`);
-  try {
-    callback();
-  } finally {
-    database.run(sql`pragma synchronous = full`);
-  }
-}

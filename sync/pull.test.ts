@@ -9,7 +9,6 @@ import { pinBaseVersions } from '@/db/pinnedVersions';
 import { findRecord, updateRecord } from '@/db/records';
 import { findFarmerBalance } from '@/db/repositories/farmerBalances';
 import { resetRecordVersions } from '@/db/repositories/syncQueue';
-import { BATCH_SIZE } from '@/domain/batches';
 import type { Farmer } from '@/domain/entities';
 import { findConflict, storeConflict } from '@/sync/conflicts';
 import { readPendingBatches } from '@/sync/pendingBatches';
@@ -200,7 +199,7 @@ describe('pullChanges', () => {
   });
 
   it('stores no cursor when the last batch of a page fails', async () => {
-    const records = Array(BATCH_SIZE).fill(buildServerRecord('farmer', farmer));
+    const records = Array(499).fill(buildServerRecord('farmer', farmer));
     const unknownRecord = { ...buildServerRecord('farmer', farmer), entityType: 'invoice' };
     api.setResponse('/sync/pull', () => ({ json: buildPulledPage([...records, unknownRecord]) }));
 

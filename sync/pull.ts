@@ -1,17 +1,17 @@
 import type { ApiSchemas } from '@/api/client';
 import { pullRecords } from '@/api/sync';
 import { hasQueuedAggregates, refreshQueuedAggregates } from '@/db/caches/aggregates';
-import { type Ledger, runWithoutFsync } from '@/db/ledger';
+import type { Ledger } from '@/db/ledger';
 import { getLocalValue, setLocalValue, SYNC_CURSOR } from '@/db/localValues';
 import { trackReplacedVersion } from '@/db/pinnedVersions';
 import { findStoredRecords, runWrite, upsertRecords } from '@/db/records';
 import { convertToLedgerRecord, type VersionedSyncRecord } from '@/db/syncRecords';
 import { deferAggregates } from '@/db/write';
-import { BATCH_SIZE } from '@/domain/batches';
+import { runWithoutFsync } from '@/db/writeAheadLog';
 import type { EntityType, RecordMetadata } from '@/domain/entities';
-import { yieldToEventLoop } from '@/domain/yieldToEventLoop';
 import { refreshConflict } from '@/sync/conflicts';
 import type { SyncContext } from '@/sync/context';
+import { DownloadPacer } from '@/sync/DownloadPacer';
 import { groupByEntityType, parseServerRecord } from '@/sync/serverRecords';
 
 /** Receives the number of records stored so far, while more pages follow. */
@@ -62,7 +62,7 @@ function applyServerRecords(
 
 /** A power loss can undo such a write, together with its cursor or its queued aggregates, so it is repeated. */
 function runDownloadWrite(ledger: Ledger, callback: () => void): void {
-  runWithoutFsync(ledger, () => runWrite(ledger, callback, 'remote'));
+  runWithoutFsync(ledger.database, () => runWrite(ledger, callback, 'remote'));
 }
 
 /** A page, or a part of one. Only the last part has the cursor: storing the others again changes nothing. */
@@ -89,18 +89,15 @@ export function applyPulledPage(ledger: Ledger, page: PulledPage): void {
   }
 }
 
-/** A full page in one transaction would block the thread for over 50 ms on a large ledger. */
-async function applyPageInBatches(ledger: Ledger, page: PulledPage): Promise<void> {
-  const records = [...page.records];
-  while (records.length > BATCH_SIZE) {
-    applyPulledPage(ledger, { records: records.splice(0, BATCH_SIZE), hasMore: true });
-    await yieldToEventLoop();
-  }
-  applyPulledPage(ledger, { ...page, records });
+function applyPageInBatches(ledger: Ledger, pacer: DownloadPacer, page: PulledPage): Promise<void> {
+  return pacer.storeInBatches(page.records, (records, isLast) =>
+    applyPulledPage(ledger, isLast ? { ...page, records } : { records, hasMore: true }),
+  );
 }
 
 async function downloadPages(
   { ledger, client, signal }: SyncContext,
+  pacer: DownloadPacer,
   onProgress?: ProgressListener,
 ): Promise<void> {
   let page = await pullRecords(client, getLocalValue(ledger, SYNC_CURSOR), signal);
@@ -109,28 +106,29 @@ async function downloadPages(
     // The next page downloads while this one is stored. Its failure surfaces at the `await` below.
     const nextPage = pullRecords(client, page.nextCursor, signal);
     nextPage.catch(() => undefined);
-    await yieldToEventLoop();
+    await pacer.yieldBetweenTransactions();
 
-    await applyPageInBatches(ledger, page);
+    await applyPageInBatches(ledger, pacer, page);
     recordCount += page.records.length;
     onProgress?.(recordCount);
     page = await nextPage;
   }
-  await applyPageInBatches(ledger, page);
+  await applyPageInBatches(ledger, pacer, page);
 }
 
-async function refreshDeferredAggregates(ledger: Ledger): Promise<void> {
+async function refreshDeferredAggregates(ledger: Ledger, pacer: DownloadPacer): Promise<void> {
   while (hasQueuedAggregates(ledger.database)) {
-    await yieldToEventLoop();
+    await pacer.yieldBetweenTransactions();
     runDownloadWrite(ledger, () => refreshQueuedAggregates(ledger.database));
   }
 }
 
 /** Downloads every change after the stored cursor. Balances match the stored records afterwards, even on failure. */
 export async function pullChanges(context: SyncContext, onProgress?: ProgressListener): Promise<void> {
+  const pacer = new DownloadPacer(context.ledger.database);
   try {
-    await downloadPages(context, onProgress);
+    await downloadPages(context, pacer, onProgress);
   } finally {
-    await refreshDeferredAggregates(context.ledger);
+    await refreshDeferredAggregates(context.ledger, pacer);
   }
 }
