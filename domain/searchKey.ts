@@ -1,3 +1,4 @@
+import { removeDuplicates } from './collections';
 import { toAsciiDigits } from './digits';
 import { listLatinSpellings } from './transliteration';
 
@@ -55,10 +56,10 @@ export function buildSearchKeys(text: string): string[] {
       INDIC_WORD.test(segment) ? listLatinSpellings(segment) : listAlternativeSpellings(segment),
     );
   const keyCount = segments.reduce((count, spellings) => Math.max(count, spellings.length), 1);
-  const keys = Array.from({ length: keyCount }, (_, index) =>
-    foldSpelling(segments.map((spellings) => spellings[index] ?? spellings.at(-1)).join('')),
+  const wholeSpellings = Array.from({ length: keyCount }, (_, index) =>
+    segments.map((spellings) => spellings[index] ?? spellings.at(-1)).join(''),
   );
-  return [...new Set(keys)];
+  return removeDuplicates(removeDuplicates(wholeSpellings).map(foldSpelling));
 }
 
 /**

@@ -22,7 +22,7 @@ type QueuedKeys = Partial<Record<AggregateKind, readonly string[]>>;
 
 /** In refresh order: a batch makes only later kinds stale. The sizes keep a batch under 50 ms. */
 const BATCH_SIZES: [AggregateKind, number][] = [
-  ['farmer', 50],
+  ['farmer', 100],
   ['driver', 1],
   ['fuelFill', 1_000],
   ['tractor', 1],
