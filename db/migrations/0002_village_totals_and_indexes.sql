@@ -9,7 +9,12 @@ CREATE TABLE `village_totals` (
 --> statement-breakpoint
 DROP INDEX `payments_farmer`;--> statement-breakpoint
 CREATE INDEX `payments_session` ON `payments` (`session_id`) WHERE session_id is not null;--> statement-breakpoint
+DROP INDEX `work_sessions_order`;--> statement-breakpoint
 DROP INDEX `work_sessions_farmer`;--> statement-breakpoint
+DROP INDEX `work_sessions_tractor`;--> statement-breakpoint
+DROP INDEX `work_sessions_implement`;--> statement-breakpoint
+DROP INDEX `work_sessions_price`;--> statement-breakpoint
+CREATE INDEX `work_sessions_price` ON `work_sessions` (`implement_id`,`date`,`unit`);--> statement-breakpoint
 DROP INDEX `account_entries_farmer`;--> statement-breakpoint
 CREATE INDEX `account_entries_tractor` ON `account_entries` (`tractor_id`,`date`,`amount_paise`) WHERE tractor_id is not null;--> statement-breakpoint
 CREATE INDEX `account_entries_implement` ON `account_entries` (`implement_id`,`date`,`amount_paise`) WHERE implement_id is not null;--> statement-breakpoint

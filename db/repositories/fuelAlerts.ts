@@ -35,11 +35,10 @@ const IS_OPEN_ALERT = and(
 /** The main implement is the one with the highest value of work, the only measure common to all units. */
 function selectMainImplementId(fromDate: SQLWrapper, toDate: SQLWrapper): SQL<string | null> {
   return sql`(
-    select implement_id from work_sessions session
-    where session.tractor_id = ${fuelIntervals.tractorId} and session.date between ${fromDate} and ${toDate}
-      and session.deleted = 0
-    group by implement_id having implement_id is not null
-    order by sum(amount_paise) desc, count(*) desc limit 1
+    select session.implement_id from account_entries entry cross join work_sessions session on session.id = entry.id
+    where entry.tractor_id = ${fuelIntervals.tractorId} and entry.date between ${fromDate} and ${toDate}
+    group by session.implement_id having session.implement_id is not null
+    order by sum(session.amount_paise) desc, count(*) desc limit 1
   )`;
 }
 

@@ -3,6 +3,7 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Ledger } from '@/db/ledger';
 import { filterByValue, getEntryKey } from '@/db/page';
 import { findRecord } from '@/db/records';
+import { IS_ENTRY_OF_SESSION } from '@/db/repositories/sessions';
 import { listActiveTractors } from '@/db/repositories/tractors';
 import { accountEntries, workSessions } from '@/db/schema';
 import type { Unit, WorkSession } from '@/domain/entities';
@@ -21,29 +22,26 @@ export interface PriceSuggestion extends Price {
   origin: 'farmer' | 'implement';
 }
 
+/** CROSS JOIN keeps `accountEntries` as the outer table, so that its indexes supply the order. */
 function findLatestSession(ledger: Ledger, condition?: SQL): (Equipment & Price) | undefined {
   const { tractorId, implementId, unit, ratePaise } = workSessions;
   return ledger.database
     .select({ tractorId, implementId, unit, ratePaise })
-    .from(workSessions)
-    .where(and(eq(workSessions.deleted, false), condition))
-    .orderBy(...getEntryKey(workSessions).map(desc))
+    .from(accountEntries)
+    .crossJoin(workSessions)
+    .where(and(IS_ENTRY_OF_SESSION, condition))
+    .orderBy(...getEntryKey(accountEntries).map(desc))
     .limit(1)
     .get();
 }
 
-/** Sessions have no index by farmer. CROSS JOIN keeps `accountEntries`, which has one, as the outer table. */
-function findLatestFarmerPrice(
-  ledger: Ledger,
-  farmerId: string,
-  condition: SQL | undefined,
-): Price | undefined {
+/** Reads the sessions' price index, so `condition` must compare `implementId` with a value or NULL. */
+function findLatestPrice(ledger: Ledger, condition: SQL | undefined): Price | undefined {
   return ledger.database
     .select({ unit: workSessions.unit, ratePaise: workSessions.ratePaise })
-    .from(accountEntries)
-    .crossJoin(workSessions)
-    .where(and(eq(accountEntries.farmerId, farmerId), eq(workSessions.id, accountEntries.id), condition))
-    .orderBy(...getEntryKey(accountEntries).map(desc))
+    .from(workSessions)
+    .where(and(eq(workSessions.deleted, false), condition))
+    .orderBy(...getEntryKey(workSessions).map(desc))
     .limit(1)
     .get();
 }
@@ -72,18 +70,17 @@ export function suggestPrice(
     filterByValue(workSessions.unit, unit),
   );
 
-  const farmerPrice = farmerId && findLatestFarmerPrice(ledger, farmerId, isComparable);
-  if (farmerPrice) return { ...farmerPrice, origin: 'farmer' };
+  const farmerPrice =
+    farmerId && findLatestSession(ledger, and(eq(accountEntries.farmerId, farmerId), isComparable));
+  if (farmerPrice) return { unit: farmerPrice.unit, ratePaise: farmerPrice.ratePaise, origin: 'farmer' };
 
   const implement = implementId ? findRecord(ledger, 'implement', implementId) : null;
   if (implement?.defaultRatePaise && (!unit || unit === implement.defaultUnit)) {
     return { unit: implement.defaultUnit, ratePaise: implement.defaultRatePaise, origin: 'implement' };
   }
 
-  const latestPrice = findLatestSession(ledger, isComparable);
-  return latestPrice
-    ? { unit: latestPrice.unit, ratePaise: latestPrice.ratePaise, origin: 'implement' }
-    : null;
+  const latestPrice = findLatestPrice(ledger, isComparable);
+  return latestPrice ? { ...latestPrice, origin: 'implement' } : null;
 }
 
 /** Returns the unit of the suggested price, or else the implement's default unit. */

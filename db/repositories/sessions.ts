@@ -68,8 +68,18 @@ export function saveSession(ledger: Ledger, input: SessionInput, id?: string): W
   return saveRecord(ledger, 'workSession', { ...session, ...work, amountPaise }, id);
 }
 
+/** The join condition. The kind is tested first, which saves a lookup for every other entry. */
+export const IS_ENTRY_OF_SESSION = and(
+  eq(accountEntries.kind, 'session'),
+  eq(workSessions.id, accountEntries.id),
+);
+
 const DETAIL_COLUMNS = {
   ...getTableColumns(workSessions),
+  // The sort key comes from the entry, whose indexes supply the order.
+  id: accountEntries.id,
+  date: accountEntries.date,
+  createdAt: accountEntries.createdAt,
   farmerName: farmers.name,
   village: farmers.village,
   tractorName: tractors.name,
@@ -82,17 +92,15 @@ function selectSessions(
   condition: SQL | undefined,
   request: PageRequest,
 ): Page<SessionDetails> {
-  // CROSS JOIN keeps `workSessions` as the outer table, so that its index supplies the order.
-  // A deleted session has no account entry, so the join also excludes it.
+  // CROSS JOIN keeps `accountEntries` as the outer table. A deleted session has no row in it.
   const query = ledger.database
     .select(DETAIL_COLUMNS)
-    .from(workSessions)
-    .crossJoin(accountEntries)
+    .from(accountEntries)
+    .crossJoin(workSessions)
     .leftJoin(farmers, eq(farmers.id, workSessions.farmerId))
     .leftJoin(tractors, eq(tractors.id, workSessions.tractorId))
     .leftJoin(farmImplements, eq(farmImplements.id, workSessions.implementId));
-  const hasEntry = eq(accountEntries.id, workSessions.id);
-  const page = readEntryPage(query.$dynamic(), DETAIL_COLUMNS, and(hasEntry, condition), request);
+  const page = readEntryPage(query.$dynamic(), DETAIL_COLUMNS, and(IS_ENTRY_OF_SESSION, condition), request);
   const items = page.items.map((row) => ({
     ...row,
     paidStatus: row.contractId === null ? getPaidStatus(row.amountPaise, row.unpaidPaise) : null,
@@ -101,24 +109,25 @@ function selectSessions(
 }
 
 const COMMON_MATCH_COUNT = 40;
+const SEARCH_TARGETS = [
+  { table: farmerSearchKeys, recordId: accountEntries.farmerId },
+  { table: sessionSearchKeys, recordId: accountEntries.id },
+];
 
 /** A common query fills a page soonest by testing sessions in date order; a rare one, by looking up its matches. */
 function filterBySearch({ database }: Ledger, search: string | undefined): SQL | undefined {
   const queryKeys = parseSearchQuery(search);
   if (queryKeys.length === 0) return undefined;
-  const isCommon = [farmerSearchKeys, sessionSearchKeys].some(
-    (table) =>
+  const isCommon = SEARCH_TARGETS.some(
+    ({ table }) =>
       countMatches(database, selectMatchingIds(table, queryKeys, COMMON_MATCH_COUNT)) === COMMON_MATCH_COUNT,
   );
-  if (isCommon) {
-    return or(
-      matchesRecord(farmerSearchKeys, workSessions.farmerId, queryKeys),
-      matchesRecord(sessionSearchKeys, workSessions.id, queryKeys),
-    );
-  }
-  return sql`${workSessions.id} in (
-    select id from ${accountEntries} where farmer_id in (${selectMatchingIds(farmerSearchKeys, queryKeys)})
-    union all ${selectMatchingIds(sessionSearchKeys, queryKeys)})`;
+  const conditions = SEARCH_TARGETS.map(({ table, recordId }) =>
+    isCommon
+      ? matchesRecord(table, recordId, queryKeys)
+      : sql`${recordId} in (${selectMatchingIds(table, queryKeys)})`,
+  );
+  return or(...conditions);
 }
 
 /** Lists sessions, newest first. */
@@ -127,10 +136,10 @@ export function listSessions(
   request: SessionFilters & PageRequest = {},
 ): Page<SessionDetails> {
   const condition = and(
-    filterByValue(workSessions.tractorId, request.tractorId),
-    filterByValue(workSessions.implementId, request.implementId),
-    filterByValue(workSessions.contractId, request.contractId),
-    filterByRange(workSessions.date, request.range),
+    filterByValue(accountEntries.tractorId, request.tractorId),
+    filterByValue(accountEntries.implementId, request.implementId),
+    filterByValue(accountEntries.contractId, request.contractId),
+    filterByRange(accountEntries.date, request.range),
     request.paidStatus ? PAID_STATUS_CONDITIONS[request.paidStatus] : undefined,
     filterBySearch(ledger, request.search),
   );
@@ -140,6 +149,6 @@ export function listSessions(
 /** Returns the sessions with these `ids`, newest first. */
 export function findSessions(ledger: Ledger, ids: readonly string[]): SessionDetails[] {
   if (ids.length === 0) return [];
-  return selectSessions(ledger, isInJsonArray(workSessions.id, JSON.stringify(ids)), { limit: ids.length })
+  return selectSessions(ledger, isInJsonArray(accountEntries.id, JSON.stringify(ids)), { limit: ids.length })
     .items;
 }

@@ -16,7 +16,10 @@ const entryColumns = {
   amountPaise: integer('amount_paise').notNull(),
 };
 
-/** Every charge and credit of every farmer. A contract session is a charge of 0. */
+/**
+ * Every charge and credit of every farmer. A contract session is a charge of 0.
+ * Its indexes also serve the queries on sessions and payments, which would otherwise repeat them.
+ */
 export const accountEntries = sqliteTable(
   'account_entries',
   {
@@ -35,7 +38,6 @@ export const accountEntries = sqliteTable(
     note: text('note'),
   },
   (table) => [
-    // Each insert changes another page of an index by farmer, so sessions and payments share this narrow one.
     index('account_entries_farmer').on(table.farmerId, table.date),
     index('account_entries_order').on(table.date, table.createdAt),
     index('account_entries_unpaid')

@@ -44,10 +44,7 @@ export const workSessions = sqliteTable(
   (table) => [
     index('work_sessions_pending').on(table.updatedAt, table.id).where(IS_PENDING),
     index('work_sessions_deleted').on(table.updatedAt, table.id).where(IS_DELETED),
-    index('work_sessions_order').on(table.date, table.createdAt, table.id),
-    index('work_sessions_tractor').on(table.tractorId, table.date),
-    index('work_sessions_implement').on(table.implementId, table.date),
-    index('work_sessions_price').on(table.implementId, table.unit, table.date),
+    index('work_sessions_price').on(table.implementId, table.date, table.unit),
     index('work_sessions_contract')
       .on(table.contractId)
       .where(sql`contract_id is not null`),
