@@ -9,12 +9,16 @@ import { createTemporaryDirectory } from '@/test/temporaryDirectory';
 
 const RECORDS = Array.from({ length: 500 }, (_, index) => index);
 
+let currentTime = 0;
+
+beforeEach(() => {
+  jest.spyOn(performance, 'now').mockImplementation(() => currentTime);
+});
+
 afterEach(() => jest.restoreAllMocks());
 
 /** Stores two pages at a simulated `msPerRecord`, and returns the batches of the second. */
 async function listBatches(msPerRecord: number) {
-  let currentTime = 0;
-  jest.spyOn(performance, 'now').mockImplementation(() => currentTime);
   const pacer = new DownloadPacer(createTestLedger().database);
   const storeBatch = jest.fn(
     (batch: number[], _isLast: boolean) => (currentTime += batch.length * msPerRecord),
@@ -49,6 +53,7 @@ it('keeps the write-ahead log from growing with the number of transactions', asy
 
   for (let index = 0; index < 40; index += 1) {
     runWithoutFsync(ledger.database, () => addFarmer(ledger));
+    currentTime += 30;
     await pacer.yieldBetweenTransactions();
     logSizes.push(statSync(`${filePath}-wal`).size);
   }

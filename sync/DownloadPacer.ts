@@ -6,12 +6,13 @@ const TARGET_BATCH_MS = 30;
 /** Below this size, the fixed cost of a commit would dominate a download. */
 const MIN_BATCH_SIZE = 50;
 const INITIAL_BATCH_SIZE = 100;
-const TRANSACTIONS_PER_CHECKPOINT = 3;
+/** A checkpoint of what this much work has logged takes about as long as one batch. */
+const CHECKPOINT_INTERVAL_MS = 60;
 
 /** Keeps each step of one download short enough for the UI, on a fast phone and on a slow one. */
 export class DownloadPacer {
   private maxBatchSize = INITIAL_BATCH_SIZE;
-  private transactionCount = 0;
+  private lastCheckpointTime = performance.now();
 
   constructor(private readonly database: Database) {}
 
@@ -35,12 +36,12 @@ export class DownloadPacer {
     }
   }
 
-  /** Call it between two transactions. A checkpoint takes as long as one of them, so it is a step of its own. */
+  /** Call it between two transactions. A due checkpoint runs as a step of its own. */
   async yieldBetweenTransactions(): Promise<void> {
     await yieldToEventLoop();
-    this.transactionCount += 1;
-    if (this.transactionCount % TRANSACTIONS_PER_CHECKPOINT === 0) {
+    if (performance.now() - this.lastCheckpointTime >= CHECKPOINT_INTERVAL_MS) {
       runCheckpoint(this.database);
+      this.lastCheckpointTime = performance.now();
       await yieldToEventLoop();
     }
   }
