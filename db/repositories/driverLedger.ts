@@ -1,15 +1,7 @@
 import { and, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import {
-  buildKeyset,
-  buildPage,
-  filterByRange,
-  getEntryKey,
-  UNLIMITED,
-  type Page,
-  type PageRequest,
-} from '@/db/page';
+import { filterByRange, getEntryKey, readEntryPage, UNLIMITED, type Page, type PageRequest } from '@/db/page';
 import { driverAccountEntries, shiftSettlements } from '@/db/schema';
 import { sumIntegers } from '@/db/statements';
 import type { DateRange } from '@/domain/dates';
@@ -32,24 +24,19 @@ export function loadDriverLedger(
   request: PageRequest & { range?: DateRange } = {},
 ): Page<DriverLedgerEntry> {
   const { cashCollectedPaise, cashHandedOverPaise, expenses } = shiftSettlements;
-  const keyset = buildKeyset(getEntryKey(driverAccountEntries), 'desc', request);
-  const rows = ledger.database
-    .select({
-      ...getTableColumns(driverAccountEntries),
-      shift: { cashCollectedPaise, cashHandedOverPaise, expenses },
-    })
+  const columns = {
+    ...getTableColumns(driverAccountEntries),
+    shift: { cashCollectedPaise, cashHandedOverPaise, expenses },
+  };
+  const query = ledger.database
+    .select(columns)
     .from(driverAccountEntries)
-    .leftJoin(shiftSettlements, eq(shiftSettlements.id, driverAccountEntries.sourceId))
-    .where(
-      and(
-        eq(driverAccountEntries.driverId, driverId),
-        filterByRange(driverAccountEntries.date, request.range),
-        keyset.condition,
-      ),
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.rowLimit)
-    .all();
+    .leftJoin(shiftSettlements, eq(shiftSettlements.id, driverAccountEntries.sourceId));
+  const condition = and(
+    eq(driverAccountEntries.driverId, driverId),
+    filterByRange(driverAccountEntries.date, request.range),
+  );
+  const { items: rows, nextCursor } = readEntryPage(query.$dynamic(), columns, condition, request);
   const [newestRow] = rows;
   if (!newestRow) return { items: [], nextCursor: null };
 
@@ -59,7 +46,7 @@ export function loadDriverLedger(
     sumChangesPaise(ledger, driverId, isUpToNewest),
     (row) => row.changePaise,
   );
-  return buildPage(entries, keyset, getEntryKey);
+  return { items: entries, nextCursor };
 }
 
 export function loadDriverLedgerPeriod(

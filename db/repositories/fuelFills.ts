@@ -1,7 +1,7 @@
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { buildKeyset, buildPage, filterByValue, getEntryKey, type Page, type PageRequest } from '@/db/page';
+import { filterByValue, getEntryKey, readEntryPage, type Page, type PageRequest } from '@/db/page';
 import {
   deleteRecord,
   findStoredRecord,
@@ -33,24 +33,21 @@ export function listFuelFills(
   tractorId: string,
   request: PageRequest = {},
 ): Page<FuelFillDetails> {
-  const keyset = buildKeyset(getEntryKey(fuelFills), 'desc', request);
-  const rows = ledger.database
-    .select({
-      ...getTableColumns(fuelFills),
-      supplierName: farmers.name,
-      intervalStatus: fuelIntervals.status,
-      litresPerHour: fuelIntervals.litresPerHour,
-      isAlert: fuelIntervals.isAlert,
-    })
+  const columns = {
+    ...getTableColumns(fuelFills),
+    supplierName: farmers.name,
+    intervalStatus: fuelIntervals.status,
+    litresPerHour: fuelIntervals.litresPerHour,
+    isAlert: fuelIntervals.isAlert,
+  };
+  const query = ledger.database
+    .select(columns)
     .from(fuelFills)
     .leftJoin(fuelIntervals, eq(fuelIntervals.toFillId, fuelFills.id))
     .leftJoin(payments, and(eq(payments.id, fuelFills.paymentId), eq(payments.deleted, false)))
-    .leftJoin(farmers, eq(farmers.id, payments.farmerId))
-    .where(and(eq(fuelFills.tractorId, tractorId), eq(fuelFills.deleted, false), keyset.condition))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.rowLimit)
-    .all();
-  return buildPage(rows, keyset, getEntryKey);
+    .leftJoin(farmers, eq(farmers.id, payments.farmerId));
+  const condition = and(eq(fuelFills.tractorId, tractorId), eq(fuelFills.deleted, false));
+  return readEntryPage(query.$dynamic(), columns, condition, request);
 }
 
 /** Without `tractorId`, returns the latest fill of any tractor. */

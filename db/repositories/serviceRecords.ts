@@ -1,7 +1,7 @@
 import { and, eq, getTableColumns, ne } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { buildKeyset, buildPage, getEntryKey, type Page, type PageRequest } from '@/db/page';
+import { readEntryPage, type Page, type PageRequest } from '@/db/page';
 import { deleteRecord, findRecord, restoreRecord, runWrite, saveRecord, updateRecord } from '@/db/records';
 import type { CostEntryDetails } from '@/db/reports/entries';
 import { saveExpense } from '@/db/repositories/expenses';
@@ -41,16 +41,13 @@ export function listServiceRecords(
   taskId: string,
   request: PageRequest = {},
 ): Page<ServiceDetails> {
-  const keyset = buildKeyset(getEntryKey(serviceRecords), 'desc', request);
-  const rows = ledger.database
-    .select({ ...getTableColumns(serviceRecords), costPaise: expenses.amountPaise })
+  const columns = { ...getTableColumns(serviceRecords), costPaise: expenses.amountPaise };
+  const query = ledger.database
+    .select(columns)
     .from(serviceRecords)
-    .leftJoin(expenses, and(eq(expenses.id, serviceRecords.expenseId), eq(expenses.deleted, false)))
-    .where(and(eq(serviceRecords.taskId, taskId), eq(serviceRecords.deleted, false), keyset.condition))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.rowLimit)
-    .all();
-  return buildPage(rows, keyset, getEntryKey);
+    .leftJoin(expenses, and(eq(expenses.id, serviceRecords.expenseId), eq(expenses.deleted, false)));
+  const condition = and(eq(serviceRecords.taskId, taskId), eq(serviceRecords.deleted, false));
+  return readEntryPage(query.$dynamic(), columns, condition, request);
 }
 
 /** Lists the day's servicing and spares that a service's cost could repeat. One bill can cover several services. */
