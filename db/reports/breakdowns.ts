@@ -8,6 +8,7 @@ import { memoizePerDatabase, sumIntegers } from '@/db/statements';
 import type { DateRange } from '@/domain/dates';
 import type { Implement } from '@/domain/entities';
 import { sumPaise } from '@/domain/money';
+import type { MoneyTotals } from '@/domain/totals';
 
 export interface TractorProfit {
   /** `null` for entries without a tractor: discounts, write-offs, wages and the like. */
@@ -92,9 +93,12 @@ export function listTractorProfits(ledger: Ledger, range: DateRange): TractorPro
   });
 }
 
-/** Lists the most profitable tractor first. The rows sum to `loadTotals` for `range`. */
-export function loadProfitByTractor(ledger: Ledger, range: DateRange): TractorProfit[] {
-  const totals = loadTotals(ledger, range);
+/** Lists the most profitable tractor first. The rows sum to `totals`, which must be those of `range`. */
+export function loadProfitByTractor(
+  ledger: Ledger,
+  range: DateRange,
+  totals: MoneyTotals = loadTotals(ledger, range),
+): TractorProfit[] {
   const rows = listTractorProfits(ledger, range);
   const remainder = {
     revenuePaise: totals.revenuePaise - sumPaise(rows.map((row) => row.revenuePaise)),
@@ -107,9 +111,12 @@ export function loadProfitByTractor(ledger: Ledger, range: DateRange): TractorPr
   return rows.sort((first, second) => second.netProfitPaise - first.netProfitPaise);
 }
 
-/** Lists the implement with the most revenue first. The rows sum to the revenue of `range`. */
-export function loadRevenueByImplement(ledger: Ledger, range: DateRange): ImplementRevenue[] {
-  const totals = loadTotals(ledger, range);
+/** Lists the implement with the most revenue first. The rows sum to `totals`, which must be those of `range`. */
+export function loadRevenueByImplement(
+  ledger: Ledger,
+  range: DateRange,
+  totals: MoneyTotals = loadTotals(ledger, range),
+): ImplementRevenue[] {
   const rows: ImplementRevenue[] = getStatements(ledger.database).sumSessionsByImplement.all({ ...range });
   const revenuePaise = totals.revenuePaise - sumPaise(rows.map((row) => row.revenuePaise));
   const sessionCount = totals.sessionCount - rows.reduce((total, row) => total + row.sessionCount, 0);

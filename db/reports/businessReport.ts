@@ -24,13 +24,14 @@ export interface BusinessReport {
 }
 
 export function loadBusinessReport(ledger: Ledger, range: DateRange): BusinessReport {
+  const totals = loadTotals(ledger, range);
   return {
     range,
-    totals: loadTotals(ledger, range),
-    cashFlowTerms: loadCashFlowTerms(ledger, range),
+    totals,
+    cashFlowTerms: loadCashFlowTerms(ledger, range, totals),
     months: loadMonthlyReport(ledger, range),
     agingBuckets: loadAgingBuckets(ledger),
-    tractorProfits: loadProfitByTractor(ledger, range),
-    implementRevenues: loadRevenueByImplement(ledger, range),
+    tractorProfits: loadProfitByTractor(ledger, range, totals),
+    implementRevenues: loadRevenueByImplement(ledger, range, totals),
   };
 }

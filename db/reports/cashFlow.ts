@@ -7,6 +7,7 @@ import { driverAccountEntries, fuelFills, payments } from '@/db/schema';
 import { sumIntegers } from '@/db/statements';
 import type { CashFlowTerms } from '@/domain/cashFlow';
 import type { DateRange } from '@/domain/dates';
+import type { MoneyTotals } from '@/domain/totals';
 
 function sumSuppliedDieselPaise({ database }: Ledger, range: DateRange): number {
   const row = database
@@ -27,8 +28,13 @@ function sumDriverChangesPaise({ database }: Ledger, range: DateRange): number {
   return row?.paise ?? 0;
 }
 
-export function loadCashFlowTerms(ledger: Ledger, range: DateRange): CashFlowTerms {
-  const { receivedPaise, receivedByMode, refundsPaise, costsPaise } = loadTotals(ledger, range);
+/** `totals` must be those of `range`. */
+export function loadCashFlowTerms(
+  ledger: Ledger,
+  range: DateRange,
+  totals: MoneyTotals = loadTotals(ledger, range),
+): CashFlowTerms {
+  const { receivedPaise, receivedByMode, refundsPaise, costsPaise } = totals;
   return {
     receivedPaise,
     refundsPaise,
