@@ -1,12 +1,13 @@
 import type { Ledger } from '@/db/ledger';
 import { listTractorProfits, type TractorProfit } from '@/db/reports/breakdowns';
+import { listEngineHours } from '@/db/repositories/engineHours';
 import {
   countOpenFuelAlertsByTractor,
   listOpenFuelAlerts,
   type FuelAlert,
 } from '@/db/repositories/fuelAlerts';
-import { listTaskStatuses, type TaskStatus } from '@/db/repositories/maintenanceTasks';
-import { listTractorSummaries, type TractorSummary } from '@/db/repositories/tractors';
+import { listTaskStatusesAtHours, type TaskStatus } from '@/db/repositories/maintenanceTasks';
+import { listTractors, listTractorSummaries, type TractorSummary } from '@/db/repositories/tractors';
 import { getMonthRange, type BusinessDate } from '@/domain/dates';
 
 export interface TractorOverview extends TractorSummary {
@@ -22,9 +23,11 @@ export interface TractorReport {
 
 /** Includes archived tractors, which report no task and no alert. */
 export function listTractorOverviews(ledger: Ledger): TractorOverview[] {
-  const taskStatuses = listTaskStatuses(ledger);
+  const fleetHours = listEngineHours(ledger, listTractors(ledger));
+  const activeFleetHours = fleetHours.filter(({ tractor }) => !tractor.archived);
+  const taskStatuses = listTaskStatusesAtHours(ledger, activeFleetHours);
   const alertCounts = countOpenFuelAlertsByTractor(ledger);
-  return listTractorSummaries(ledger).map((tractor) => ({
+  return listTractorSummaries(ledger, fleetHours).map((tractor) => ({
     ...tractor,
     mostUrgentTask: taskStatuses.find((status) => status.tractor.id === tractor.id) ?? null,
     openAlertCount: alertCounts.find(({ tractorId }) => tractorId === tractor.id)?.alertCount ?? 0,

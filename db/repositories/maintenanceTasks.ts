@@ -50,20 +50,25 @@ function buildTaskStatus(
   return { ...status, task, tractor, lastService, cycleId: id };
 }
 
-/** Lists the tasks of `tractors`, most urgent first. */
-export function listTaskStatuses(
-  ledger: Ledger,
-  tractors: Tractor[] = listActiveTractors(ledger),
-): TaskStatus[] {
+/** Lists the tasks of the tractors in `fleetHours`, most urgent first. */
+export function listTaskStatusesAtHours(ledger: Ledger, fleetHours: TractorEngineHours[]): TaskStatus[] {
   const today = toBusinessDate(ledger.getNow());
   const tasks = decodeRecords('maintenanceTask', getTasksStatement(ledger.database).values());
-  return listEngineHours(ledger, tractors)
+  return fleetHours
     .flatMap((engineHours) =>
       tasks
         .filter((task) => task.tractorId === engineHours.tractor.id)
         .map((task) => buildTaskStatus(task, engineHours, today)),
     )
     .sort(compareUrgency);
+}
+
+/** Lists the tasks of `tractors`, most urgent first. */
+export function listTaskStatuses(
+  ledger: Ledger,
+  tractors: Tractor[] = listActiveTractors(ledger),
+): TaskStatus[] {
+  return listTaskStatusesAtHours(ledger, listEngineHours(ledger, tractors));
 }
 
 export function findTaskStatus(ledger: Ledger, taskId: string): TaskStatus | null {

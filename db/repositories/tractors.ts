@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
 import { findRecord, runWrite, saveRecord, updateRecord, type PayloadInput } from '@/db/records';
-import { listEngineHours } from '@/db/repositories/engineHours';
+import { listEngineHours, type TractorEngineHours } from '@/db/repositories/engineHours';
 import { maintenanceTasks, tractors } from '@/db/schema';
 import { memoizePerDatabase } from '@/db/statements';
 import type { Tractor } from '@/domain/entities';
@@ -46,9 +46,12 @@ export function listActiveTractors(ledger: Ledger): Tractor[] {
 }
 
 /** Includes archived tractors. */
-export function listTractorSummaries(ledger: Ledger): TractorSummary[] {
+export function listTractorSummaries(
+  ledger: Ledger,
+  fleetHours: TractorEngineHours[] = listEngineHours(ledger, listTractors(ledger)),
+): TractorSummary[] {
   const consumptionRows = getStatements(ledger.database).selectLatestConsumption.all();
-  return listEngineHours(ledger, listTractors(ledger)).map(({ tractor, currentHours, currentReading }) => ({
+  return fleetHours.map(({ tractor, currentHours, currentReading }) => ({
     ...tractor,
     hourMeter: currentHours,
     meterReading: currentReading,
