@@ -90,11 +90,14 @@ export function createExpenseSchema(
         context.addIssue({ code: 'custom', path: ['amount'], message });
       }
     })
-    .transform(({ amount, link, driverId, ...expense }) => ({
-      ...expense,
-      amountPaise: amount,
-      fuelFillId: splitLink(link).recordId,
-      lineEntryId: splitLink(link).lineEntryId,
-      driverId: expense.category === 'wages' ? driverId : null,
-    }));
+    .transform(({ amount, link, driverId, ...expense }) => {
+      const { recordId: fuelFillId, lineEntryId } = splitLink(link);
+      return {
+        ...expense,
+        amountPaise: amount,
+        fuelFillId,
+        lineEntryId,
+        driverId: expense.category === 'wages' ? driverId : null,
+      };
+    });
 }

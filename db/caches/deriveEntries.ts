@@ -36,9 +36,12 @@ function buildHeader(
   return { id: record.id, sourceType, sourceId: record.id, date: record.date, createdAt: record.createdAt };
 }
 
+/** Follows the source record's id in the entry id of one of its lines. */
+export const LINE_ID_SEPARATOR = ':';
+
 /** The padded `index` keeps a record's lines in their order when entries sort by id. */
 export function buildLineId(sourceId: string, listName: string, index: number): string {
-  return `${sourceId}:${listName}:${String(index).padStart(2, '0')}`;
+  return [sourceId, listName, String(index).padStart(2, '0')].join(LINE_ID_SEPARATOR);
 }
 
 function deriveFromSession(session: WorkSession): DerivedEntries {

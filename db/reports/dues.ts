@@ -1,7 +1,8 @@
 import { and, between, countDistinct, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import type { Ledger } from '@/db/ledger';
-import { accountEntries, dailyTotals, farmerBalances, farmers, villageTotals } from '@/db/schema';
+import { sumFarmerDues } from '@/db/repositories/farmerTotals';
+import { accountEntries, dailyTotals, farmerBalances, farmers } from '@/db/schema';
 import { memoizePerDatabase, sumIntegers } from '@/db/statements';
 import { AGING_BUCKETS, ALL_TIME, getAgingRange, type AgingBucket } from '@/domain/aging';
 import { toBusinessDate, type DateRange } from '@/domain/dates';
@@ -23,10 +24,6 @@ const getStatements = memoizePerDatabase((database) => {
       .from(dailyTotals)
       .where(between(dailyTotals.date, from, to))
       .prepare(),
-    countOwing: database
-      .select({ count: sumIntegers(villageTotals.debtorCount) })
-      .from(villageTotals)
-      .prepare(),
     // The literal 0 lets SQLite use the partial index of unpaid charges, and the unary plus excludes the date's.
     countOwingInRange: database
       .select({ count: countDistinct(accountEntries.farmerId) })
@@ -45,7 +42,7 @@ export function sumUnpaidPaise(ledger: Ledger, range: DateRange): number {
 export function loadOutstandingDues(ledger: Ledger): Dues {
   return {
     outstandingPaise: sumUnpaidPaise(ledger, ALL_TIME),
-    farmerCount: getStatements(ledger.database).countOwing.get()?.count ?? 0,
+    farmerCount: sumFarmerDues(ledger, { archived: null }).farmerCount,
   };
 }
 

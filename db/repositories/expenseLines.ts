@@ -1,15 +1,12 @@
 import { eq } from 'drizzle-orm';
 
-import { buildLineId } from '@/db/caches/deriveEntries';
+import { buildLineId, LINE_ID_SEPARATOR } from '@/db/caches/deriveEntries';
 import type { Ledger } from '@/db/ledger';
 import { findRecord, updateRecord } from '@/db/records';
 import { entryLinks } from '@/db/schema';
 import type { ExpenseLine } from '@/domain/entities';
 
 type LineLink = Partial<Pick<ExpenseLine, 'fuelFillId' | 'expenseId'>>;
-
-/** A line's entry id is the id of its settlement, this separator and the line's position. */
-const LINE_ID_SEPARATOR = ':';
 
 /** Distinguishes the entry id of a settlement's line from that of a fill or an expense, which is a record id. */
 export function isLineEntryId(entryId: string | null): boolean {
