@@ -9,7 +9,7 @@ const REFERENCE_LENGTH = 8;
 const UUID_VERSION_INDEX = 14;
 
 /** Returns random digits of `contractId`. A UUID of version 7 starts with its creation time. */
-function getReference(contractId: string): string {
+function getAgreementReference(contractId: string): string {
   const isTimeOrdered = contractId[UUID_VERSION_INDEX] === '7';
   const digits = isTimeOrdered ? contractId.slice(-REFERENCE_LENGTH) : contractId.slice(0, REFERENCE_LENGTH);
   return digits.toUpperCase();
@@ -27,7 +27,7 @@ export async function renderAgreement(agreement: Agreement, localizer: Localizer
   const { id, date, status } = agreement.contract;
   const clauses = (await buildClauses(agreement, localizer)).map(renderClause);
   const reference = t('agreement.reference', {
-    reference: getReference(id),
+    reference: getAgreementReference(id),
     date: format.date(date),
   });
   const notice =
