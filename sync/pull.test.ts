@@ -232,7 +232,7 @@ describe('pullChanges', () => {
     });
 
     it('updates the balances at the first start with space', () => {
-      expect(() => openLedger(ledger)).toThrow();
+      expect(() => openLedger(ledger)).toThrow(DiskFullError);
       ledger.database.run(sql`pragma max_page_count = 1000000`);
 
       expect(readDerivedTables(openLedger(ledger))).toEqual(readDerivedTables(otherLedger));

@@ -1,5 +1,5 @@
 import { createWorkload } from '@/bench/workload/createWorkload';
-import { loadProfitByTractor } from '@/db/reports/breakdowns';
+import { loadProfitByTractor, loadRevenueByImplement } from '@/db/reports/breakdowns';
 import {
   listCostEntries,
   listReceiptEntries,
@@ -16,6 +16,18 @@ const ledger = createTestLedger();
 const { tractorId } = createWorkload(ledger, { recordCount: 1200, seed: 7 });
 const range = { from: '2024-04-01', to: '2026-03-31' };
 const totals = loadTotals(ledger, range);
+
+it('splits the net profit by tractor without a remainder', () => {
+  expect(sumPaise(loadProfitByTractor(ledger, range).map((row) => row.netProfitPaise))).toBe(
+    totals.netProfitPaise,
+  );
+});
+
+it('splits the revenue by implement without a remainder', () => {
+  expect(sumPaise(loadRevenueByImplement(ledger, range).map((row) => row.revenuePaise))).toBe(
+    totals.revenuePaise,
+  );
+});
 
 it("splits one tractor's costs by category without a remainder", () => {
   const costsPaise = sumPaise(Object.values(loadCostsByCategory(ledger, range, tractorId)));
