@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getProfile } from '@/db/repositories/profile';
 import { renderApp } from '@/test/renderApp';
@@ -45,5 +45,7 @@ it("shows a region's bigha size after it is saved", async () => {
   await chooseOption(/Gujarat/);
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: 'Bigha size' })).toHaveTextContent(/17,424 sq ft/);
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Bigha size' })).toHaveTextContent(/17,424 sq ft/),
+  );
 });

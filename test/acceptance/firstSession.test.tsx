@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { renderApp } from '@/test/renderApp';
@@ -24,5 +24,7 @@ it("acceptance check 1: offline, a first session of 2 acres at ₹1,200 makes th
   await screen.findByText('Owes you');
   await pressButton('Back');
   await openTab('Farmers');
-  expect(await screen.findByRole('button', { name: /Ramesh Yadav/ })).toHaveTextContent(/₹2,400\s*owes/);
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /Ramesh Yadav/ })).toHaveTextContent(/₹2,400\s*owes/),
+  );
 });
