@@ -33,21 +33,33 @@ async function openFarmerList() {
 
 const listRenderedNames = () => jest.mocked(FarmerRow).mock.calls.map(([{ farmer }]) => farmer.name);
 
+/**
+ * Returns a function that lists the rows rendered both before and after this call. A first render does not
+ * count, because FlashList mounts the rows below its viewport one animation frame after the visible ones.
+ */
+function trackRerenders() {
+  const previousNames = listRenderedNames();
+  jest.mocked(FarmerRow).mockClear();
+  return () => listRenderedNames().filter((name) => previousNames.includes(name));
+}
+
+beforeEach(() => jest.mocked(FarmerRow).mockClear());
+
 it('renders no row again when a keystroke narrows a search of 5,000 farmers', async () => {
   await openFarmerList();
   await fillField('Name, village or phone', 'ra');
   await waitFor(() => expect(screen.queryByText('Gopal 4999')).not.toBeOnTheScreen());
-  jest.mocked(FarmerRow).mockClear();
+  const listRerenderedNames = trackRerenders();
 
   await fillField('Name, village or phone', 'ram');
 
   await waitFor(() => expect(screen.queryByText('Rajesh Kale')).not.toBeOnTheScreen());
-  expect(listRenderedNames()).toEqual([]);
+  expect(listRerenderedNames()).toEqual([]);
 });
 
 it('renders only the row of the payer when a payment reorders 5,000 farmers', async () => {
   await openFarmerList();
-  jest.mocked(FarmerRow).mockClear();
+  const listRerenderedNames = trackRerenders();
 
   await pressButton(/Ramesh Kale/);
   await pressButton('Add payment');
@@ -56,5 +68,5 @@ it('renders only the row of the payer when a payment reorders 5,000 farmers', as
   await screen.findByText('− ₹8,500');
   await pressButton('Back');
 
-  await waitFor(() => expect(listRenderedNames()).toEqual(['Ramesh Kale']));
+  await waitFor(() => expect(listRerenderedNames()).toEqual(['Ramesh Kale']));
 });
