@@ -144,4 +144,7 @@ export const MIGRATIONS: string[][] = [
     'INSERT INTO village_totals (village_key, archived, farmer_count, debtor_count, outstanding_paise)\nSELECT village_key, archived, count(*), sum(balance_paise > 0), sum(max(balance_paise, 0))\nFROM farmer_balances\nGROUP BY village_key, archived;',
     "INSERT OR IGNORE INTO stale_aggregates (kind, key)\nSELECT kind, record_id\nFROM (\n  SELECT 'farmerSearch' AS kind, record_id, keys FROM farmer_search_keys\n  UNION ALL\n  SELECT 'sessionSearch', record_id, keys FROM session_search_keys\n)\nWHERE keys GLOB '*aik*' OR keys GLOB '*dni*' OR keys GLOB '*bh*' OR keys GLOB '*[‘’]*';",
   ],
+  [
+    'CREATE INDEX `fuel_intervals_tractor_alert` ON `fuel_intervals` (`tractor_id`,`to_fill_id`,`from_fill_id`) WHERE is_alert = 1;',
+  ],
 ];

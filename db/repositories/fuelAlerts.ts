@@ -3,7 +3,7 @@ import { and, count, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { NEWEST_INTERVAL_FIRST } from '@/db/caches/fuelIntervals';
 import type { Ledger } from '@/db/ledger';
 import { deleteRecord, findStoredRecords, saveRecord } from '@/db/records';
-import { fuelIntervals, tractors } from '@/db/schema';
+import { fuelIntervals, IS_ALERT, tractors } from '@/db/schema';
 import { memoizePerDatabase } from '@/db/statements';
 import type { Implement, Payload } from '@/domain/entities';
 import { calculateExcessConsumption, type ExcessConsumption } from '@/domain/fuelAlerts';
@@ -22,7 +22,7 @@ export interface FuelAlert extends FuelAlertKey, ExcessConsumption {
 }
 
 const IS_OPEN_ALERT = and(
-  eq(fuelIntervals.isAlert, true),
+  IS_ALERT,
   eq(tractors.archived, false),
   eq(tractors.deleted, false),
   sql`not exists (
@@ -82,12 +82,12 @@ export function listOpenFuelAlerts(
   });
 }
 
-/** CROSS JOIN keeps `fuelIntervals` as the outer table, so that only the alerts among them are read. */
+/** CROSS JOIN keeps `tractors` as the outer table, so that each count reads one range of a covering index. */
 const getCountStatement = memoizePerDatabase((database) =>
   database
     .select({ tractorId: tractors.id, alertCount: count() })
-    .from(fuelIntervals)
-    .crossJoin(tractors)
+    .from(tractors)
+    .crossJoin(fuelIntervals)
     .where(and(eq(tractors.id, fuelIntervals.tractorId), IS_OPEN_ALERT))
     .groupBy(tractors.id)
     .prepare(),

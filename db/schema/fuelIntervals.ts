@@ -1,6 +1,10 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { FuelIntervalStatus } from '@/domain/fuelIntervals';
+
+/** The condition of the partial index on each tractor's alerts. */
+export const IS_ALERT = sql`is_alert = 1`;
 
 /** A local cache with one `AssessedFuelInterval` per row. See `db/caches/fuelIntervals.ts`. */
 export const fuelIntervals = sqliteTable(
@@ -23,6 +27,9 @@ export const fuelIntervals = sqliteTable(
   (table) => [
     index('fuel_intervals_tractor').on(table.tractorId, table.toDate, table.toCreatedAt, table.toFillId),
     index('fuel_intervals_alert').on(table.isAlert, table.toDate, table.toCreatedAt, table.toFillId),
+    index('fuel_intervals_tractor_alert')
+      .on(table.tractorId, table.toFillId, table.fromFillId)
+      .where(IS_ALERT),
     index('fuel_intervals_status').on(table.status, table.toDate, table.isAlert),
   ],
 );

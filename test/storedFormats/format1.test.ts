@@ -9,7 +9,9 @@ import { loadTotals } from '@/db/reports/totals';
 import { listDrivers } from '@/db/repositories/drivers';
 import { listFarmerBalances } from '@/db/repositories/farmerBalances';
 import { sumFarmerDues } from '@/db/repositories/farmerTotals';
+import { listConflictingRecords } from '@/db/repositories/syncIssues';
 import { getOwner } from '@/sync/account/ownership';
+import { listConflictingVersions } from '@/sync/conflicts';
 import { countUnsyncedRecords } from '@/sync/status';
 import { restoreBackupText } from '@/test/backupHelpers';
 import { createTestLedger, type TestLedger } from '@/test/createTestLedger';
@@ -18,7 +20,7 @@ import { buildContentKey, listAllRecords, listBalances } from '@/test/ledgerCont
 import { createTemporaryDirectory } from '@/test/temporaryDirectory';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, 'format1');
-const DATABASE_FILES = ['ledger.db', 'ledger-version4.db'];
+const DATABASE_FILES = ['ledger.db', 'ledger-version5.db'];
 const BACKUP_FILE = 'backup.json';
 
 const ledgers: Record<string, TestLedger> = {};
@@ -106,4 +108,14 @@ describe.each(DATABASE_FILES)('%s after its migrations', (fileName) => {
     expect(getLocalValue(ledgers[fileName], SYNC_CURSOR)).toBe('2026-06-15T06:30:00.123456Z');
     expect(countUnsyncedRecords(ledgers[fileName])).toMatchObject({ pendingCount: 1, conflictCount: 1 });
   });
+});
+
+it('keeps both other versions of the conflicting loan in ledger-version5.db', () => {
+  const ledger = ledgers['ledger-version5.db'];
+  const [loan] = listConflictingRecords(ledger);
+
+  expect(listConflictingVersions(ledger, loan.id)).toMatchObject([
+    { payload: { outstandingPaise: 27_000_000 }, isUnsent: true },
+    { payload: { outstandingPaise: 29_000_000 }, version: 2 },
+  ]);
 });

@@ -1,0 +1,1 @@
+CREATE INDEX `fuel_intervals_tractor_alert` ON `fuel_intervals` (`tractor_id`,`to_fill_id`,`from_fill_id`) WHERE is_alert = 1;
