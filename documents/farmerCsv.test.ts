@@ -132,24 +132,6 @@ describe('parseFarmerCsv', () => {
     });
   });
 
-  it.each([
-    ['the village', 'Name,Dues,Village\nRamesh,1,250', '1,250'],
-    ['a column without a heading', 'Name,Dues,,\nRamesh,₹1,25,500/-', '₹1,25,500/-'],
-    ['the remarks of a row that is too long', 'Name,Dues,Remarks\nRamesh,1,250,', '1,250'],
-    ['the remarks as zeros', 'Name,Dues,Remarks\nRamesh,25,000', '25,000'],
-  ])('reports an unquoted amount that continues in %s', (_, text, value) => {
-    expect(parseFarmerCsv(text, 'en').errors).toMatchObject([
-      { reason: 'ambiguousAmount', rowNumber: 2, value },
-    ]);
-  });
-
-  it.each([
-    ['another amount', 'Name,Dues,Paid\nRamesh,500,200'],
-    ['a phone number in groups', 'Name,Dues,Phone\nRamesh,500,987 654 3210'],
-  ])('reads dues that are followed by %s', (_, text) => {
-    expect(parseFarmerCsv(text, 'en').farmers).toMatchObject([{ openingDuePaise: 50_000 }]);
-  });
-
   it('prefers the balance column to the billed and paid amounts', () => {
     const { farmers } = parseFarmerCsv(
       'Farmer ID,Name,Amount,Amount paid,Balance\n7,Ramesh,900,400,500',
@@ -157,6 +139,80 @@ describe('parseFarmerCsv', () => {
     );
 
     expect(farmers).toMatchObject([{ name: 'Ramesh', openingDuePaise: 50_000 }]);
+  });
+});
+
+describe('parseFarmerCsv with an amount that commas may have split', () => {
+  const buildSplitErrors = (value: string) => [{ reason: 'splitAmount', rowNumber: 2, value }];
+
+  it.each([
+    '1,250',
+    '25,000',
+    '1,25,000',
+    '1,25,500',
+    '125,500',
+    '1,250.50',
+    '₹1,250',
+    'Rs. 1,250/-',
+    '1,250 रुपये',
+    '1,250 baki',
+  ])('reports an unquoted %s that fills omitted columns', (amount) => {
+    const { errors } = parseFarmerCsv(`Name,Due,Remarks,Page\nRamesh,${amount}`, 'en');
+
+    expect(errors).toEqual(buildSplitErrors(amount));
+  });
+
+  it.each(['Remarks', 'Page', 'Village', 'Father', 'Phone', 'Date', ''])(
+    'reports an unquoted 1,250 that continues under the heading "%s"',
+    (heading) => {
+      const { errors } = parseFarmerCsv(`Name,Due,${heading}\nRamesh,1,250`, 'en');
+
+      expect(errors).toEqual(buildSplitErrors('1,250'));
+    },
+  );
+
+  it.each([
+    ['has native digits', 'नाम,बकाया,टिप्पणी\nरमेश,१,२५०', '1,250'],
+    ['is split in a row that is too long', 'Name,Due,Page\nRamesh,125,500,', '125,500'],
+    ['has a group with a leading zero', 'Name,Due,Page\nRamesh,125,000', '125,000'],
+    ['ends in 000 in a file like an export', 'Name,Due,Page\nRamesh,25,000\nSuresh,1500,12', '25,000'],
+    ['would be ₹1 in a file like an export', 'Name,Due,Page\nRamesh,1,250\nSuresh,1500,12', '1,250'],
+    ['is the only one above 999', 'Name,Due,Paid\nRamesh,12,500\nSuresh,500,200', '12,500'],
+    ['continues in a column of text', 'Name,Due,Crop\nRamesh,12,500\nSuresh,1500,Wheat', '12,500'],
+    ['continues in a column of phones', 'Name,Due,Phone\nRamesh,12,500\nSuresh,1500,9876543210', '12,500'],
+    ['is in a file with uneven rows', 'Name,Due,Page\nRamesh,12,500\nSuresh,1500,12\nAnil,700', '12,500'],
+    ['shifts the dues from an earlier column', 'Name,Bill,Paid,Due,Note\nRamesh,1,250,500,750', '1,250'],
+  ])('reports an unquoted amount that %s', (_, text, value) => {
+    expect(parseFarmerCsv(text, 'en').errors).toEqual(buildSplitErrors(value));
+  });
+
+  it('reports an unquoted decimal comma in Spanish', () => {
+    const { errors } = parseFarmerCsv('Nombre,Deuda,Pueblo\nJosé,1.250,50', 'es');
+
+    expect(errors).toEqual(buildSplitErrors('1.250,50'));
+  });
+
+  it.each([
+    ['before a page number', 'Name,Due,Page\nRamesh,500,125', [50_000]],
+    ['before another amount', 'Name,Due,Paid\nRamesh,500,200', [50_000]],
+    ['before a quoted amount', 'Name,Due,Paid\nRamesh,50,"12,500"', [5_000]],
+    ['before a phone number in groups', 'Name,Due,Phone\nRamesh,50,987 654 3210', [5_000]],
+    ['before a remark that starts with a number', 'Name,Due,Remarks\nRamesh,500,200 paid in May', [50_000]],
+    ['after a bill number', 'Name,Bill no.,Due\nRamesh,12,500', [50_000]],
+    ['that end with /-', 'Name,Due,Page\nRamesh,50/-,125', [5_000]],
+    ['between semicolons', 'Name;Due;Page\nRamesh;50;125', [5_000]],
+    ['in an export with plain thousands', 'Name,Due,Page\nRamesh,50,125\nSuresh,1500,126', [5_000, 150_000]],
+    [
+      'in an export with quoted thousands',
+      'Name,Due,Page\nRamesh,50,125\nSuresh,"1,500",7',
+      [5_000, 150_000],
+    ],
+    ['in an export with a blank line', 'Name,Due,Page\nRamesh,50,125\n \nAnil,1500,126', [5_000, 150_000]],
+  ])('reads dues %s', (_, text, expectedPaise) => {
+    expect(parseFarmerCsv(text, 'en')).toMatchObject({
+      farmers: expectedPaise.map((openingDuePaise) => ({ openingDuePaise })),
+      errors: [],
+    });
   });
 });
 

@@ -1,5 +1,6 @@
 import { type FarmerCsvError, parseRow, type RowOptions } from '@/documents/farmerTable/parseRow';
 import { type FarmerTable, readFarmerTable } from '@/documents/farmerTable/readFarmerTable';
+import { createSplitAmountFinder } from '@/documents/farmerTable/splitAmounts';
 import { mapInBatches, type ProgressListener } from '@/domain/batches';
 import { removeDuplicates } from '@/domain/collections';
 import { buildIdentityKey, type ImportedFarmer } from '@/domain/importedFarmer';
@@ -33,6 +34,7 @@ function listDataRowIndexes({ rows, firstRowIndex, hasHeader }: FarmerTable): nu
 
 /** Returns a function that must receive the rows in order: it compares each one with those before it. */
 function createRowReader(table: FarmerTable, options: RowOptions): (rowIndex: number) => RowOutcome[] {
+  const findSplitAmount = createSplitAmountFinder(table, options.language);
   const rowNumbersByIdentity = new Map<string, number>();
   let totalPaise = 0;
   let subtotalPaise = 0;
@@ -55,7 +57,7 @@ function createRowReader(table: FarmerTable, options: RowOptions): (rowIndex: nu
 
   return function readRow(rowIndex) {
     const rowNumber = rowIndex + 1;
-    const row = parseRow(table, rowIndex, options);
+    const row = parseRow(table, rowIndex, options, findSplitAmount);
     switch (row.kind) {
       case 'skipped':
         return [];

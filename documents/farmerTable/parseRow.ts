@@ -8,9 +8,9 @@ import {
   parseTextCell,
 } from '@/documents/farmerTable/parseCells';
 import type { FarmerTable } from '@/documents/farmerTable/readFarmerTable';
+import type { SplitAmountFinder } from '@/documents/farmerTable/splitAmounts';
 import { containsTotalWord, type FarmerField, isTotalLabel } from '@/documents/farmerTable/vocabulary';
 import type { BusinessDate } from '@/domain/dates';
-import { toAsciiDigits } from '@/domain/digits';
 import type { ImportedFarmer } from '@/domain/importedFarmer';
 import type { Language } from '@/domain/language';
 
@@ -22,6 +22,7 @@ export interface FarmerCsvError {
     | 'missingName'
     | 'duplicate'
     | 'extraCells'
+    | 'splitAmount'
     | 'invalidQuote';
   /** One-based, as a spreadsheet shows it. `null` for an error of the whole file. */
   rowNumber: number | null;
@@ -45,9 +46,6 @@ export type ParsedRow =
   | { kind: 'possibleTotal'; amountPaise: number; farmer: ImportedFarmer | null }
   | { kind: 'farmer'; farmer: ImportedFarmer };
 
-/** Matches cells, joined by commas, that start with the digit groups of one amount. */
-const GROUPED_AMOUNT = /^[^\d,]*[1-9]\d{0,2}(,\d\d)*,\d{3}(\.\d+)?(\/-)?(?=,|$)/;
-
 function getCell({ columnIndexes }: FarmerTable, cells: string[], field: FarmerField): string {
   const columnIndex = columnIndexes[field];
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
@@ -64,22 +62,6 @@ function isLayoutRow(table: FarmerTable, cells: string[]): boolean {
 function isTotalRow(table: FarmerTable, cells: string[]): boolean {
   const name = getCell(table, cells, 'name');
   return name === '' ? cells.some(isTotalLabel) : isTotalLabel(name);
-}
-
-/** Finds an unquoted `1,250` whose digits continue in the next column, unless that column can hold a number itself. */
-function findSplitAmount(table: FarmerTable, cells: string[]): string | null {
-  const { openingDue: columnIndex } = table.columnIndexes;
-  if (columnIndex === undefined || cells[columnIndex]?.includes(',')) return null;
-  const amountText = GROUPED_AMOUNT.exec(toAsciiDigits(cells.slice(columnIndex).join(',')))?.[0];
-  if (amountText === undefined) return null;
-
-  const firstRow = table.rows[table.firstRowIndex] ?? [];
-  const isSeparateNumber =
-    cells.length <= firstRow.length &&
-    firstRow[columnIndex + 1]?.trim() !== '' &&
-    !Object.values(table.columnIndexes).includes(columnIndex + 1) &&
-    !amountText.includes(',0');
-  return isSeparateNumber ? null : amountText;
 }
 
 function parseFields(table: FarmerTable, cells: string[], rowNumber: number, options: RowOptions): ParsedRow {
@@ -115,7 +97,12 @@ function parseFields(table: FarmerTable, cells: string[], rowNumber: number, opt
   return { kind: 'invalid', errors: [{ reason: 'missingName', rowNumber }] };
 }
 
-export function parseRow(table: FarmerTable, rowIndex: number, options: RowOptions): ParsedRow {
+export function parseRow(
+  table: FarmerTable,
+  rowIndex: number,
+  options: RowOptions,
+  findSplitAmount: SplitAmountFinder,
+): ParsedRow {
   const rowNumber = rowIndex + 1;
   if (table.invalidQuoteRowIndexes.has(rowIndex))
     return { kind: 'invalid', errors: [{ reason: 'invalidQuote', rowNumber }] };
@@ -124,12 +111,11 @@ export function parseRow(table: FarmerTable, rowIndex: number, options: RowOptio
   if (isLayoutRow(table, cells)) return { kind: 'skipped' };
   if (isTotalRow(table, cells)) return { kind: 'total' };
 
-  // An unquoted 1,25,000 would otherwise be read as 1.
   const extraText = cells.slice(table.rows[table.firstRowIndex]?.length).filter(Boolean).join(',');
   if (extraText !== '')
     return { kind: 'invalid', errors: [{ reason: 'extraCells', rowNumber, value: extraText }] };
-  const splitAmount = findSplitAmount(table, cells);
+  const splitAmount = findSplitAmount(cells);
   if (splitAmount !== null)
-    return { kind: 'invalid', errors: [{ reason: 'ambiguousAmount', rowNumber, value: splitAmount }] };
+    return { kind: 'invalid', errors: [{ reason: 'splitAmount', rowNumber, value: splitAmount }] };
   return parseFields(table, cells, rowNumber, options);
 }

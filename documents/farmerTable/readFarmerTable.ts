@@ -10,6 +10,7 @@ export const MAX_COLUMN_COUNT = 100;
 export interface FarmerTable extends ColumnMapping {
   /** Every row of the file, so that a row's index plus one is its number in a spreadsheet. */
   rows: string[][];
+  delimiter: string;
   /** The first row after any title rows. */
   firstRowIndex: number;
   /** Whether the row at `firstRowIndex` holds headings. */
@@ -46,7 +47,11 @@ function findHeader(text: string): HeaderCandidate | undefined {
 export function readFarmerTable(csvText: string): FarmerTable {
   const text = csvText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
-  const { data: rows, errors } = Papa.parse<string[]>(text.trimEnd(), {
+  const {
+    data: rows,
+    errors,
+    meta,
+  } = Papa.parse<string[]>(text.trimEnd(), {
     delimiter: header?.delimiter,
     delimitersToGuess: DELIMITERS,
     newline: '\n',
@@ -60,6 +65,7 @@ export function readFarmerTable(csvText: string): FarmerTable {
   return {
     ...matchColumns(header ? (rows[firstRowIndex] ?? []).slice(0, MAX_COLUMN_COUNT) : []),
     rows,
+    delimiter: meta.delimiter,
     firstRowIndex,
     hasHeader: header !== undefined,
     invalidQuoteRowIndexes: new Set(

@@ -50,8 +50,10 @@ export const HEADING_KEYWORDS: [FarmerField, string[]][] = [
   ],
 ];
 
+const PAYMENT_WORDS = splitWords('paid received advance जमा पेशगी pagado');
+
 /** A heading with one of these words belongs to no field: "Farmer ID", "Amount paid". */
-export const UNRELATED_WORDS = splitWords('id code paid received advance paise जमा पेशगी pagado');
+export const UNRELATED_WORDS = [...splitWords('id code paise'), ...PAYMENT_WORDS];
 
 const TOTAL_WORDS = splitWords(
   'total totals subtotal sum कुल योग महायोग जोड़ टोटल एकूण કુલ ਕੁੱਲ মোট மொத்தம் మొత్తం ಒಟ್ಟು',
@@ -64,6 +66,26 @@ const TOTAL_QUALIFIERS = [
   ...HEADING_KEYWORDS.flatMap(([, words]) => words),
 ];
 const TOTAL_LABEL_WORDS = new Set([...TOTAL_WORDS, ...TOTAL_QUALIFIERS]);
+
+const AMOUNT_WORDS = new Set([
+  ...splitWords('bill billed rs inr बिल रु'),
+  ...PAYMENT_WORDS,
+  ...TOTAL_WORDS,
+  ...HEADING_KEYWORDS.flatMap(([field, words]) => (field === 'openingDue' ? words : [])),
+]);
+const NOTE_WORDS =
+  splitWords(`note notes remark remarks comment comments details description टिप्पणी नोट विवरण शेरा टीप
+  નોંધ ਨੋਟ ਟਿੱਪਣੀ মন্তব্য নোট குறிப்பு గమనిక ಟಿಪ್ಪಣಿ nota notas observaciones`);
+
+/** Matches "Bill" and "Amount paid", but not "Bill no." or "Total acres". */
+export function isAmountHeading(heading: string): boolean {
+  const words = splitWords(heading);
+  return words.length > 0 && words.every((word) => AMOUNT_WORDS.has(word));
+}
+
+export function isNoteHeading(heading: string): boolean {
+  return splitWords(heading).some((word) => NOTE_WORDS.includes(word));
+}
 
 /** Matches "Grand total" and "कुल बकाया", but not a name such as "Total Agro Farm" or "योग राज". */
 export function isTotalLabel(text: string): boolean {
