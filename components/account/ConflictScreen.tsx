@@ -1,112 +1,53 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
-import { type DescribedConflict, useConflict } from '@/components/account/queries';
-import { VersionCard } from '@/components/account/VersionCard';
-import { AppText } from '@/components/common/AppText';
-import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
-import { Footer } from '@/components/common/Footer';
+import { ConflictChoice } from '@/components/account/ConflictChoice';
+import { keepVersion } from '@/components/account/conflictVersions';
+import { type DescribedConflict, type DescribedVersion, useConflict } from '@/components/account/queries';
 import { useFeedback } from '@/components/common/hooks/useFeedback';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import type { ScreenProps } from '@/components/common/navigation';
 import { Screen } from '@/components/common/Screen';
-import { ScrollBody } from '@/components/common/ScrollBody';
+import { EmptyState } from '@/components/common/states/EmptyState';
 import { QueryView } from '@/components/common/states/QueryView';
-import { type ConflictSide, findConflict, getNewerSide, resolveConflict } from '@/sync/conflicts';
+import { findConflict } from '@/sync/conflicts';
 
-const SIDES: ConflictSide[] = ['local', 'server'];
-
-interface ConflictChoiceProps extends DescribedConflict {
-  onResolved: () => void;
-}
-
-function ConflictChoice({
-  conflict,
-  description,
-  fields,
-  hasDifferentFields,
-  onResolved,
-}: ConflictChoiceProps): ReactElement {
+export function ConflictScreen({ navigation, route }: ScreenProps<'Conflict'>): ReactElement {
+  const { recordId } = route.params;
   const { t } = useLocalizer();
   const { runAction } = useFeedback();
   const ledger = useLedger();
-  const [chosenSide, setChosenSide] = useState(getNewerSide(conflict));
-
-  function getButtonLabel(): string {
-    if (conflict[chosenSide].deleted) return t('common.delete');
-    const amount = fields.find((field) => field.key === 'amountPaise' && field.local !== field.server);
-    return amount
-      ? t('account.conflict.keepAmount', { amount: amount[chosenSide] })
-      : t('account.conflict.keep');
-  }
-
-  async function keepChosenSide(): Promise<void> {
-    // The second tap of a double tap finds the conflict already resolved.
-    if (!findConflict(ledger, conflict.local.id)) return;
-    if (await runAction(() => resolveConflict(ledger, conflict, chosenSide), t('common.saved'))) onResolved();
-  }
-
-  return (
-    <>
-      <ScrollBody>
-        <View>
-          <AppText variant="strong" className="text-center">
-            {description.title}
-          </AppText>
-          <AppText tone="secondary" className="text-center">
-            {description.subtitle}
-          </AppText>
-          <AppText tone="secondary" className="text-center">
-            {t('account.conflict.changedTwice')}
-          </AppText>
-        </View>
-        <View role="radiogroup" className="gap-3">
-          {SIDES.map((side) => (
-            <VersionCard
-              key={side}
-              conflict={conflict}
-              fields={fields}
-              side={side}
-              isSelected={side === chosenSide}
-              onSelect={() => setChosenSide(side)}
-            />
-          ))}
-        </View>
-        {!hasDifferentFields && conflict.local.deleted === conflict.server.deleted && (
-          <Banner message={t('account.conflict.linksDiffer')} />
-        )}
-      </ScrollBody>
-      <Footer>
-        <Button label={getButtonLabel()} onPress={keepChosenSide} />
-      </Footer>
-    </>
-  );
-}
-
-export function ConflictScreen({ navigation, route }: ScreenProps<'Conflict'>): ReactElement {
-  const { t } = useLocalizer();
-  const conflictQuery = useConflict(route.params.recordId);
-  // The query finds nothing once the conflict is resolved, so the last result stays while the screen slides away.
+  const conflictQuery = useConflict(recordId);
+  // The query returns `null` after the choice, so this copy is rendered during the closing transition.
   const [resolvedConflict, setResolvedConflict] = useState<DescribedConflict | null>(null);
 
-  function renderChoice(describedConflict: DescribedConflict): ReactElement {
-    function leaveScreen(): void {
-      setResolvedConflict(describedConflict);
+  async function saveChoice(conflict: DescribedConflict, version: DescribedVersion): Promise<void> {
+    // The second tap of a double tap finds the conflict already resolved.
+    if (!findConflict(ledger, recordId)) return;
+    if (await runAction(() => keepVersion(ledger, conflict, version), t('common.saved'))) {
+      setResolvedConflict(conflict);
       navigation.goBack();
     }
-    return <ConflictChoice {...describedConflict} onResolved={leaveScreen} />;
   }
 
-  const shownConflict = resolvedConflict ?? conflictQuery.data;
-  return (
-    <Screen title={t('account.conflict.title')}>
-      {shownConflict ? (
-        renderChoice(shownConflict)
-      ) : (
-        <QueryView query={conflictQuery}>{renderChoice}</QueryView>
-      )}
-    </Screen>
-  );
+  function renderChoice(conflict: DescribedConflict): ReactElement {
+    return <ConflictChoice conflict={conflict} onKeep={(version) => saveChoice(conflict, version)} />;
+  }
+
+  function renderBody(): ReactElement {
+    const conflict = resolvedConflict ?? conflictQuery.data;
+    if (conflict) return renderChoice(conflict);
+    if (conflict === undefined) return <QueryView query={conflictQuery}>{renderChoice}</QueryView>;
+    // A pull made the versions equal. The record still exists, so `NotFoundState` does not apply.
+    return (
+      <EmptyState
+        illustration="cloud"
+        title={t('account.conflict.resolvedTitle')}
+        message={t('account.conflict.resolvedMessage')}
+        action={{ label: t('common.close'), onPress: navigation.goBack }}
+      />
+    );
+  }
+
+  return <Screen title={t('account.conflict.title')}>{renderBody()}</Screen>;
 }

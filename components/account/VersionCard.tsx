@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { DescribedConflict } from '@/components/account/queries';
+import type { DescribedVersion } from '@/components/account/queries';
+import type { ComparedField } from '@/components/account/records/compareVersions';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { DetailRow } from '@/components/common/DetailRow';
@@ -11,15 +12,8 @@ import { Icon } from '@/components/common/Icon';
 import { SplitRow } from '@/components/common/SplitRow';
 import { CARD_SHADOW } from '@/components/common/theme';
 import { Touchable } from '@/components/common/Touchable';
-import { type ConflictSide, getNewerSide } from '@/sync/conflicts';
 
-interface FieldRowProps {
-  label: string;
-  value: string | null;
-  isDifferent: boolean;
-}
-
-function FieldRow({ label, value, isDifferent }: FieldRowProps): ReactElement {
+function FieldRow({ field: { label, value, isDifferent } }: { field: ComparedField }): ReactElement {
   const tone = isDifferent ? 'warning' : 'neutral';
   return (
     <View className={`rounded-xl px-2.5 py-0.5 ${isDifferent ? 'bg-warning-background' : ''}`}>
@@ -28,24 +22,18 @@ function FieldRow({ label, value, isDifferent }: FieldRowProps): ReactElement {
   );
 }
 
-interface VersionCardProps extends Pick<DescribedConflict, 'conflict' | 'fields'> {
-  side: ConflictSide;
+interface VersionCardProps {
+  version: DescribedVersion;
+  badgeLabel: string | null;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-/** One side of a conflict, with the fields that differ highlighted. */
-export function VersionCard({
-  conflict,
-  fields,
-  side,
-  isSelected,
-  onSelect,
-}: VersionCardProps): ReactElement {
+/** One version of a record in conflict, with the fields that differ highlighted. */
+export function VersionCard({ version, badgeLabel, isSelected, onSelect }: VersionCardProps): ReactElement {
   const { t, format } = useLocalizer();
   const today = useToday();
-  const { updatedAt, deleted } = conflict[side];
-  const isFromThisDevice = side === 'local' || conflict.server.isUnsent;
+  const { updatedAt, deleted, fields, isFromThisDevice } = version;
 
   return (
     <Touchable
@@ -63,9 +51,7 @@ export function VersionCard({
         />
         <SplitRow
           className="flex-1"
-          trailing={
-            getNewerSide(conflict) === side && <Badge tone="success" label={t('account.conflict.newer')} />
-          }
+          trailing={badgeLabel !== null && <Badge tone="success" label={badgeLabel} />}
         >
           <AppText variant="strong">
             {t(isFromThisDevice ? 'account.thisPhone' : 'account.otherPhone')}
@@ -81,14 +67,7 @@ export function VersionCard({
           </AppText>
         </View>
       ) : (
-        fields.map((field) => (
-          <FieldRow
-            key={field.key}
-            label={field.label}
-            value={field[side]}
-            isDifferent={field.local !== field.server}
-          />
-        ))
+        fields.map((field) => <FieldRow key={field.key} field={field} />)
       )}
     </Touchable>
   );

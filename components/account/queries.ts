@@ -1,20 +1,28 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { listDevices, type SignedInDevice } from '@/api/account';
-import { compareVersions, type VersionComparison } from '@/components/account/records/compareVersions';
+import {
+  type ConflictVersion,
+  type ConflictVersions,
+  findConflictVersions,
+} from '@/components/account/conflictVersions';
+import { type ComparedField, compareVersions } from '@/components/account/records/compareVersions';
 import { createRecordDescriber, type RecordDescription } from '@/components/account/records/describeRecord';
 import { useApiClient } from '@/components/account/useAccountManager';
 import { type PagedQuery, useLedgerPages, useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
-import { type Conflict, findConflict } from '@/sync/conflicts';
 import { listUnresolvedRecords, type UnresolvedRecord } from '@/sync/unresolvedRecords';
 
 export interface DescribedIssue extends UnresolvedRecord {
   description: RecordDescription;
 }
 
-export interface DescribedConflict extends VersionComparison {
-  conflict: Conflict;
+export interface DescribedVersion extends ConflictVersion {
+  fields: ComparedField[];
+}
+
+export interface DescribedConflict extends ConflictVersions {
+  versions: DescribedVersion[];
   description: RecordDescription;
 }
 
@@ -37,11 +45,18 @@ export function useSyncIssues(): PagedQuery<DescribedIssue> {
 export function useConflict(recordId: string): UseQueryResult<DescribedConflict | null> {
   const localizer = useLocalizer();
   return useLedgerQuery(['conflict', recordId, localizer.language], (ledger) => {
-    const conflict = findConflict(ledger, recordId);
+    const conflict = findConflictVersions(ledger, recordId);
     if (!conflict) return null;
-    const describeRecord = createRecordDescriber(ledger, [conflict.local, conflict.server], localizer);
-    const description = describeRecord(conflict.local);
-    return { conflict, description, ...compareVersions(description, describeRecord(conflict.server)) };
+    const describeRecord = createRecordDescriber(ledger, conflict.versions, localizer);
+    const descriptions = conflict.versions.map(describeRecord);
+    return {
+      ...conflict,
+      description: describeRecord(conflict.localRecord),
+      versions: conflict.versions.map((version) => ({
+        ...version,
+        fields: compareVersions(describeRecord(version), descriptions),
+      })),
+    };
   });
 }
 

@@ -1,27 +1,28 @@
 import type { RecordDescription } from '@/components/account/records/describeRecord';
 
-interface ComparedField {
+export interface ComparedField {
   key: string;
   label: string;
-  /** `null` where that version leaves the field blank. */
-  local: string | null;
-  server: string | null;
-}
-
-export interface VersionComparison {
-  /** The fields that differ, and the unchanged amounts that put them in context. */
-  fields: ComparedField[];
-  hasDifferentFields: boolean;
+  /** `null` where this version leaves the field blank. */
+  value: string | null;
+  isDifferent: boolean;
 }
 
 function findValue({ fields }: RecordDescription, key: string): string | null {
   return fields.find((field) => field.key === key)?.value ?? null;
 }
 
-export function compareVersions(local: RecordDescription, server: RecordDescription): VersionComparison {
-  const labelsByKey = new Map([...local.fields, ...server.fields].map(({ key, label }) => [key, label]));
-  const fields = [...labelsByKey]
-    .map(([key, label]) => ({ key, label, local: findValue(local, key), server: findValue(server, key) }))
-    .filter((field) => field.local !== field.server || field.key.endsWith('Paise'));
-  return { fields, hasDifferentFields: fields.some((field) => field.local !== field.server) };
+/** Returns the value in `version` of each field that differs among `allVersions`, and of each unchanged amount. */
+export function compareVersions(
+  version: RecordDescription,
+  allVersions: readonly RecordDescription[],
+): ComparedField[] {
+  const allFields = allVersions.flatMap(({ fields }) => fields);
+  const labelsByKey = new Map(allFields.map(({ key, label }) => [key, label]));
+  return [...labelsByKey]
+    .map(([key, label]) => {
+      const value = findValue(version, key);
+      return { key, label, value, isDifferent: allVersions.some((other) => findValue(other, key) !== value) };
+    })
+    .filter((field) => field.isDifferent || field.key.endsWith('Paise'));
 }
