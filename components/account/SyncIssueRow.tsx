@@ -53,7 +53,7 @@ export function SyncIssueRow({ issue }: { issue: DescribedIssue }): ReactElement
       hasChevron={isConflict}
       actions={isConflict ? null : retryButton}
       onPress={() =>
-        isConflict ? navigation.navigate('Conflict', { recordId: record.id }) : openRecordEditor(record)
+        isConflict ? navigation.navigate('Conflict', { recordId: record.id }) : openRecordEditor(issue)
       }
     />
   );

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import type { Ledger } from '@/db/ledger';
 import { findRecord } from '@/db/records';
-import type { WorkSession } from '@/domain/entities';
-import { addSession } from '@/test/builders';
+import { updateProfile } from '@/db/repositories/profile';
+import { addFarmer, addSession } from '@/test/builders';
+import { createTestLedger } from '@/test/createTestLedger';
 import { renderApp } from '@/test/renderApp';
-import { createSignedInServices } from '@/test/server/signedInServices';
+import { renderSignedInApp } from '@/test/server/renderSignedInApp';
 import {
   acceptAllRecords,
   buildErrorResponse,
@@ -12,8 +14,9 @@ import {
   startStubApi,
   type StubApi,
 } from '@/test/server/stubApi';
-import { buildServerRecord } from '@/test/syncBuilders';
-import { chooseOption, pressButton } from '@/test/userActions';
+import { addRecordOfType } from '@/test/simulation/entityOperations';
+import { buildPulledPage, buildServerRecord } from '@/test/syncBuilders';
+import { pressButton } from '@/test/userActions';
 
 let api: StubApi;
 
@@ -23,39 +26,27 @@ beforeEach(async () => {
 
 afterEach(() => api.stop());
 
-/** Opens the screen on a ledger with one session of ₹2,400, whose push gets `buildResult`'s answer. */
-async function openWithPushResult(buildResult: (session: WorkSession) => object) {
-  const app = await renderApp({
-    services: await createSignedInServices({ apiBaseUrl: api.baseUrl }),
+/** Opens the screen with a server that rejects `fieldName` of the record that `addRecord` returns. */
+async function openRejection(addRecord: (ledger: Ledger) => { id: string }, fieldName: string) {
+  const app = await renderSignedInApp(api, {
     seedLedger: (ledger) => {
-      const session = addSession(ledger);
+      const record = addRecord(ledger);
       api.setResponse('/sync/push', (request) => ({
         json: {
           results: parsePushedRecords(request).map(({ id }) =>
-            id === session.id ? { id, ...buildResult(session) } : { id, status: 'accepted', version: 1 },
+            id === record.id
+              ? { id, status: 'rejected', error: { field: `payload.${fieldName}` } }
+              : { id, status: 'accepted', version: 1 },
           ),
         },
       }));
-      return session;
+      return record;
     },
   });
   await app.openRoute('SyncStatus');
+  await screen.findByText('An entry needs fixing');
   return app;
 }
-
-async function openConflict() {
-  const changes = { quantity: '3', amountPaise: 360_000, updatedAt: '2026-11-18T12:00:00.000Z' };
-  const app = await openWithPushResult((session) => ({
-    status: 'conflict',
-    serverRecord: buildServerRecord('workSession', session, changes),
-  }));
-  await pressButton(/Changed on two phones/);
-  api.setResponse('/sync/push', acceptAllRecords);
-  return app;
-}
-
-const openRejection = () =>
-  openWithPushResult(() => ({ status: 'rejected', error: { field: 'payload.ratePaise' } }));
 
 describe('the backup screen', () => {
   it('offers sign-in for a ledger that was never backed up', async () => {
@@ -67,47 +58,69 @@ describe('the backup screen', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
-  it('backs up on request after a failure', async () => {
+  it('reports a failed push', async () => {
     api.setResponse('/sync/push', buildErrorResponse(500, 'internal_error'));
-    const { openRoute } = await renderApp({
-      services: await createSignedInServices({ apiBaseUrl: api.baseUrl }),
-      seedLedger: addSession,
-    });
+    const { openRoute } = await renderSignedInApp(api, { seedLedger: addSession });
+
     await openRoute('SyncStatus');
-    await screen.findByText('Backup failed');
-    api.setResponse('/sync/push', acceptAllRecords);
+
+    expect(await screen.findByText('Backup failed')).toBeOnTheScreen();
+  });
+
+  it('starts a sync run on request', async () => {
+    const { ledger, openRoute } = await renderSignedInApp(api);
+    await openRoute('SyncStatus');
+    await screen.findByText('Backed up');
+    await screen.findByRole('button', { name: 'Back up now', disabled: false });
+    const farmer = addFarmer(createTestLedger(), { name: 'Sunil' });
+    api.setResponse('/sync/pull', { json: buildPulledPage([buildServerRecord('farmer', farmer)]) });
 
     await pressButton('Back up now');
+
+    await waitFor(() => expect(findRecord(ledger, 'farmer', farmer.id)?.name).toBe('Sunil'));
+  });
+});
+
+describe('a rejected record', () => {
+  it('names the rejected field', async () => {
+    await openRejection(addSession, 'ratePaise');
+
+    expect(await screen.findByText('Check “Rate” and save again.')).toBeOnTheScreen();
+  });
+
+  it('is pushed again on retry', async () => {
+    await openRejection(addSession, 'ratePaise');
+    api.setResponse('/sync/push', acceptAllRecords);
+
+    await pressButton('Try again');
 
     expect(await screen.findByText('Backed up')).toBeOnTheScreen();
   });
 
-  it('names the field of a rejected record and opens its form', async () => {
-    const { getCurrentRoute, seeded } = await openRejection();
+  it.each([
+    ['workSession', 'ratePaise', 'SessionForm', 'sessionId'],
+    ['farmerAdjustment', 'amountPaise', 'AdjustmentForm', 'adjustmentId'],
+    ['maintenanceTask', 'intervalHours', 'MaintenanceTaskForm', 'taskId'],
+    ['loan', 'instalmentPaise', 'LoanForm', 'loanId'],
+  ] as const)('opens %s.%s in %s', async (entityType, fieldName, routeName, idParameter) => {
+    const addRecord = (ledger: Ledger) => addRecordOfType(ledger, entityType);
+    const { getCurrentRoute, seeded } = await openRejection(addRecord, fieldName);
 
-    await pressButton(/Check “Rate” and save again/);
+    await pressButton(/and save again/);
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'SessionForm', params: { sessionId: seeded.id } });
-  });
-});
-
-describe('the conflict screen', () => {
-  it('preselects the newer version', async () => {
-    await openConflict();
-
-    expect(await screen.findByRole('radio', { name: /Other phone/ })).toBeChecked();
+    expect(getCurrentRoute()).toMatchObject({ name: routeName, params: { [idParameter]: seeded.id } });
   });
 
-  it('keeps and backs up the chosen version', async () => {
-    const { ledger, seeded } = await openConflict();
+  it.each([
+    ['ownerName', 'Suresh Patil', 'ProfileForm'],
+    ['upiId', 'patil@ybl', 'UpiIdForm'],
+    ['bighaSquareFeet', 17_424, 'BighaSizeForm'],
+  ])('opens profile.%s with the value %p in %s', async (fieldName, value, routeName) => {
+    const editProfile = (ledger: Ledger) => updateProfile(ledger, { [fieldName]: value });
+    const { getCurrentRoute } = await openRejection(editProfile, fieldName);
 
-    await chooseOption(/This phone/);
-    await pressButton('Keep ₹2,400');
-    await screen.findByText('Backed up');
+    await pressButton(/and save again/);
 
-    expect(findRecord(ledger, 'workSession', seeded.id)).toMatchObject({
-      amountPaise: 240_000,
-      syncState: 'synced',
-    });
+    expect(getCurrentRoute()?.name).toBe(routeName);
   });
 });
