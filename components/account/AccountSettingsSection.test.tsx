@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addFarmer } from '@/test/builders';
-import { renderApp } from '@/test/renderApp';
-import { createSignedInServices } from '@/test/server/signedInServices';
+import { renderSignedInApp } from '@/test/server/renderSignedInApp';
 import { startStubApi, type StubApi } from '@/test/server/stubApi';
 import { openTab, pressButton, pressDialogButton } from '@/test/userActions';
 
@@ -16,8 +15,8 @@ beforeEach(async () => {
 afterEach(() => api.stop());
 
 async function openSettings({ isOnline = true } = {}) {
-  const app = await renderApp({
-    services: await createSignedInServices({ apiBaseUrl: api.baseUrl, isOnline }),
+  const app = await renderSignedInApp(api, {
+    isOnline,
     seedLedger: (ledger) => [addFarmer(ledger), addFarmer(ledger)],
   });
   await openTab('Settings');
@@ -32,7 +31,7 @@ async function deleteAccount() {
 }
 
 describe('signing out', () => {
-  it('first says how many entries are not backed up', async () => {
+  it('shows the unsynced record count in the confirmation', async () => {
     await openSettings({ isOnline: false });
 
     await pressButton(/Sign out/);
@@ -40,7 +39,7 @@ describe('signing out', () => {
     expect(await screen.findByText(/^2 entries are not backed up/)).toBeOnTheScreen();
   });
 
-  it('returns to the first screen', async () => {
+  it('restarts onboarding', async () => {
     await openSettings();
 
     await pressButton(/Sign out/);
@@ -51,7 +50,7 @@ describe('signing out', () => {
 });
 
 describe('the device list', () => {
-  it('signs out a lost phone', async () => {
+  it('revokes another device', async () => {
     const lastSeenAt = '2026-11-17T10:00:00.000Z';
     api.setResponse('/devices', {
       json: { devices: [{ id: 'lost-device', name: 'Redmi 9A', lastSeenAt, isCurrent: false }] },

@@ -7,7 +7,7 @@ import { useAppDispatch } from '@/store';
 import { restartOnboarding } from '@/store/preferencesSlice';
 import { countUnsyncedRecords } from '@/sync/status';
 
-/** Returns a function that says how many entries are not backed up, asks, and then signs out. */
+/** Returns a function that signs out after a confirmation that shows the unsynced record count. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useLocalizer();
   const { runAction } = useFeedback();

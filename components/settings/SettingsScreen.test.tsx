@@ -11,7 +11,7 @@ async function openSetting(name: RegExp) {
   return app;
 }
 
-it('applies a language at once', async () => {
+it('applies a language without a restart', async () => {
   await openSetting(/Language/);
 
   await chooseOption('हिन्दी');
@@ -19,7 +19,7 @@ it('applies a language at once', async () => {
   expect(await screen.findByRole('heading', { name: 'भाषा' })).toBeOnTheScreen();
 });
 
-it('keeps the language after a restart', async () => {
+it('persists the language across a restart', async () => {
   const { services, view } = await openSetting(/Language/);
   await chooseOption('हिन्दी');
   view.unmount();
@@ -29,7 +29,7 @@ it('keeps the language after a restart', async () => {
   expect(await screen.findByRole('tab', { name: 'किसान' })).toBeOnTheScreen();
 });
 
-it('refuses a UPI ID without a bank handle', async () => {
+it('rejects a UPI ID without a bank handle', async () => {
   const { ledger } = await openSetting(/UPI ID/);
 
   await fillField('UPI ID', 'patil');

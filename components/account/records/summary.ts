@@ -5,7 +5,7 @@ import type { Localizer } from '@/i18n/localizer';
 export type FieldName = keyof typeof accountTexts.fields;
 
 export interface DescribedField {
-  /** The payload's field name, or the id of a line. It is the same in every version of a record. */
+  /** A `FieldName`, or the key of a line. It is the same in every version of a record. */
   key: string;
   label: string;
   value: string;
