@@ -53,6 +53,8 @@ type Session struct {
 	// DaysAgo is relative because only the phone knows its local date. It is 0 for "today".
 	DaysAgo *int   `json:"daysAgo,omitempty"`
 	Date    string `json:"date,omitempty"`
+	// IsMeasureAmbiguous reports that a stated quantity or duration is left empty because a part of it is not convertible.
+	IsMeasureAmbiguous bool `json:"-"`
 }
 
 // CalculateAmountPaise returns the quantity or the duration times the rate, or 0 when either is missing.

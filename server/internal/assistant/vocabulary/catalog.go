@@ -112,6 +112,8 @@ func (lexicon *Lexicon) indexEntries(entries map[string]Entry) {
 	maps.Copy(lexicon.exact, entries)
 	maps.Copy(lexicon.phonetic, buildIndex(entries, buildPhoneticKeys))
 	maps.Copy(lexicon.folded, buildIndex(entries, lexicon.buildFoldedKeys))
+	// Without its aspiration "katha" is "kata" ("harvested"), and a false UnitUnknown discards the quantity.
+	maps.DeleteFunc(lexicon.folded, func(_ string, entry Entry) bool { return entry.Name == UnitUnknown })
 }
 
 // buildIndex keys each entry by buildKeys. Where two meanings share a key the earlier Kind wins,

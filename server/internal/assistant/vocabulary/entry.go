@@ -42,7 +42,13 @@ const (
 const (
 	UnitMinute = "minute"
 	// UnitCent is a hundredth of an acre.
-	UnitCent = "cent"
+	UnitCent  = "cent"
+	UnitMarla = "marla"
+	UnitBiswa = "biswa"
+	// UnitKatha is the katha of Bihar and Bengal, a twentieth of a bigha.
+	UnitKatha = "katha"
+	// UnitUnknown has no known ratio to a billing unit.
+	UnitUnknown = "unknown"
 )
 
 // Entry is the meaning of a word.
@@ -54,6 +60,8 @@ type Entry struct {
 	Value decimal.Decimal
 	// IsInflected reports that the word carried a case suffix, as in "acre-ku".
 	IsInflected bool
+	// HasIrregularCounting reports that a Number's language has one word for each number up to 99.
+	HasIrregularCounting bool
 }
 
 // Keyword is a concept that identifies the type of an advisor question.

@@ -11,7 +11,10 @@ import (
 	"halbahi/server/internal/assistant/decimal"
 )
 
-const countingRowLength = 10
+const (
+	countingRowLength         = 10
+	irregularCountingRowCount = 10
+)
 
 //go:embed languages/*.yaml
 var languageFiles embed.FS
@@ -104,6 +107,7 @@ func (file languageFile) groupWordsByEntry() (map[Entry][]string, error) {
 		}
 		for columnIndex, cell := range cells {
 			entry := Entry{Kind: Number, Value: decimal.Decimal(rowIndex*countingRowLength+columnIndex) * decimal.One}
+			entry.HasIrregularCounting = len(file.Counting) == irregularCountingRowCount
 			groups[entry] = append(groups[entry], strings.Split(cell, "/")...)
 		}
 	}

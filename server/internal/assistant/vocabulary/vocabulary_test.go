@@ -54,11 +54,12 @@ func TestEveryLanguageNamesEveryImplementAndKeyword(t *testing.T) {
 }
 
 func TestEveryTaskAndUnitIsOneThatTheAppKnows(t *testing.T) {
+	units := append([]string{UnitMinute, UnitCent, UnitMarla, UnitBiswa, UnitKatha, UnitUnknown}, assistant.Units...)
 	for _, language := range Languages {
 		file, err := readLanguageFile(language)
 		require.NoError(t, err)
 		assert.Subset(t, assistant.ImplementKinds, slices.Collect(maps.Keys(file.Tasks)), language)
-		assert.Subset(t, append([]string{UnitMinute, UnitCent}, assistant.Units...), slices.Collect(maps.Keys(file.Units)), language)
+		assert.Subset(t, units, slices.Collect(maps.Keys(file.Units)), language)
 	}
 }
 

@@ -37,30 +37,41 @@ func (t *term) canCount(unit string) bool {
 	return t.isFreeNumber() && !t.isMoney && isPlausibleQuantity(t.Value, unit)
 }
 
-// extractMeasure sets the unit, and the quantity or the duration.
-func (terms sentence) extractMeasure(session *assistant.Session) {
-	measures := terms.joinAcreParts(terms.bindNumbersBeforeUnits())
+// extractMeasure sets the billing unit, and the quantity or the duration unless a part of it has an unknown unit.
+// It returns the unit in which the measure was stated.
+func (terms sentence) extractMeasure(session *assistant.Session) (statedUnit string) {
+	measures := terms.bindNumbersBeforeUnits()
 	if len(measures) == 0 {
 		measures = terms.bindNumbersAfterUnits()
 	}
 	if len(measures) == 0 {
 		measures = []measure{terms.inferMeasure()}
 	}
-	billed := selectBilledMeasure(measures, terms.findRateUnit())
-	billed.value = findValue(measures, billed.unit)
-	billed = terms.convertToRateUnit(billed.convertTo(getBillingUnit(billed.unit)))
-	session.Unit = billed.unit
-	if session.Unit == assistant.UnitHour {
+	statedUnit = selectBilledMeasure(measures, terms.findRateUnit()).unit
+	session.Unit = terms.selectBillingUnit(statedUnit)
+	var quantity decimal.Decimal
+	switch {
+	case findValue(measures, vocabulary.UnitUnknown) > 0:
+	case session.Unit == assistant.UnitHour:
 		hours, minutes := findValue(measures, assistant.UnitHour), findValue(measures, vocabulary.UnitMinute)
 		session.DurationMinutes = hours.MultiplyInteger(assistant.MinutesPerHour) + minutes.MultiplyInteger(1)
-	} else if billed.value > 0 && billed.value <= assistant.MaxQuantity*decimal.One {
-		session.Quantity = billed.value.String()
+	case isArea(session.Unit):
+		quantity = terms.calculateArea(measures, session.Unit)
+	default:
+		quantity = findValue(measures, statedUnit)
 	}
+	if quantity > 0 && quantity <= assistant.MaxQuantity*decimal.One {
+		session.Quantity = quantity.String()
+	}
+	session.IsMeasureAmbiguous = measures[0].value > 0 && quantity == 0 && session.DurationMinutes == 0
+	return statedUnit
 }
 
 // selectBilledMeasure picks the acres in "2 hours, 3 acres at 1200 per acre".
 func selectBilledMeasure(measures []measure, rateUnit string) measure {
-	index := slices.IndexFunc(measures, func(candidate measure) bool { return getBillingUnit(candidate.unit) == rateUnit })
+	index := slices.IndexFunc(measures, func(candidate measure) bool {
+		return rateUnit != "" && getBillingUnit(candidate.unit) == getBillingUnit(rateUnit)
+	})
 	return measures[max(index, 0)]
 }
 
@@ -83,6 +94,11 @@ func (terms sentence) findRateUnitIndex() int {
 
 func (terms sentence) findRateUnit() string {
 	return terms.getTerm(terms.findRateUnitIndex()).Name
+}
+
+// findNextCountIndex returns the index at which a smaller part of the measure that ends at unitIndex would start.
+func (terms sentence) findNextCountIndex(unitIndex int) int {
+	return terms.findNeighborIndex(unitIndex, forward, vocabulary.Conjunction, vocabulary.Punctuation)
 }
 
 // bindNumbersBeforeUnits reads "3 acre", "2 hours and a half", "hora y media" and "an hour 20 minutes".

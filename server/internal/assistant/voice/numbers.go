@@ -144,7 +144,9 @@ func (reader *numberReader) readInteger() decimal.Decimal {
 		return first.Value
 	}
 	isTens := first.Value >= twenty && first.Value < hundred && first.Value%ten == 0
-	if isTens && next.Value >= decimal.One && next.Value < ten {
+	// "bees nau sau" is 20 and 900, because 2900 is "untees sau".
+	startsNextNumber := first.HasIrregularCounting && reader.peekToken(tokenCount).Kind == vocabulary.Multiplier
+	if isTens && !startsNextNumber && next.Value >= decimal.One && next.Value < ten {
 		reader.index += tokenCount
 		return first.Value + next.Value
 	}

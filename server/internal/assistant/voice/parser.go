@@ -44,9 +44,11 @@ func (parser *Parser) ParseVoice(_ context.Context, request assistant.VoiceReque
 	session := assistant.Session{Date: date, ImplementKind: terms.findImplementKind(), DaysAgo: terms.extractDaysAgo()}
 	terms.discardUnrelatedNumbers()
 	terms.markCurrencyAmounts()
-	terms.extractMeasure(&session)
+	terms.resolveAmbiguousUnits()
+	terms = terms.insertOmittedUnits()
+	statedUnit := terms.extractMeasure(&session)
 	terms.extractPrices(&session)
-	session.RatePaise = terms.convertRateToBillingUnit(session.RatePaise, session.Unit)
+	session.RatePaise = terms.convertRateToBillingUnit(session.RatePaise, statedUnit, session.Unit)
 	// Several languages have one word for "in total" and "as a lump sum".
 	if session.TotalPaise > 0 && session.RatePaise == 0 && session.Unit == "" && session.Quantity == "" {
 		session.Unit = assistant.UnitFixed

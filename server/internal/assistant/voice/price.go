@@ -15,6 +15,13 @@ const minUnmarkedPrice = 11 * decimal.One
 // minLargeUnitPrice replaces minUnmarkedPrice for every unit but the small ones, such as a bale.
 const minLargeUnitPrice = 30 * decimal.One
 
+func getMinPrice(unit string) decimal.Decimal {
+	if _, isSmallUnit := maxQuantities[unit]; isSmallUnit {
+		return minUnmarkedPrice
+	}
+	return minLargeUnitPrice
+}
+
 // extractPrices sets the rate and the total. A price is a rate unless the sentence marks it as a total.
 func (terms sentence) extractPrices(session *assistant.Session) {
 	session.RatePaise = consumePaise(terms.findPricePerUnit())
@@ -80,15 +87,11 @@ func (terms sentence) findMarkedPrice(markerKind vocabulary.Kind, direction int)
 
 // rankUnmarkedPrices returns the indexes of the remaining prices, those with a currency word first.
 func (terms sentence) rankUnmarkedPrices(unit string) []int {
-	minPrice := minLargeUnitPrice
-	if _, isSmallUnit := maxQuantities[unit]; isSmallUnit {
-		minPrice = minUnmarkedPrice
-	}
 	var withCurrency, withoutCurrency []int
 	for index, price := range terms {
 		if price.isFreeNumber() && price.isMoney {
 			withCurrency = append(withCurrency, index)
-		} else if price.isFreeNumber() && price.Value >= minPrice {
+		} else if price.isFreeNumber() && price.Value >= getMinPrice(unit) {
 			withoutCurrency = append(withoutCurrency, index)
 		}
 	}

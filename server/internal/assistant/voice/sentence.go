@@ -111,7 +111,8 @@ func (terms sentence) discardUnrelatedNumbers() {
 func (terms sentence) markCurrencyAmounts() {
 	for _, index := range terms.findIndexes(vocabulary.Currency) {
 		previous, next := terms.getTerm(index-1), terms.getTerm(index+1)
-		isNextQuantity := terms.getTerm(index+2).Kind == vocabulary.Unit
+		unit := terms.getTerm(index + 2)
+		isNextQuantity := unit.Kind == vocabulary.Unit && next.canCount(unit.Name)
 		switch {
 		case previous.isFreeNumber() && (!next.isFreeNumber() || isNextQuantity || previous.Value >= next.Value):
 			previous.isMoney = true

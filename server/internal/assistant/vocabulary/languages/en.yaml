@@ -54,6 +54,8 @@ units:
   trip: trip, trips, load, loads, lod, round, rounds
   kanal: kanal, kanals, canal, canals
   cent: cent, cents
+  # An owner in Assam, where a katha is a fifth of a bigha, may use the app in English.
+  unknown: katha, kathas, kattha, katthas, kathe, katthe, cottah, cottahs, lessa, lecha
   quintal: quintal, quintals, qtl, kvintal, kuintal, kuntal
   bale: bale, bales, bail, bails, bel, bels, bundle, bundles, bandal
   fixed: fixed, fix, fiks, fiksd, lump sum, lumpsum, lamsam, flat, fixed price, fixed rate, contract, package
