@@ -44,6 +44,12 @@ func TestACompleteTranscriptDoesNotReachTheModel(t *testing.T) {
 	assert.Empty(t, model.requests)
 }
 
+func TestAnAmbiguousMeasureDoesNotReachTheModel(t *testing.T) {
+	model := startMockModel(t, mockReply{content: sessionContent})
+	parseVoice(t, model, "Ramesh rotavator 2 bigha 3 katha 600")
+	assert.Empty(t, model.requests)
+}
+
 func TestTheModelCompletesATranscript(t *testing.T) {
 	expected := assistant.Session{FarmerName: "Ramesh", ImplementKind: "thresher", Unit: "hour", DurationMinutes: 120, RatePaise: 100_000, DaysAgo: new(1)}
 	assert.Equal(t, expected, parseVoice(t, startMockModel(t, mockReply{content: sessionContent}), incompleteTranscript))

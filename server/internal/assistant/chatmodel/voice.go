@@ -8,9 +8,10 @@ import (
 )
 
 // ParseVoice asks the model only when the built-in parser leaves a required field empty.
+// It does not ask about an ambiguous measure, which the model could only guess.
 func (model *modelAssistant) ParseVoice(ctx context.Context, request assistant.VoiceRequest) (assistant.Session, error) {
 	session, err := model.builtIn.VoiceParser.ParseVoice(ctx, request)
-	if err != nil || session.IsComplete() {
+	if err != nil || session.IsComplete() || session.IsMeasureAmbiguous {
 		return session, err
 	}
 	request.Text = maskText(request.Text)
