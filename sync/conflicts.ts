@@ -18,8 +18,6 @@ export interface Conflict {
   server: ConflictingRecord;
 }
 
-export type ConflictSide = keyof Conflict;
-
 function findLocalRecord(ledger: Ledger, { entityType, id }: SyncRecord): VersionedSyncRecord | null {
   const record = findStoredRecord(ledger, entityType, id);
   return record && { ...convertToSyncRecord(entityType, record), version: record.version };
@@ -31,15 +29,11 @@ export function findConflict(ledger: Ledger, recordId: string): Conflict | null 
   return local ? { local, server } : null;
 }
 
-export function getNewerSide({ local, server }: Conflict): ConflictSide {
-  return Date.parse(local.updatedAt) >= Date.parse(server.updatedAt) ? 'local' : 'server';
-}
-
 /**
  * Stores the chosen side as a new edit of the server version in `conflict`, which is the one that the user saw.
  * If the server has changed since, the next push conflicts again instead of overwriting that change.
  */
-export function resolveConflict(ledger: Ledger, conflict: Conflict, chosenSide: ConflictSide): void {
+export function resolveConflict(ledger: Ledger, conflict: Conflict, chosenSide: keyof Conflict): void {
   const { local, server } = conflict;
   const { payload, deleted } = conflict[chosenSide];
   const edit = { ...server, payload, deleted, updatedAt: getSupersedingTimestamp(ledger, [local, server]) };
@@ -89,7 +83,7 @@ export function queueConflicts(ledger: Ledger, versions: readonly ConflictingRec
   }
 }
 
-/** Returns every version that the local record conflicts with, in the order in which the user sees them. */
+/** Returns every version that the local record conflicts with, in queue order. */
 export function listConflictingVersions(ledger: Ledger, recordId: string): ConflictingRecord[] {
   const serverRecord = findSyncIssue(ledger, recordId)?.serverRecord;
   if (!serverRecord) {

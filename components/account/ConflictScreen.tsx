@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { ConflictChoice } from '@/components/account/ConflictChoice';
-import { keepVersion } from '@/components/account/conflictVersions';
 import { type DescribedConflict, type DescribedVersion, useConflict } from '@/components/account/queries';
 import { useFeedback } from '@/components/common/hooks/useFeedback';
 import { useLedger } from '@/components/common/hooks/useLedger';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { QueryView } from '@/components/common/states/QueryView';
 import { findConflict } from '@/sync/conflicts';
+import { keepVersion } from '@/sync/conflictVersions';
 
 export function ConflictScreen({ navigation, route }: ScreenProps<'Conflict'>): ReactElement {
   const { recordId } = route.params;

@@ -1,16 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { listDevices, type SignedInDevice } from '@/api/account';
-import {
-  type ConflictVersion,
-  type ConflictVersions,
-  findConflictVersions,
-} from '@/components/account/conflictVersions';
 import { type ComparedField, compareVersions } from '@/components/account/records/compareVersions';
 import { createRecordDescriber, type RecordDescription } from '@/components/account/records/describeRecord';
 import { useApiClient } from '@/components/account/useAccountManager';
 import { type PagedQuery, useLedgerPages, useLedgerQuery } from '@/components/common/hooks/useLedgerQuery';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
+import { type ConflictVersion, type ConflictVersions, findConflictVersions } from '@/sync/conflictVersions';
 import { listUnresolvedRecords, type UnresolvedRecord } from '@/sync/unresolvedRecords';
 
 export interface DescribedIssue extends UnresolvedRecord {

@@ -13,7 +13,7 @@ export const localValues = sqliteTable('local_values', {
 export interface ConflictingRecord extends VersionedSyncRecord {
   /** A merge of two files displaced this edit before it was pushed, so this is its only copy. */
   isUnsent?: boolean;
-  /** Further versions of the record. After each choice, the chosen version conflicts with the next one. */
+  /** Further versions of the record. The last one gives the next push its `baseVersion`. */
   queuedVersions?: ConflictingRecord[];
 }
 

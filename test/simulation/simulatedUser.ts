@@ -5,7 +5,7 @@ import { convertToSyncRecord, type SyncRecord } from '@/db/syncRecords';
 import type { Random } from '@/dev/demo/random';
 import { ENTITY_TYPES, type EntityType } from '@/domain/entities';
 import { PROFILE_ID } from '@/domain/ids';
-import { findConflict, resolveConflict } from '@/sync/conflicts';
+import { findConflictVersions, keepVersion } from '@/sync/conflictVersions';
 import { buildContentKey, listRecordReferences } from '@/test/ledgerContent';
 import { addRecordOfType, ENTITY_OPERATIONS } from '@/test/simulation/entityOperations';
 
@@ -82,11 +82,13 @@ export function createSimulatedUser(random: Random) {
 
   function resolveConflicts(ledger: Ledger) {
     for (const { id, syncState } of listRecordReferences(ledger)) {
-      const conflict = syncState === 'conflict' && findConflict(ledger, id);
+      const conflict = syncState === 'conflict' && findConflictVersions(ledger, id);
       if (!conflict) continue;
-      const keepsLocal = random.pickBoolean(0.5);
-      replacedVersions.add(buildContentKey(keepsLocal ? conflict.server : conflict.local));
-      resolveConflict(ledger, conflict, keepsLocal ? 'local' : 'server');
+      const chosenVersion = random.pickItem(conflict.versions);
+      for (const version of conflict.versions) {
+        if (version !== chosenVersion) replacedVersions.add(buildContentKey(version));
+      }
+      keepVersion(ledger, conflict, chosenVersion);
       resolvedConflictCount += 1;
     }
   }

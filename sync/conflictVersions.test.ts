@@ -1,13 +1,13 @@
+import type { Ledger } from '@/db/ledger';
+import { findStoredRecord } from '@/db/records';
+import type { Payment } from '@/domain/entities';
+import { queueConflicts } from '@/sync/conflicts';
 import {
   type ConflictVersion,
   type ConflictVersions,
   findConflictVersions,
   keepVersion,
-} from '@/components/account/conflictVersions';
-import type { Ledger } from '@/db/ledger';
-import { findStoredRecord } from '@/db/records';
-import type { Payment } from '@/domain/entities';
-import { queueConflicts } from '@/sync/conflicts';
+} from '@/sync/conflictVersions';
 import { addPayment } from '@/test/builders';
 import { createTestLedger } from '@/test/createTestLedger';
 import { buildServerRecord } from '@/test/syncBuilders';
