@@ -20,16 +20,19 @@ type AggregateKeys = Record<'farmer' | 'driver' | 'fuelFill' | 'date', readonly 
 /** The queue also holds tractors, to rebuild one fuel history at a time, and a migration's stale search keys. */
 type QueuedKeys = Partial<Record<AggregateKind, readonly string[]>>;
 
-/** In refresh order: a batch makes only later kinds stale. The sizes keep a batch under 50 ms. */
+/** In refresh order: a batch makes only later kinds stale. */
 const BATCH_SIZES: [AggregateKind, number][] = [
-  ['farmer', 100],
+  ['farmer', 10],
   ['driver', 1],
-  ['fuelFill', 1_000],
+  ['fuelFill', 250],
   ['tractor', 1],
-  ['date', 100],
-  ['farmerSearch', 250],
-  ['sessionSearch', 1_000],
+  ['date', 25],
+  ['farmerSearch', 50],
+  ['sessionSearch', 250],
 ];
+
+/** A count alone cannot bound a refresh, because a farmer's account has any length. */
+const REFRESH_TIME_LIMIT_MS = 15;
 
 /** Returns the dates whose totals the refresh has changed. */
 function refreshDriverAccounts(database: Database, driverIds: readonly string[]): string[] {
@@ -109,13 +112,18 @@ function refreshBatch(database: Database, kind: AggregateKind, keys: string[]): 
   }
 }
 
-/** Refreshes one batch from the queue. Call it in a transaction, until `hasQueuedAggregates` is false. */
+/**
+ * Refreshes batches from the queue until `REFRESH_TIME_LIMIT_MS` has passed.
+ * Call it in a transaction, until `hasQueuedAggregates` is false.
+ */
 export function refreshQueuedAggregates(database: Database): void {
+  const deadline = performance.now() + REFRESH_TIME_LIMIT_MS;
   for (const [kind, batchSize] of BATCH_SIZES) {
-    const keys = dequeueKeys(database, kind, batchSize);
-    if (keys.length > 0) {
+    let keys = dequeueKeys(database, kind, batchSize);
+    while (keys.length > 0) {
       queueAggregates(database, refreshBatch(database, kind, keys));
-      return;
+      if (performance.now() >= deadline) return;
+      keys = dequeueKeys(database, kind, batchSize);
     }
   }
 }
