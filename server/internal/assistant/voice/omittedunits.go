@@ -9,8 +9,8 @@ import (
 	"halbahi/server/internal/assistant/vocabulary"
 )
 
-// minBareMinutes keeps a count, such as the 2 in "3 hours 2 tractors", from becoming minutes.
-const minBareMinutes = 5 * decimal.One
+// minBarePart keeps a count, such as the 2 in "3 hours 2 tractors", from becoming a part of the measure.
+const minBarePart = 5 * decimal.One
 
 // insertOmittedUnits adds the unit of a number that continues a measure: "2 hours 30" becomes "2 hours 30 minutes".
 func (terms sentence) insertOmittedUnits() sentence {
@@ -58,12 +58,14 @@ func (terms sentence) inferOmittedUnit(index int, whole measure) string {
 	value := terms[index].Value
 	// No hourly rate is below 60 rupees, so minutes need no other price in the sentence.
 	canBeMinutes := whole.unit == assistant.UnitHour && whole.value%decimal.One == 0 &&
-		value >= minBareMinutes && value < assistant.MinutesPerHour*decimal.One
+		value >= minBarePart && value < assistant.MinutesPerHour*decimal.One
 	_, isSubunit := subunits[whole.unit]
 	amount := whole.value * value / decimal.One
 	hasOtherRate := slices.ContainsFunc(terms, func(price *term) bool { return price.isLargeNumber() && price.Value != amount })
 	canBeRate := value >= getMinPrice(whole.unit) && (isSubunit || !hasOtherRate)
 	switch {
+	case value < minBarePart && terms.getTerm(index+1).hasKind(vocabulary.Task, vocabulary.Filler):
+		return ""
 	case canBeMinutes && !terms.isCountedNoun(index+1):
 		return vocabulary.UnitMinute
 	case canBeMinutes, isArea(whole.unit) && !canBeRate:

@@ -77,6 +77,17 @@ func TestTheQuantityIsEmptyWhenAPartOfTheAreaCannotBeAdded(t *testing.T) {
 	}
 }
 
+func TestACountOfPassesOrTractorsIsNotAPartOfTheArea(t *testing.T) {
+	for _, testCase := range []struct{ language, text string }{
+		{"en", "Ramesh 3 bigha 2 tractors 600"},
+		{"hi", "रमेश 3 बीघा दो चास 600"},
+		{"hi", "रमेश 3 बीघा दो जुताई 600"},
+		{"bn", "রমেশ ৩ বিঘা ২ চাষ ৬০০"},
+	} {
+		assert.Equal(t, "3", parseText(t, testCase.language, testCase.text).Quantity, testCase.text)
+	}
+}
+
 func TestALowRateAfterAnAreaIsNotAPartOfIt(t *testing.T) {
 	for _, text := range []string{"5 bigha 80", "5 bigha 80 400", "5 bigha 80 per bigha total 400", "5 bigha 80 advance 200"} {
 		assert.Equal(t, int64(40_000), parseText(t, "en", text).CalculateAmountPaise(), text)

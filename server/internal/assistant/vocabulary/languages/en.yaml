@@ -79,7 +79,7 @@ words:
   name: Kisan
   filler: >-
     i, we, he, she, they, it, me, my, our, his, her, him, their, the, this, that, of, on, in, with, by, is, was, were, are, has, have, had,
-    did, done, doing, work, worked, job, field, fields, farm, land, plot, tractor, trektar, traktar, machine, mashin, ran, run, used, using,
+    did, done, doing, work, worked, job, field, fields, farm, land, plot, tractor, tractors, trektar, traktar, machine, mashin, ran, run, used, using,
     finished, completed, charge, charged, charges, charging, price, cost, please, add, log, note, down, write, put, record, enter, entry, new,
     session, ok, okay, um, uh, hmm, also, then, just, only, about, around, approx, approximately, morning, afternoon, evening, night, now,
     wheat, paddy, rice, maize, soybean, cotton, sugarcane, cane, straw, hay, sand, soil, bricks, manure, mustard, crop, took, went, made,
