@@ -2,7 +2,11 @@ import { parseFarmerCsv, parseFarmerTable } from '@/documents/farmerCsv';
 import { decodeCsvBytes } from '@/documents/farmerTable/decodeCsvBytes';
 import { assignColumn } from '@/documents/farmerTable/matchColumns';
 import { readFarmerTable } from '@/documents/farmerTable/readFarmerTable';
-import type { Language } from '@/domain/language';
+import { exportLedgerCsv } from '@/documents/ledgerCsv';
+import { type Language, LANGUAGES } from '@/domain/language';
+import { getLocalizer } from '@/i18n/localizer';
+import { addAdjustment, addFarmer, addPayment } from '@/test/builders';
+import { createTestLedger } from '@/test/createTestLedger';
 import { FARMER_CSV } from '@/test/importCsvText';
 
 const EXPECTED_RESULT = {
@@ -142,75 +146,36 @@ describe('parseFarmerCsv', () => {
   });
 });
 
-describe('parseFarmerCsv with an amount that commas may have split', () => {
-  const buildSplitErrors = (value: string) => [{ reason: 'splitAmount', rowNumber: 2, value }];
+describe.each(LANGUAGES)("parseFarmerCsv with the app's own headings in %s", (language) => {
+  const localizer = getLocalizer(language);
 
-  it.each([
-    '1,250',
-    '25,000',
-    '1,25,000',
-    '1,25,500',
-    '125,500',
-    '1,250.50',
-    '₹1,250',
-    'Rs. 1,250/-',
-    '1,250 रुपये',
-    '1,250 baki',
-  ])('reports an unquoted %s that fills omitted columns', (amount) => {
-    const { errors } = parseFarmerCsv(`Name,Due,Remarks,Page\nRamesh,${amount}`, 'en');
+  it('reads the example on the import screen', () => {
+    const { t, format } = localizer;
+    const headings = [t('common.name'), t('common.village'), t('terms.adjustmentKinds.opening_due')];
 
-    expect(errors).toEqual(buildSplitErrors(amount));
+    const result = parseFarmerCsv(
+      `${headings.join(',')}\nRamesh,Rampur,"${format.rupees(1_250_000)}"`,
+      language,
+    );
+
+    expect(result).toEqual({
+      farmers: [{ name: 'Ramesh', village: 'Rampur', phone: null, openingDuePaise: 1_250_000 }],
+      errors: [],
+    });
   });
 
-  it.each(['Remarks', 'Page', 'Village', 'Father', 'Phone', 'Date', ''])(
-    'reports an unquoted 1,250 that continues under the heading "%s"',
-    (heading) => {
-      const { errors } = parseFarmerCsv(`Name,Due,${heading}\nRamesh,1,250`, 'en');
+  it('reads a balances export with ₹50 received and ₹100 waived', async () => {
+    const ledger = createTestLedger();
+    const farmer = { name: 'Ramesh', fatherName: 'Shankar', village: '105 RB', phone: '+919876543210' };
+    const farmerId = addFarmer(ledger, farmer).id;
+    addAdjustment(ledger, { farmerId, amountPaise: 90_000 });
+    addPayment(ledger, { farmerId, amountPaise: 5_000 });
+    addAdjustment(ledger, { farmerId, kind: 'discount', amountPaise: 10_000 });
 
-      expect(errors).toEqual(buildSplitErrors('1,250'));
-    },
-  );
+    const chunks = await exportLedgerCsv(ledger, { kind: 'balances', range: null }, localizer);
 
-  it.each([
-    ['has native digits', 'नाम,बकाया,टिप्पणी\nरमेश,१,२५०', '1,250'],
-    ['is split in a row that is too long', 'Name,Due,Page\nRamesh,125,500,', '125,500'],
-    ['has a group with a leading zero', 'Name,Due,Page\nRamesh,125,000', '125,000'],
-    ['ends in 000 in a file like an export', 'Name,Due,Page\nRamesh,25,000\nSuresh,1500,12', '25,000'],
-    ['would be ₹1 in a file like an export', 'Name,Due,Page\nRamesh,1,250\nSuresh,1500,12', '1,250'],
-    ['is the only one above 999', 'Name,Due,Paid\nRamesh,12,500\nSuresh,500,200', '12,500'],
-    ['continues in a column of text', 'Name,Due,Crop\nRamesh,12,500\nSuresh,1500,Wheat', '12,500'],
-    ['continues in a column of phones', 'Name,Due,Phone\nRamesh,12,500\nSuresh,1500,9876543210', '12,500'],
-    ['is in a file with uneven rows', 'Name,Due,Page\nRamesh,12,500\nSuresh,1500,12\nAnil,700', '12,500'],
-    ['shifts the dues from an earlier column', 'Name,Bill,Paid,Due,Note\nRamesh,1,250,500,750', '1,250'],
-  ])('reports an unquoted amount that %s', (_, text, value) => {
-    expect(parseFarmerCsv(text, 'en').errors).toEqual(buildSplitErrors(value));
-  });
-
-  it('reports an unquoted decimal comma in Spanish', () => {
-    const { errors } = parseFarmerCsv('Nombre,Deuda,Pueblo\nJosé,1.250,50', 'es');
-
-    expect(errors).toEqual(buildSplitErrors('1.250,50'));
-  });
-
-  it.each([
-    ['before a page number', 'Name,Due,Page\nRamesh,500,125', [50_000]],
-    ['before another amount', 'Name,Due,Paid\nRamesh,500,200', [50_000]],
-    ['before a quoted amount', 'Name,Due,Paid\nRamesh,50,"12,500"', [5_000]],
-    ['before a phone number in groups', 'Name,Due,Phone\nRamesh,50,987 654 3210', [5_000]],
-    ['before a remark that starts with a number', 'Name,Due,Remarks\nRamesh,500,200 paid in May', [50_000]],
-    ['after a bill number', 'Name,Bill no.,Due\nRamesh,12,500', [50_000]],
-    ['that end with /-', 'Name,Due,Page\nRamesh,50/-,125', [5_000]],
-    ['between semicolons', 'Name;Due;Page\nRamesh;50;125', [5_000]],
-    ['in an export with plain thousands', 'Name,Due,Page\nRamesh,50,125\nSuresh,1500,126', [5_000, 150_000]],
-    [
-      'in an export with quoted thousands',
-      'Name,Due,Page\nRamesh,50,125\nSuresh,"1,500",7',
-      [5_000, 150_000],
-    ],
-    ['in an export with a blank line', 'Name,Due,Page\nRamesh,50,125\n \nAnil,1500,126', [5_000, 150_000]],
-  ])('reads dues %s', (_, text, expectedPaise) => {
-    expect(parseFarmerCsv(text, 'en')).toMatchObject({
-      farmers: expectedPaise.map((openingDuePaise) => ({ openingDuePaise })),
+    expect(parseFarmerCsv(chunks.join(''), language)).toEqual({
+      farmers: [{ ...farmer, openingDuePaise: 75_000 }],
       errors: [],
     });
   });

@@ -1,5 +1,9 @@
 import { type FarmerCsvError, parseRow, type RowOptions } from '@/documents/farmerTable/parseRow';
-import { type FarmerTable, readFarmerTable } from '@/documents/farmerTable/readFarmerTable';
+import {
+  type FarmerTable,
+  getFirstDataRowIndex,
+  readFarmerTable,
+} from '@/documents/farmerTable/readFarmerTable';
 import { createSplitAmountFinder } from '@/documents/farmerTable/splitAmounts';
 import { mapInBatches, type ProgressListener } from '@/domain/batches';
 import { removeDuplicates } from '@/domain/collections';
@@ -26,9 +30,10 @@ function listColumnErrors({ columnIndexes, ambiguousFields, rows }: FarmerTable)
   }));
 }
 
-function listDataRowIndexes({ rows, firstRowIndex, hasHeader }: FarmerTable): number[] {
-  const firstDataIndex = hasHeader ? firstRowIndex + 1 : firstRowIndex;
-  // Excel can append a million empty rows, which must not each take a share of a batch.
+function listDataRowIndexes(table: FarmerTable): number[] {
+  const { rows } = table;
+  const firstDataIndex = getFirstDataRowIndex(table);
+  // Excel can append a million empty rows, so they are removed before batching.
   return [...rows.keys()].filter((rowIndex) => rowIndex >= firstDataIndex && rows[rowIndex]?.some(Boolean));
 }
 

@@ -7,7 +7,7 @@ import {
   parsePhoneCell,
   parseTextCell,
 } from '@/documents/farmerTable/parseCells';
-import type { FarmerTable } from '@/documents/farmerTable/readFarmerTable';
+import { type FarmerTable, getFirstRow } from '@/documents/farmerTable/readFarmerTable';
 import type { SplitAmountFinder } from '@/documents/farmerTable/splitAmounts';
 import { containsTotalWord, type FarmerField, isTotalLabel } from '@/documents/farmerTable/vocabulary';
 import type { BusinessDate } from '@/domain/dates';
@@ -55,7 +55,7 @@ function getCell({ columnIndexes }: FarmerTable, cells: string[], field: FarmerF
 function isLayoutRow(table: FarmerTable, cells: string[]): boolean {
   const name = getCell(table, cells, 'name');
   if (name === '') return cells.every((cell) => cell === '');
-  const nameHeading = cleanCell(getCell(table, table.rows[table.firstRowIndex] ?? [], 'name'));
+  const nameHeading = cleanCell(getCell(table, getFirstRow(table), 'name'));
   return table.hasHeader && name === nameHeading;
 }
 
@@ -111,7 +111,7 @@ export function parseRow(
   if (isLayoutRow(table, cells)) return { kind: 'skipped' };
   if (isTotalRow(table, cells)) return { kind: 'total' };
 
-  const extraText = cells.slice(table.rows[table.firstRowIndex]?.length).filter(Boolean).join(',');
+  const extraText = cells.slice(getFirstRow(table).length).filter(Boolean).join(',');
   if (extraText !== '')
     return { kind: 'invalid', errors: [{ reason: 'extraCells', rowNumber, value: extraText }] };
   const splitAmount = findSplitAmount(cells);

@@ -24,6 +24,15 @@ interface HeaderCandidate {
   headingCount: number;
 }
 
+/** Returns the header, or the first data row of a table without one. */
+export function getFirstRow({ rows, firstRowIndex }: FarmerTable): string[] {
+  return rows[firstRowIndex] ?? [];
+}
+
+export function getFirstDataRowIndex({ firstRowIndex, hasHeader }: FarmerTable): number {
+  return hasHeader ? firstRowIndex + 1 : firstRowIndex;
+}
+
 /** Title rows and grouped amounts mislead Papa's delimiter detection, so the header decides the delimiter. */
 function findHeader(text: string): HeaderCandidate | undefined {
   const candidates = DELIMITERS.flatMap((delimiter) =>

@@ -1,8 +1,9 @@
 import { cleanCell, parseAmountCell } from '@/documents/farmerTable/parseCells';
-import type { FarmerTable } from '@/documents/farmerTable/readFarmerTable';
-import { isAmountHeading, isNoteHeading } from '@/documents/farmerTable/vocabulary';
+import { type FarmerTable, getFirstRow } from '@/documents/farmerTable/readFarmerTable';
+import { hasNonAmountWord, isAmountHeading, isNoteHeading } from '@/documents/farmerTable/vocabulary';
 import { toAsciiDigits } from '@/domain/digits';
 import type { Language } from '@/domain/language';
+import { sumPaise } from '@/domain/money';
 
 /** Returns the text of an unquoted amount that commas may have split across `cells`, or `null`. */
 export type SplitAmountFinder = (cells: string[]) => string | null;
@@ -20,10 +21,6 @@ const SINGLE_DIGIT_FIRST_GROUP = /^\D*\d\t/;
 const MIN_GROUPED_AMOUNT_PAISE = 100_000;
 const SAMPLE_ROW_COUNT = 200;
 
-function getHeadings({ rows, firstRowIndex }: FarmerTable): string[] {
-  return rows[firstRowIndex] ?? [];
-}
-
 function parsePaise(cell: string | undefined, language: Language): number | null {
   const result = parseAmountCell(cleanCell(cell ?? ''), language);
   return 'value' in result ? result.value : null;
@@ -37,53 +34,77 @@ function matchAmountParts(cells: string[], columnIndex: number, language: Langua
 }
 
 /**
- * Returns rows that are evidence of a spreadsheet export: their dues of ₹1,000 or more are in one cell.
- * A spreadsheet gives every row the same cell count, so a file with uneven rows has none.
+ * Returns rows that are evidence of a spreadsheet export: they have ₹1,000 or more in one cell, and no amount that
+ * may be split. A spreadsheet gives every row the same cell count, so a file with uneven rows has none.
  */
-function listReferenceRows(table: FarmerTable, dueColumnIndex: number, language: Language): string[][] {
+function listReferenceRows(table: FarmerTable, amountIndexes: number[], language: Language): string[][] {
   const rows = table.rows.slice(table.firstRowIndex).filter((cells) => cells.some((cell) => cell.trim()));
-  if (rows.some((cells) => cells.length !== getHeadings(table).length)) return [];
+  if (rows.some((cells) => cells.length !== getFirstRow(table).length)) return [];
   return rows
     .slice(0, SAMPLE_ROW_COUNT)
-    .filter((cells) => (parsePaise(cells[dueColumnIndex], language) ?? 0) >= MIN_GROUPED_AMOUNT_PAISE)
-    .filter((cells) => matchAmountParts(cells, dueColumnIndex, language) === null);
+    .filter((cells) =>
+      amountIndexes.some((index) => (parsePaise(cells[index], language) ?? 0) >= MIN_GROUPED_AMOUNT_PAISE),
+    )
+    .filter((cells) => amountIndexes.every((index) => matchAmountParts(cells, index, language) === null));
 }
 
-function canHoldNumber(table: FarmerTable, columnIndex: number): boolean {
+/** Whether the amount at `billIndex`, less those after it, equals the dues, or else the advance in the next column. */
+function isBalancedRow(cells: string[], billIndex: number, dueIndex: number, language: Language): boolean {
+  const amounts = cells.map((cell) => parsePaise(cell, language) ?? 0);
+  const [billPaise = 0, ...deductions] = amounts.slice(billIndex, dueIndex);
+  if (deductions.length === 0) return false;
+  const balancePaise = billPaise - sumPaise(deductions);
+  return balancePaise >= 0
+    ? amounts[dueIndex] === balancePaise
+    : amounts[dueIndex] === 0 && amounts[dueIndex + 1] === -balancePaise;
+}
+
+function canHoldNumber(table: FarmerTable, columnIndex: number, isExport: boolean): boolean {
   if (Object.values(table.columnIndexes).includes(columnIndex))
     return columnIndex === table.columnIndexes.openingDue;
-  const heading = getHeadings(table)[columnIndex]?.trim() ?? '';
-  return heading !== '' && !isNoteHeading(heading);
+  const heading = getFirstRow(table)[columnIndex]?.trim() ?? '';
+  return isExport || (heading !== '' && !isNoteHeading(heading));
 }
 
 export function createSplitAmountFinder(table: FarmerTable, language: Language): SplitAmountFinder {
-  const { openingDue: dueColumnIndex } = table.columnIndexes;
-  if (table.delimiter !== ',' || dueColumnIndex === undefined) return () => null;
+  const { openingDue: dueIndex, village: villageIndex } = table.columnIndexes;
+  if (table.delimiter !== ',' || dueIndex === undefined) return () => null;
 
-  const headings = getHeadings(table);
-  const referenceRows = listReferenceRows(table, dueColumnIndex, language);
+  const headings = getFirstRow(table);
+  const amountIndexes = headings.flatMap((heading, index) =>
+    index === dueIndex || isAmountHeading(heading) ? [index] : [],
+  );
+  const [billIndex = dueIndex] = amountIndexes;
   // A split amount in an earlier column shifts another number into the dues column.
-  const earlierAmountIndexes = headings
-    .slice(0, dueColumnIndex)
-    .flatMap((heading, columnIndex) => (isAmountHeading(heading) ? [columnIndex] : []));
-  const amountIndexes = [...earlierAmountIndexes, dueColumnIndex];
-  const indexesFollowedByNumber = amountIndexes.filter((columnIndex) =>
-    referenceRows.some((cells) => parsePaise(cells[columnIndex + 1], language) !== null),
+  const checkedIndexes = amountIndexes.filter((index) => index <= dueIndex);
+  const referenceRows = listReferenceRows(table, amountIndexes, language);
+  const isExport = referenceRows.length > 0;
+  const indexesFollowedByNumber = checkedIndexes.filter((index) =>
+    referenceRows.some((cells) => parsePaise(cells[index + 1], language) !== null),
   );
 
-  function areSeparateNumbers(parts: string, columnIndex: number): boolean {
-    if (ZERO_PADDED_GROUP.test(parts)) return false;
-    if (columnIndex === dueColumnIndex && SINGLE_DIGIT_FIRST_GROUP.test(parts)) return false;
+  function areSeparateValues(parts: string, columnIndex: number): boolean {
+    const nextIndex = columnIndex + 1;
+    const endsWithText = hasNonAmountWord(parts.slice(parts.indexOf('\t')));
+    // `50,105 RB` is ₹50 and a village.
+    if (endsWithText && nextIndex === villageIndex) return true;
+    if (isExport && amountIndexes.includes(nextIndex)) return true;
+    if (columnIndex === dueIndex && SINGLE_DIGIT_FIRST_GROUP.test(parts)) return false;
+    if (endsWithText) return isExport;
     if (indexesFollowedByNumber.includes(columnIndex)) return true;
     // Lakh grouping never starts with three digits, so `500,125` needs no reference row.
-    return !LAKH_GROUPS.test(parts) && canHoldNumber(table, columnIndex + 1);
+    return !LAKH_GROUPS.test(parts) && canHoldNumber(table, nextIndex, isExport);
   }
 
   return function findSplitAmount(cells) {
-    for (const columnIndex of amountIndexes) {
+    for (const columnIndex of checkedIndexes) {
       const parts = matchAmountParts(cells, columnIndex, language);
-      if (parts !== null && (cells.length > headings.length || !areSeparateNumbers(parts, columnIndex)))
-        return parts.replaceAll('\t', ',');
+      if (parts === null) continue;
+      const isSplit =
+        cells.length > headings.length ||
+        ZERO_PADDED_GROUP.test(parts) ||
+        !(areSeparateValues(parts, columnIndex) || isBalancedRow(cells, billIndex, dueIndex, language));
+      if (isSplit) return parts.replaceAll('\t', ',');
     }
     return null;
   };

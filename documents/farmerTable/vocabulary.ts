@@ -30,7 +30,7 @@ export const HEADING_KEYWORDS: [FarmerField, string[]][] = [
   [
     'phone',
     splitWords(`mobile phone mob ph telephone tel whatsapp contact मोबाइल मोबाईल फोन મોબાઇલ મોબાઈલ ફોન ਮੋਬਾਈਲ ਫੋਨ মোবাইল ফোন
-      கைபேசி தொலைபேசி மொபைல் మొబైల్ ఫోన్ ಮೊಬೈಲ್ ಫೋನ್ teléfono móvil celular`),
+      கைபேசி தொலைபேசி மொபைல் போன் మొబైల్ ఫోన్ ಮೊಬೈಲ್ ಫೋನ್ teléfono móvil celular`),
   ],
   [
     'village',
@@ -41,6 +41,7 @@ export const HEADING_KEYWORDS: [FarmerField, string[]][] = [
     'openingDue',
     splitWords(`due dues balance outstanding owes owed pending baki baaki bakaya udhar udhaar udhari बकाया बाकी उधार उधारी शेष लेना
       थकबाकी બાકી ઉધાર ਬਕਾਇਆ ਬਾਕੀ ਉਧਾਰ বকেয়া বাকি பாக்கி நிலுவை బాకీ బకాయి ಬಾಕಿ deuda saldo debe
+      ਲੈਣੇ পাবেন வேண்டியது రావాల్సింది ಬರಬೇಕಾದದ್ದು
       opening amount rakam रकम राशि रक्कम રકમ ਰਕਮ টাকা தொகை ಮೊತ್ತ importe monto`),
   ],
   [
@@ -50,6 +51,7 @@ export const HEADING_KEYWORDS: [FarmerField, string[]][] = [
   ],
 ];
 
+const CURRENCY_WORDS = splitWords('rs inr rupees rupaye रु रुपये रुपए રૂપિયા ਰੁਪਏ টাকা ரூபாய் రూపాయలు ರೂಪಾಯಿ');
 const PAYMENT_WORDS = splitWords('paid received advance जमा पेशगी pagado');
 
 /** A heading with one of these words belongs to no field: "Farmer ID", "Amount paid". */
@@ -61,14 +63,16 @@ const TOTAL_WORDS = splitWords(
 /** Words for a total that are also given names. */
 const AMBIGUOUS_TOTAL_WORDS = splitWords('suma kul yog');
 const TOTAL_QUALIFIERS = [
-  ...splitWords('grand g sub general net rs inr rupees रु रुपये'),
+  ...splitWords('grand g sub general net'),
+  ...CURRENCY_WORDS,
   ...AMBIGUOUS_TOTAL_WORDS,
   ...HEADING_KEYWORDS.flatMap(([, words]) => words),
 ];
 const TOTAL_LABEL_WORDS = new Set([...TOTAL_WORDS, ...TOTAL_QUALIFIERS]);
 
 const AMOUNT_WORDS = new Set([
-  ...splitWords('bill billed rs inr बिल रु'),
+  ...splitWords('bill billed बिल'),
+  ...CURRENCY_WORDS,
   ...PAYMENT_WORDS,
   ...TOTAL_WORDS,
   ...HEADING_KEYWORDS.flatMap(([field, words]) => (field === 'openingDue' ? words : [])),
@@ -77,10 +81,14 @@ const NOTE_WORDS =
   splitWords(`note notes remark remarks comment comments details description टिप्पणी नोट विवरण शेरा टीप
   નોંધ ਨੋਟ ਟਿੱਪਣੀ মন্তব্য নোট குறிப்பு గమనిక ಟಿಪ್ಪಣಿ nota notas observaciones`);
 
+/** Matches "105 RB", but not "250 baki" or "250/-". */
+export function hasNonAmountWord(text: string): boolean {
+  return splitWords(text).some((word) => !AMOUNT_WORDS.has(word));
+}
+
 /** Matches "Bill" and "Amount paid", but not "Bill no." or "Total acres". */
 export function isAmountHeading(heading: string): boolean {
-  const words = splitWords(heading);
-  return words.length > 0 && words.every((word) => AMOUNT_WORDS.has(word));
+  return splitWords(heading).length > 0 && !hasNonAmountWord(heading);
 }
 
 export function isNoteHeading(heading: string): boolean {
