@@ -15,7 +15,7 @@ export function RejectedFileState({ fileName, message }: RejectedFile): ReactEle
   const { t } = useLocalizer();
   return (
     <ScrollBody>
-      <EmptyState illustration="warning" title={t('backup.fileRefused')} message={message}>
+      <EmptyState illustration="warning" title={t('backup.fileRejected')} message={message}>
         <Badge label={fileName} />
       </EmptyState>
     </ScrollBody>

@@ -1,24 +1,16 @@
-import { useState } from 'react';
-
-import { exceedsSize, pickAnyFile } from '@/components/backup/pickFile';
-import type { RejectedFile } from '@/components/backup/RejectedFileState';
-import { type JobStatus, type StartPhase, useBatchJob } from '@/components/backup/useBatchJob';
+import { type JobStatus, useBatchJob } from '@/components/backup/useBatchJob';
+import { type FileSelection, type ReadResult, useFileSelection } from '@/components/backup/useFileSelection';
 import { useFeedback } from '@/components/common/hooks/useFeedback';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { useServices } from '@/components/common/hooks/useServices';
 import { useConfirmation } from '@/components/common/overlay/DialogProvider';
+import type { ProgressListener } from '@/domain/batches';
 import type { PickedFile } from '@/services/files/Files';
 import { InvalidBackupError, MAX_BACKUP_MEGABYTES, parseBackup } from '@/sync/backup/parseBackup';
 import { planRestore, restoreBackup, type RestorePlan } from '@/sync/backup/restoreBackup';
 
-/** Empty until a file is chosen. */
-interface Selection {
-  plan?: RestorePlan;
-  rejectedFile?: RejectedFile;
-}
-
-interface Restore extends Selection {
+interface Restore extends FileSelection<RestorePlan> {
   status: JobStatus | null;
   chooseFile: () => void;
   applyPlan: (plan: RestorePlan) => void;
@@ -31,18 +23,15 @@ export function useRestore(onRestored: () => void): Restore {
   const ledger = useLedger();
   const requestConfirmation = useConfirmation();
   const { status, runJob } = useBatchJob();
-  const [selection, setSelection] = useState<Selection>({});
+  const { selection, selectFile } = useFileSelection(MAX_BACKUP_MEGABYTES, readFile);
 
-  async function readFile(file: PickedFile, startPhase: StartPhase): Promise<Selection> {
-    const rejectFile = (message: string): Selection => ({ rejectedFile: { fileName: file.name, message } });
-    if (exceedsSize(file, MAX_BACKUP_MEGABYTES))
-      return rejectFile(t('backup.fileTooLarge', { limit: MAX_BACKUP_MEGABYTES }));
-    const onProgress = await startPhase('reading');
+  async function readFile(file: PickedFile, onProgress: ProgressListener): Promise<ReadResult<RestorePlan>> {
     try {
       const backup = await parseBackup(await files.readText(file.uri), onProgress);
       return { plan: await planRestore(ledger, backup, onProgress) };
     } catch (error) {
-      if (error instanceof InvalidBackupError) return rejectFile(t(`backup.restore.errors.${error.reason}`));
+      if (error instanceof InvalidBackupError)
+        return { rejectionMessage: t(`backup.restore.errors.${error.reason}`) };
       throw error;
     }
   }
@@ -62,11 +51,7 @@ export function useRestore(onRestored: () => void): Restore {
   return {
     ...selection,
     status,
-    chooseFile: () =>
-      runJob(async (startPhase) => {
-        const file = await pickAnyFile(files);
-        if (file) setSelection(await readFile(file, startPhase));
-      }),
+    chooseFile: () => runJob(selectFile),
     applyPlan: (plan) =>
       runJob(async (startPhase) => {
         if (plan.isOtherOwner && !(await confirmOtherOwner(plan))) return;

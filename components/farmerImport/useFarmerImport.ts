@@ -1,8 +1,5 @@
-import { useState } from 'react';
-
-import { exceedsSize, pickAnyFile } from '@/components/backup/pickFile';
-import type { RejectedFile } from '@/components/backup/RejectedFileState';
-import { type JobStatus, type StartPhase, useBatchJob } from '@/components/backup/useBatchJob';
+import { type JobStatus, useBatchJob } from '@/components/backup/useBatchJob';
+import { type FileSelection, type ReadResult, useFileSelection } from '@/components/backup/useFileSelection';
 import { useFeedback } from '@/components/common/hooks/useFeedback';
 import { useLedger } from '@/components/common/hooks/useLedger';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
@@ -24,13 +21,7 @@ export interface ImportPlan {
   errors: FarmerCsvError[];
 }
 
-/** Empty until a file is chosen. */
-interface Selection {
-  plan?: ImportPlan;
-  rejectedFile?: RejectedFile;
-}
-
-interface FarmerImport extends Selection {
+interface FarmerImport extends FileSelection<ImportPlan> {
   status: JobStatus | null;
   chooseFile: () => void;
   changeTable: (fileName: string, table: FarmerTable) => void;
@@ -44,7 +35,7 @@ export function useFarmerImport(onImported: () => void): FarmerImport {
   const { files } = useServices();
   const { showSuccess } = useFeedback();
   const { status, runJob } = useBatchJob();
-  const [selection, setSelection] = useState<Selection>({});
+  const { selection, selectFile, setPlan } = useFileSelection(MAX_CSV_MEGABYTES, readFile);
 
   async function buildPlan(
     fileName: string,
@@ -56,34 +47,21 @@ export function useFarmerImport(onImported: () => void): FarmerImport {
     return { fileName, table, errors, farmers: plannedFarmers };
   }
 
-  async function readFile(file: PickedFile, startPhase: StartPhase): Promise<Selection> {
-    const fileName = file.name;
-    if (exceedsSize(file, MAX_CSV_MEGABYTES)) {
-      return { rejectedFile: { fileName, message: t('backup.fileTooLarge', { limit: MAX_CSV_MEGABYTES }) } };
-    }
-    const onProgress = await startPhase('reading');
+  async function readFile(file: PickedFile, onProgress: ProgressListener): Promise<ReadResult<ImportPlan>> {
     const decoded = decodeCsvBytes(await files.readBytes(file.uri));
-    if ('rejection' in decoded) {
-      return { rejectedFile: { fileName, message: t(`farmerImport.fileErrors.${decoded.rejection}`) } };
-    }
+    if ('rejection' in decoded)
+      return { rejectionMessage: t(`farmerImport.fileErrors.${decoded.rejection}`) };
     const table = readFarmerTable(decoded.text);
-    if (table.rows.length === 0)
-      return { rejectedFile: { fileName, message: t('farmerImport.errors.noFarmers') } };
-    return { plan: await buildPlan(fileName, table, onProgress) };
+    if (table.rows.length === 0) return { rejectionMessage: t('farmerImport.errors.noFarmers') };
+    return { plan: await buildPlan(file.name, table, onProgress) };
   }
 
   return {
     ...selection,
     status,
     changeTable: (fileName, table) =>
-      runJob(async (startPhase) =>
-        setSelection({ plan: await buildPlan(fileName, table, await startPhase('reading')) }),
-      ),
-    chooseFile: () =>
-      runJob(async (startPhase) => {
-        const file = await pickAnyFile(files);
-        if (file) setSelection(await readFile(file, startPhase));
-      }),
+      runJob(async (startPhase) => setPlan(await buildPlan(fileName, table, await startPhase('reading')))),
+    chooseFile: () => runJob(selectFile),
     applyPlan: ({ farmers }) =>
       runJob(async (startPhase) => {
         await startPhase('saving');
