@@ -11,7 +11,12 @@ import { PickerSheet } from '@/components/common/overlay/PickerSheet';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { getFieldLabel, truncateCell } from '@/components/farmerImport/describeCsvError';
 import { assignColumn } from '@/documents/farmerTable/matchColumns';
-import { type FarmerTable, MAX_COLUMN_COUNT } from '@/documents/farmerTable/readFarmerTable';
+import {
+  type FarmerTable,
+  getFirstDataRowIndex,
+  getFirstRow,
+  MAX_COLUMN_COUNT,
+} from '@/documents/farmerTable/readFarmerTable';
 import { FARMER_FIELDS, type FarmerField } from '@/documents/farmerTable/vocabulary';
 
 const SAMPLE_ROW_COUNT = 3;
@@ -21,19 +26,18 @@ interface ColumnFieldsProps {
   onChange: (table: FarmerTable) => void;
 }
 
-function listColumnOptions(
-  { rows, firstRowIndex, hasHeader }: FarmerTable,
-  t: TFunction,
-): Option<number | null>[] {
-  const firstDataIndex = hasHeader ? firstRowIndex + 1 : firstRowIndex;
-  const sampleRows = rows.slice(firstDataIndex, firstDataIndex + SAMPLE_ROW_COUNT);
-  return (rows[firstRowIndex] ?? []).slice(0, MAX_COLUMN_COUNT).map((heading, columnIndex) => ({
-    value: columnIndex,
-    label:
-      (hasHeader && truncateCell(heading.trim())) ||
-      t('farmerImport.columnNumber', { number: columnIndex + 1 }),
-    description: truncateCell(sampleRows.flatMap((cells) => cells[columnIndex] || []).join(' · ')),
-  }));
+function listColumnOptions(table: FarmerTable, t: TFunction): Option<number | null>[] {
+  const firstDataIndex = getFirstDataRowIndex(table);
+  const sampleRows = table.rows.slice(firstDataIndex, firstDataIndex + SAMPLE_ROW_COUNT);
+  return getFirstRow(table)
+    .slice(0, MAX_COLUMN_COUNT)
+    .map((heading, columnIndex) => ({
+      value: columnIndex,
+      label:
+        (table.hasHeader && truncateCell(heading.trim())) ||
+        t('farmerImport.columnNumber', { number: columnIndex + 1 }),
+      description: truncateCell(sampleRows.flatMap((cells) => cells[columnIndex] || []).join(' · ')),
+    }));
 }
 
 /** Shows which column fills each field, and lets the user choose another. */
@@ -44,7 +48,7 @@ export function ColumnFields({ table, onChange }: ColumnFieldsProps): ReactEleme
   const options = listColumnOptions(table, t);
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 border-b border-border pb-1">
       <SectionHeader title={t('farmerImport.columns')} />
       <Columns>
         {FARMER_FIELDS.map((field) => (

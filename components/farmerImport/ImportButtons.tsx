@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 
-/** The two ways to bring an existing list of farmers into an empty ledger. */
+/** Opens the notebook entry or the CSV import from an empty farmer list. */
 export function ImportButtons(): ReactElement {
   const { t } = useLocalizer();
   const { navigate } = useNavigation();

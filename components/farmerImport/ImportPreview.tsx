@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Badge } from '@/components/common/Badge';
+import { useIsNarrowLayout } from '@/components/common/hooks/useIsNarrowLayout';
 import { useLocalizer } from '@/components/common/hooks/useLocalizer';
 import { IconDisc } from '@/components/common/IconDisc';
 import { ListRow } from '@/components/common/ListRow';
@@ -25,13 +26,14 @@ interface ImportPreviewProps {
 
 function ErrorRow({ error }: { error: FarmerCsvError }): ReactElement {
   const { t } = useLocalizer();
+  const isNarrow = useIsNarrowLayout();
   const location = [
     t('farmerImport.row', { number: error.rowNumber }),
     error.field && getFieldLabel(error.field, t),
   ];
   return (
     <ListRow
-      leading={<IconDisc icon="alert-circle-outline" tone="danger" />}
+      leading={!isNarrow && <IconDisc icon="alert-circle-outline" tone="danger" />}
       title={location.filter(Boolean).join(' · ')}
       subtitle={describeCsvError(error, t)}
     />
@@ -60,6 +62,15 @@ function PlannedFarmerRow({ farmer }: { farmer: PlannedFarmer }): ReactElement {
 
 export function ImportPreview({ plan, onTableChange }: ImportPreviewProps): ReactElement {
   const rowErrors = plan.errors.filter((error) => error.rowNumber !== null);
+  const [areColumnsExpanded, setAreColumnsExpanded] = useState(false);
+  // The column fields fill a small screen, so they start collapsed when there are row errors to show.
+  const areColumnsVisible = areColumnsExpanded || rowErrors.length === 0;
+
+  function changeTable(table: FarmerTable): void {
+    setAreColumnsExpanded(true);
+    onTableChange(table);
+  }
+
   return (
     <FlashList<PlannedFarmer | FarmerCsvError>
       data={rowErrors.length > 0 ? rowErrors : plan.farmers}
@@ -67,9 +78,12 @@ export function ImportPreview({ plan, onTableChange }: ImportPreviewProps): Reac
         'reason' in item ? <ErrorRow error={item} /> : <PlannedFarmerRow farmer={item} />
       }
       ListHeaderComponent={
-        <View className="gap-2 border-b border-border pb-1 pt-1">
-          <ImportSummary plan={plan} />
-          <ColumnFields table={plan.table} onChange={onTableChange} />
+        <View className="gap-2 pt-1">
+          <ImportSummary
+            plan={plan}
+            onShowColumns={areColumnsVisible ? undefined : () => setAreColumnsExpanded(true)}
+          />
+          {areColumnsVisible && <ColumnFields table={plan.table} onChange={changeTable} />}
         </View>
       }
       maintainVisibleContentPosition={{ disabled: true }}

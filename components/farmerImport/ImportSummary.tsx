@@ -9,8 +9,17 @@ import { describeCsvError } from '@/components/farmerImport/describeCsvError';
 import type { ImportPlan } from '@/components/farmerImport/useFarmerImport';
 import { sumPaise } from '@/domain/money';
 
+interface ImportSummaryProps {
+  plan: ImportPlan;
+  /** Omitted while the column fields are visible. */
+  onShowColumns?: () => void;
+}
+
 /** The total that the import would add, or the reason why it would add nothing. */
-export function ImportSummary({ plan: { farmers, errors, table } }: { plan: ImportPlan }): ReactElement {
+export function ImportSummary({
+  plan: { farmers, errors, table },
+  onShowColumns,
+}: ImportSummaryProps): ReactElement {
   const { t, format } = useLocalizer();
   const fileError = errors.find((error) => error.rowNumber === null);
   if (fileError) return <Banner tone="warning" title={describeCsvError(fileError, t)} />;
@@ -20,6 +29,7 @@ export function ImportSummary({ plan: { farmers, errors, table } }: { plan: Impo
         tone="danger"
         title={t('farmerImport.problemCount', { number: format.number(errors.length) })}
         message={t('farmerImport.problemHint')}
+        action={onShowColumns && { label: t('farmerImport.checkColumns'), onPress: onShowColumns }}
       />
     );
   }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { truncateText } from '@/components/common/truncateText';
 import type { FarmerCsvError } from '@/documents/farmerTable/parseRow';
 import type { FarmerField } from '@/documents/farmerTable/vocabulary';
 
@@ -19,7 +20,7 @@ export function getFieldLabel(field: FarmerField, t: TFunction): string {
 }
 
 export function truncateCell(text: string): string {
-  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+  return truncateText(text, MAX_QUOTED_LENGTH);
 }
 
 export function describeCsvError(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FARMER_CSV } from '@/test/importCsvText';
 import { listBalances } from '@/test/ledgerContent';
@@ -30,6 +30,7 @@ describe('notebook entry', () => {
     const { ledger } = await openFromFarmerList('Copy from notebook');
 
     await enterFarmer('Ramesh', '8000');
+    await screen.findByText('Farmers added: 1');
     await enterFarmer('Suresh', '1,500');
 
     expect(await screen.findByText('₹9,500')).toBeOnTheScreen();
@@ -42,7 +43,7 @@ describe('notebook entry', () => {
 
     await enterFarmer('Ramesh', '8000');
 
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+    await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
     expect(screen.getByLabelText('Village')).toHaveDisplayValue('Wadgaon');
   });
 });
@@ -64,6 +65,26 @@ describe('the CSV import', () => {
 
     expect(await screen.findByText('“12k” is not an amount in rupees.')).toBeOnTheScreen();
     expect(screen.queryByText('Add these farmers')).not.toBeOnTheScreen();
+  });
+
+  it('collapses the column fields above problem rows until they are requested', async () => {
+    await chooseCsvFile('Name,Dues,Remarks\nRamesh,1,250');
+    await screen.findByText(/“1,250” could be one amount or two columns/);
+    expect(screen.queryByText('Columns in your file')).not.toBeOnTheScreen();
+
+    await pressButton('Check the columns');
+
+    expect(await screen.findByText('Columns in your file')).toBeOnTheScreen();
+  });
+
+  it('keeps the column fields visible when a changed column causes a problem row', async () => {
+    await chooseCsvFile('Name,Dues,Crop\nRamesh,500,Wheat');
+
+    await pressButton('Old dues');
+    await chooseOption(/Crop/);
+
+    await screen.findByText('“Wheat” is not an amount in rupees.');
+    expect(screen.getByText('Columns in your file')).toBeOnTheScreen();
   });
 
   it('recalculates the total when a column is changed', async () => {

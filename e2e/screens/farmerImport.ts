@@ -7,7 +7,11 @@ Ramesh Yadav,Wadgaon,9876543210,"1,25,000",02/04/2026
 Dnyaneshwar Bhausaheb Gaikwad,Shirur,9822045678,8450.50,15/06/2026
 Sunita Jadhav,Wadgaon,,3200,
 Anil More,Nhavare,,,`;
-const INVALID_CSV = `${VALID_CSV}\nVijay Kale,Shirur,98220,1.250,\nAnil More,Nhavare,,500,\n,Shirur,,900,`;
+const INVALID_CSV = `${VALID_CSV}
+Dattu Bhujbal,Shirur,,12,500
+Vijay Kale,Shirur,98220,1.250,
+Anil More,Nhavare,,500,
+,Shirur,,900,`;
 
 function defineImportState(
   name: string,
@@ -71,6 +75,9 @@ export const SCREEN_STATES: ScreenState[] = [
     app.press(app.t('terms.adjustmentKinds.opening_due')),
   ),
   defineImportState('import-problems', INVALID_CSV),
+  defineImportState('import-problems-columns', INVALID_CSV, (app) =>
+    app.press(app.t('farmerImport.checkColumns')),
+  ),
   defineImportState('import-no-header', 'Ramesh Yadav,8000\nAnil More,500'),
   defineImportState('import-no-dues', 'Name\nRamesh Yadav'),
   defineImportState('import-nothing-new', 'Name,Village\nSunita Jadhav,Wadgaon'),
