@@ -29,13 +29,15 @@ export function CostLinkField<Values extends FieldValues, Output>({
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const { field, fieldState } = useController({ control, name });
+  // Reading `error` subscribes to it, so it must precede the early return: Save can fail before `costs` has loaded.
+  const errorMessage = fieldState.error?.message;
   if (costs.length === 0) return null;
 
   return (
     <FieldFrame
       label={t('expenses.link.question')}
       hint={t('expenses.link.hint')}
-      errorMessage={fieldState.error?.message}
+      errorMessage={errorMessage}
     >
       <View role="radiogroup" aria-label={t('expenses.link.question')}>
         {costs.map((cost) => (

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { defaultScheduler, notifyManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Ledger } from '@/db/ledger';
 import { listCostEntries } from '@/db/reports/entries';
@@ -22,6 +23,14 @@ function addDieselLine(ledger: Ledger) {
     date,
     expenses: [{ id: ledger.createId(), category: 'diesel', amountPaise: 80_000 }],
   });
+}
+
+/** Query results reach the screen only after `runActions` has finished. */
+async function runBeforeQueryResults(runActions: () => Promise<void>) {
+  const notifications: (() => void)[] = [];
+  notifyManager.setScheduler((notify) => notifications.push(notify));
+  await runActions().finally(() => notifyManager.setScheduler(defaultScheduler));
+  await act(async () => notifications.forEach((notify) => notify()));
 }
 
 it('lists a new expense', async () => {
@@ -110,6 +119,19 @@ describe('diesel on a day with a settlement line of ₹800', () => {
 
     expect(await screen.findByText(/Choose yes or no/)).toBeOnTheScreen();
   });
+});
+
+it('asks for an answer when Save is pressed before the link question has loaded', async () => {
+  const { openRoute } = await renderApp({ seedLedger: addDieselLine });
+  await openRoute('ExpenseForm', { category: 'spares' });
+  await fillField('Amount', '800');
+
+  await runBeforeQueryResults(async () => {
+    await chooseOption('Diesel');
+    await pressButton('Save');
+  });
+
+  expect(await screen.findByText(/Choose yes or no/)).toBeOnTheScreen();
 });
 
 it.each(['ExpenseForm', 'SettlementForm'])(

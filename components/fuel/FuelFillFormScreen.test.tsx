@@ -54,6 +54,17 @@ describe('amounts', () => {
     expect(screen.getByLabelText('Total')).toHaveDisplayValue('2000');
   });
 
+  it('clears the error of an amount that it calculates after a failed save', async () => {
+    await openFillForm();
+    await fillField('Hour meter', '2350');
+    await pressButton('Save');
+    await screen.findAllByRole('alert');
+
+    await fillField('Litres', '9');
+
+    await waitFor(() => expect(screen.queryAllByRole('alert')).toHaveLength(0));
+  });
+
   it('rejects scanned amounts that do not multiply', async () => {
     await openFillForm(() => ({ prefill: { litres: '40', pricePerLitrePaise: 9_000, totalPaise: 860_000 } }));
 

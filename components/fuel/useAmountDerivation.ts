@@ -12,6 +12,8 @@ import type { FuelFillForm } from './fuelFillSchema';
  */
 export function useAmountDerivation(form: FuelFillForm): (editedField: AmountFieldName) => void {
   const { language } = useLocalizer();
+  // `formState` updates only the properties that a render has read.
+  const { isSubmitted } = form.formState;
   const derivationOrderRef = useRef<AmountFieldName[]>(['totalPaise', 'litres', 'pricePerLitrePaise']);
 
   return (editedField) => {
@@ -26,6 +28,6 @@ export function useAmountDerivation(form: FuelFillForm): (editedField: AmountFie
     const [derivedField = 'totalPaise'] = candidates;
     const amounts = completeFuelAmounts({ ...parseAmountTexts(texts, language), [derivedField]: null });
     form.setValue(derivedField, amounts ? formatAmountTexts(amounts, language)[derivedField] : '');
-    if (form.formState.isSubmitted) void form.trigger(otherFields);
+    if (isSubmitted) void form.trigger(otherFields);
   };
 }
