@@ -20,18 +20,17 @@ type AggregateKeys = Record<'farmer' | 'driver' | 'fuelFill' | 'date', readonly 
 /** The queue also holds tractors, to rebuild one fuel history at a time, and a migration's stale search keys. */
 type QueuedKeys = Partial<Record<AggregateKind, readonly string[]>>;
 
-/** In refresh order: a batch makes only later kinds stale. */
-const BATCH_SIZES: [AggregateKind, number][] = [
-  ['farmer', 10],
-  ['driver', 1],
-  ['fuelFill', 250],
-  ['tractor', 1],
-  ['date', 25],
-  ['farmerSearch', 50],
-  ['sessionSearch', 250],
+/** A batch makes only later kinds stale. */
+const REFRESH_ORDER: AggregateKind[] = [
+  'farmer',
+  'driver',
+  'fuelFill',
+  'tractor',
+  'date',
+  'farmerSearch',
+  'sessionSearch',
 ];
 
-/** A count alone cannot bound a refresh, because a farmer's account has any length. */
 const REFRESH_TIME_LIMIT_MS = 15;
 
 /** Returns the dates whose totals the refresh has changed. */
@@ -113,17 +112,18 @@ function refreshBatch(database: Database, kind: AggregateKind, keys: string[]): 
 }
 
 /**
- * Refreshes batches from the queue until `REFRESH_TIME_LIMIT_MS` has passed.
+ * Refreshes batches from the queue until `REFRESH_TIME_LIMIT_MS` has passed. A farmer's account has any length, so
+ * `batchSize` doubles from 1: the last batch then takes about as long as all those before it.
  * Call it in a transaction, until `hasQueuedAggregates` is false.
  */
 export function refreshQueuedAggregates(database: Database): void {
   const deadline = performance.now() + REFRESH_TIME_LIMIT_MS;
-  for (const [kind, batchSize] of BATCH_SIZES) {
-    let keys = dequeueKeys(database, kind, batchSize);
-    while (keys.length > 0) {
+  for (const kind of REFRESH_ORDER) {
+    for (let batchSize = 1; ; batchSize *= 2) {
+      const keys = dequeueKeys(database, kind, batchSize);
+      if (keys.length === 0) break;
       queueAggregates(database, refreshBatch(database, kind, keys));
       if (performance.now() >= deadline) return;
-      keys = dequeueKeys(database, kind, batchSize);
     }
   }
 }
