@@ -124,6 +124,21 @@ func TestRejectedRecordDoesNotBlockItsBatch(t *testing.T) {
 	requireOnlyFarmer(t, "Suresh", client)
 }
 
+func TestFullBatchHasEachResultAtTheIndexOfItsRecord(t *testing.T) {
+	const invalidIndex = 317
+	client := testserver.Start(t).SignIn(testserver.OwnerPhone)
+	records := apiclient.NewSessions(500)
+	records[invalidIndex] = newFarmer("")
+
+	results := client.PushRecords(records...)
+
+	require.Len(t, results, len(records))
+	for index, result := range results {
+		require.Equal(t, records[index].ID, result.ID)
+		require.Equal(t, index == invalidIndex, result.Status == api.PushStatusRejected, "index %d", index)
+	}
+}
+
 func TestRecordCannotChangeItsEntityType(t *testing.T) {
 	writer, _, farmer := startWithFarmer(t)
 	farmer.EntityType, farmer.BaseVersion = string(api.EntityTypeDriver), 1

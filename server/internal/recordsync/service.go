@@ -34,14 +34,14 @@ func (s *Service) pushRecords(ctx context.Context, identity httpapi.Identity, fo
 	results := make([]api.PushResult, len(pushed))
 	var edits []edit
 	var recordIDs []string
-	for index, pushedRecord := range pushed {
-		record, rejection := parseRecord(pushedRecord)
-		if rejection != nil {
-			results[index] = newRejectedResult(pushedRecord.ID, rejection)
+	for index, parsed := range parseRecords(pushed) {
+		if parsed.rejection != nil {
+			results[index] = newRejectedResult(pushed[index].ID, parsed.rejection)
 			continue
 		}
+		record := parsed.record
 		record.WriterDeviceID = identity.DeviceID
-		edits = append(edits, edit{resultIndex: index, record: record, baseVersion: pushedRecord.BaseVersion})
+		edits = append(edits, edit{resultIndex: index, record: record, baseVersion: pushed[index].BaseVersion})
 		recordIDs = append(recordIDs, record.ID)
 	}
 

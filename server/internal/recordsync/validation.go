@@ -2,11 +2,13 @@ package recordsync
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 
 	"github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
+	"github.com/sourcegraph/conc/iter"
 
 	"halbahi/server/internal/api"
 )
@@ -14,7 +16,28 @@ import (
 const (
 	maxPayloadBytes = 64 << 10
 	maxPayloadDepth = 8
+	// parseChunkSize keeps a small push on one goroutine.
+	parseChunkSize = 32
 )
+
+// parseResult has either a record or a rejection.
+type parseResult struct {
+	record    Record
+	rejection *api.APIError
+}
+
+// parseRecords returns one result per record, in order. It runs in parallel, because validation is the largest CPU
+// cost of a full push. iter.Map repeats a panic on the calling goroutine, where the middleware recovers it.
+func parseRecords(pushed []api.PushRecord) []parseResult {
+	chunks := slices.Collect(slices.Chunk(pushed, parseChunkSize))
+	return slices.Concat(iter.Map(chunks, func(chunk *[]api.PushRecord) []parseResult {
+		results := make([]parseResult, len(*chunk))
+		for index, pushedRecord := range *chunk {
+			results[index].record, results[index].rejection = parseRecord(pushedRecord)
+		}
+		return results
+	})...)
+}
 
 // parseRecord converts pushed to a Record without its server fields, or returns the reason to reject it.
 func parseRecord(pushed api.PushRecord) (Record, *api.APIError) {
