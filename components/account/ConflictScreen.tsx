@@ -34,20 +34,25 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Conflict'>): 
     return <ConflictChoice conflict={conflict} onKeep={(version) => saveChoice(conflict, version)} />;
   }
 
-  function renderBody(): ReactElement {
-    const conflict = resolvedConflict ?? conflictQuery.data;
-    if (conflict) return renderChoice(conflict);
-    if (conflict === undefined) return <QueryView query={conflictQuery}>{renderChoice}</QueryView>;
-    // A pull made the versions equal. The record still exists, so `NotFoundState` does not apply.
-    return (
-      <EmptyState
-        illustration="cloud"
-        title={t('account.conflict.resolvedTitle')}
-        message={t('account.conflict.resolvedMessage')}
-        action={{ label: t('common.close'), onPress: navigation.goBack }}
-      />
-    );
-  }
-
-  return <Screen title={t('account.conflict.title')}>{renderBody()}</Screen>;
+  // A pull that makes the versions equal ends the conflict, and the record still exists.
+  const noConflictState = (
+    <EmptyState
+      illustration="cloud"
+      title={t('account.conflict.resolvedTitle')}
+      message={t('account.conflict.resolvedMessage')}
+      action={{ label: t('common.close'), onPress: navigation.goBack }}
+    />
+  );
+  const shownConflict = resolvedConflict ?? conflictQuery.data;
+  return (
+    <Screen title={t('account.conflict.title')}>
+      {shownConflict ? (
+        renderChoice(shownConflict)
+      ) : (
+        <QueryView query={conflictQuery} notFound={noConflictState}>
+          {renderChoice}
+        </QueryView>
+      )}
+    </Screen>
+  );
 }
