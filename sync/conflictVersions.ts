@@ -1,7 +1,7 @@
 import type { Ledger } from '@/db/ledger';
 import type { ConflictingRecord } from '@/db/schema';
 import type { VersionedSyncRecord } from '@/db/syncRecords';
-import { findConflict, listConflictingVersions, resolveConflict } from '@/sync/conflicts';
+import { findLocalRecord, listConflictingVersions, resolveConflict } from '@/sync/conflicts';
 
 export interface ConflictVersion extends VersionedSyncRecord {
   /** 0 for the local record, then the stored order. Unlike the display order, it does not depend on `updatedAt`. */
@@ -18,9 +18,11 @@ export interface ConflictVersions {
 }
 
 export function findConflictVersions(ledger: Ledger, recordId: string): ConflictVersions | null {
-  const conflict = findConflict(ledger, recordId);
-  if (!conflict) return null;
-  const records: ConflictingRecord[] = [conflict.local, ...listConflictingVersions(ledger, recordId)];
+  const otherVersions = listConflictingVersions(ledger, recordId);
+  const baseRecord = otherVersions.at(-1);
+  const localRecord = baseRecord && findLocalRecord(ledger, baseRecord);
+  if (!localRecord) return null;
+  const records: ConflictingRecord[] = [localRecord, ...otherVersions];
   const versions = records
     .map(({ isUnsent = false, ...record }, queueIndex) => ({
       ...record,
@@ -28,11 +30,7 @@ export function findConflictVersions(ledger: Ledger, recordId: string): Conflict
       isFromThisDevice: queueIndex === 0 || isUnsent,
     }))
     .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
-  return {
-    versions,
-    localRecord: conflict.local,
-    baseRecord: conflict.server.queuedVersions?.at(-1) ?? conflict.server,
-  };
+  return { versions, localRecord, baseRecord };
 }
 
 /** Resolves the whole queue: stores `chosenVersion` as an edit of `baseRecord`, dated after all of `versions`. */

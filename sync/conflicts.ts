@@ -18,7 +18,7 @@ export interface Conflict {
   server: ConflictingRecord;
 }
 
-function findLocalRecord(ledger: Ledger, { entityType, id }: SyncRecord): VersionedSyncRecord | null {
+export function findLocalRecord(ledger: Ledger, { entityType, id }: SyncRecord): VersionedSyncRecord | null {
   const record = findStoredRecord(ledger, entityType, id);
   return record && { ...convertToSyncRecord(entityType, record), version: record.version };
 }

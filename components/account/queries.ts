@@ -44,13 +44,16 @@ export function useConflict(recordId: string): UseQueryResult<DescribedConflict 
     const conflict = findConflictVersions(ledger, recordId);
     if (!conflict) return null;
     const describeRecord = createRecordDescriber(ledger, conflict.versions, localizer);
-    const descriptions = conflict.versions.map(describeRecord);
+    const descriptionsByVersion = new Map(
+      conflict.versions.map((version) => [version, describeRecord(version)]),
+    );
+    const descriptions = [...descriptionsByVersion.values()];
     return {
       ...conflict,
       description: describeRecord(conflict.localRecord),
-      versions: conflict.versions.map((version) => ({
+      versions: [...descriptionsByVersion].map(([version, description]) => ({
         ...version,
-        fields: compareVersions(describeRecord(version), descriptions),
+        fields: compareVersions(description, descriptions),
       })),
     };
   });
