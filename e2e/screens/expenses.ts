@@ -34,6 +34,15 @@ export const SCREEN_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'expense-form-link-error',
+    arrange: async (app) => {
+      await app.saveRecords([{ type: 'fuelFill', payload: FILL }]);
+      await app.navigate('ExpenseForm');
+      await app.fill(app.t('common.amount'), '3600');
+      await app.press(app.t('common.save'));
+    },
+  },
+  {
     name: 'expense-form-wages-error',
     arrange: async (app) => {
       await app.navigate('ExpenseForm', { category: 'wages' });

@@ -58,6 +58,14 @@ export const SCREEN_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'fuel-form-corrected',
+    arrange: async (app) => {
+      await app.navigate('FuelFillForm');
+      await app.press(app.t('common.save'));
+      await app.fill(app.t('fuel.form.litres'), '40');
+    },
+  },
+  {
     name: 'fuel-form-scanned',
     arrange: (app) =>
       app.navigate('FuelFillForm', {
